@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+/** A missing or invalid stored value reads as its default. */
+export const preferencesSchema = z.object({
+  theme: z.enum(['system', 'dark', 'light']).catch('system'),
+  collectionLayout: z.enum(['grid', 'list']).catch('grid'),
+  /** A copy of the currency record, which governs. Null until that record exists. */
+  currencyCode: z.string().nullable().catch(null),
+  /** Epoch milliseconds of the last shared backup. */
+  lastExportAt: z.number().nullable().catch(null),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
