@@ -1,0 +1,96 @@
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorName } from '@/theme/colors';
+import { radius, sizes, spacing } from '@/theme/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'text';
+
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  { background?: ColorName; foreground: ColorName }
+> = {
+  primary: { background: 'accent', foreground: 'onAccent' },
+  secondary: { background: 'surfaceVariant', foreground: 'text' },
+  tonal: { background: 'accentContainer', foreground: 'accent' },
+  danger: { background: 'negative', foreground: 'onAccent' },
+  text: { foreground: 'accent' },
+};
+
+/** A button that its host component styles and positions. */
+export type ButtonAction = {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  'aria-label'?: string;
+};
+
+type ButtonProps = ButtonAction & {
+  variant?: ButtonVariant;
+  disabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export const Button = ({
+  label,
+  onPress,
+  icon,
+  'aria-label': ariaLabel = label,
+  variant = 'primary',
+  disabled = false,
+  busy = false,
+  style,
+}: ButtonProps) => {
+  const { colors } = useTheme();
+  const { background, foreground } = VARIANT_COLORS[variant];
+
+  return (
+    <Touchable
+      aria-label={ariaLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        background && [styles.filled, { backgroundColor: colors[background] }],
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!busy && icon && <Icon name={icon} size={20} color={foreground} />}
+      <Typography
+        variant="bodyStrong"
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    borderRadius: radius.control,
+  },
+  filled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  label: { flexShrink: 1 },
+});

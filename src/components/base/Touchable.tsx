@@ -1,0 +1,34 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+type TouchableProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+};
+
+export const Touchable = ({
+  role = 'button',
+  disabled,
+  style,
+  ...pressableProps
+}: TouchableProps) => (
+  <Pressable
+    role={role}
+    disabled={disabled}
+    style={({ pressed }) => [
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

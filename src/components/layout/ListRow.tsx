@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/base/Icon';
+import { Touchable } from '@/components/base/Touchable';
+import { Typography } from '@/components/base/Typography';
+import type { ColorName } from '@/theme/colors';
+import { sizes, spacing } from '@/theme/theme';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  leading?: ReactNode;
+  /** May contain a control only if the row has no `onPress`. */
+  trailing?: ReactNode;
+  strong?: boolean;
+  destructive?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+  role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch';
+  checked?: boolean;
+  chevron?: boolean;
+};
+
+export const ListRow = ({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  strong = false,
+  destructive = false,
+  iconColor = destructive ? 'negative' : 'textMuted',
+  onPress,
+  disabled,
+  role = 'button',
+  checked,
+  chevron = onPress !== undefined && role === 'button',
+}: ListRowProps) => {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} size={22} color={iconColor} />}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Typography
+            variant={strong ? 'bodyStrong' : 'body'}
+            color={destructive ? 'negative' : 'text'}
+          >
+            {title}
+          </Typography>
+          {subtitle ? (
+            <Typography variant="caption" color="textMuted">
+              {subtitle}
+            </Typography>
+          ) : null}
+        </View>
+        {value ? (
+          <Typography color="textMuted" align="right" style={styles.value}>
+            {value}
+          </Typography>
+        ) : null}
+      </View>
+      {trailing}
+      {chevron && <Icon name="chevron-right" size={20} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      role={role}
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: '58%' },
+});
