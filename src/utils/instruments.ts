@@ -1,0 +1,26 @@
+import type { InstrumentFilter, InstrumentSort } from '@/types/instruments';
+
+/** Matches every owned instrument. */
+export const DEFAULT_FILTER: InstrumentFilter = {
+  searchText: '',
+  status: 'owned',
+  category: null,
+  typeIds: [],
+  brandIds: [],
+  locationIds: [],
+  tagIds: [],
+  favoritesOnly: false,
+  minimumRating: 0,
+  onLoanOnly: false,
+  missingOnly: false,
+};
+
+export const DEFAULT_SORT: InstrumentSort = {
+  field: 'name',
+  direction: 'ascending',
+};
+
+export const formatInstrumentName = (
+  brandName: string | null,
+  model: string,
+): string => (brandName === null ? model : `${brandName} ${model}`);

@@ -1,0 +1,45 @@
+import type { InstrumentSummary } from '@/types/instruments';
+import type { StringLayout, Tuning } from '@/types/tunings';
+
+import { BUILT_IN_TUNINGS } from './builtInTunings';
+
+/** The index of a natural note is its distance from C in semitones. */
+const NATURAL_NOTES = 'C D EF G A B';
+const ACCIDENTAL_SEMITONES: Record<string, number> = { '#': 1, b: -1 };
+
+/** Returns 0 for C to 11 for B, so that `D#` equals `Eb`. */
+export const getPitchClass = (note: string): number =>
+  (NATURAL_NOTES.indexOf(note.charAt(0)) +
+    (ACCIDENTAL_SEMITONES[note.charAt(1)] ?? 0) +
+    12) %
+  12;
+
+export const formatNote = (note: string): string =>
+  note.replace('#', '♯').replace('b', '♭');
+
+/** Returns null for an instrument with no strings. */
+export const getStringLayout = ({
+  type,
+  guitarSpecs,
+}: Pick<InstrumentSummary, 'type' | 'guitarSpecs'>): StringLayout | null =>
+  type.strings && {
+    count:
+      (type.isGuitarLike ? guitarSpecs?.stringCount : null) ??
+      type.strings.defaultCount,
+    family: type.strings.family,
+  };
+
+export const filterTuningsByLayout = (
+  tunings: Tuning[],
+  layout: StringLayout,
+): Tuning[] =>
+  tunings.filter(
+    ({ notes, family }) =>
+      notes.length === layout.count &&
+      (family === null || layout.family === null || family === layout.family),
+  );
+
+export const findStandardTuning = (layout: StringLayout): Tuning | null =>
+  layout.family === null
+    ? null
+    : (filterTuningsByLayout(BUILT_IN_TUNINGS, layout)[0] ?? null);
