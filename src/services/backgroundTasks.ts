@@ -1,0 +1,31 @@
+import type { Unsubscribe } from '@/types/platform';
+
+import type { AppServices } from './appServices';
+import { getDeviceState } from './database/deviceState';
+import { deleteUnusedPhotoFiles } from './files/unusedPhotoFiles';
+import { purgeDeletedInstruments } from './repositories/deletedInstruments';
+
+/** Leaves the database to the first screen's queries. */
+const CLEANUP_DELAY_MS = 30_000;
+
+const cleanUpStorage = async ({
+  recordStore,
+  fileStorage,
+}: AppServices): Promise<void> => {
+  // With an account, only a finished pull shows that no other device restored an instrument.
+  if ((await getDeviceState(recordStore, 'accountId')) === null) {
+    await recordStore.write(purgeDeletedInstruments);
+  }
+  await deleteUnusedPhotoFiles(recordStore, fileStorage);
+};
+
+/** Starts the work that runs while the app is mounted, and returns a function that stops it. */
+export const startBackgroundTasks = (services: AppServices): Unsubscribe => {
+  const cleanupTimer = setTimeout(() => {
+    cleanUpStorage(services).catch((error: unknown) =>
+      console.warn('Storage cleanup failed; the next launch retries it', error),
+    );
+  }, CLEANUP_DELAY_MS);
+
+  return () => clearTimeout(cleanupTimer);
+};

@@ -1,0 +1,93 @@
+import type { Entity, KnownEnvelope, RecordData } from '@/types/records';
+import type { SqlReader } from '@/types/sql';
+import { indexById } from '@/utils/collections';
+import { normalizeSearchText } from '@/utils/searchText';
+
+import { IN_JSON_ARRAY, replaceRows } from './sql';
+import type { Transaction } from './transaction';
+
+/** The first field is the record's name, so `search_text` also sorts by name. */
+const SEARCH_FIELDS: { [E in Entity]?: (keyof RecordData<E>)[] } = {
+  instrument: ['model', 'year', 'serial', 'color', 'notes'],
+  brand: ['name'],
+  tag: ['name'],
+  location: ['name'],
+  instrument_type: ['name'],
+  tuning: ['name'],
+  song_preset: ['songTitle'],
+};
+
+export const ENVELOPE_COLUMNS = [
+  'id',
+  'updated_at',
+  'change_id',
+  'deleted',
+  'data',
+  'media_keys',
+];
+
+export type EnvelopeRow = {
+  id: string;
+  updated_at: number;
+  change_id: string;
+  deleted: number;
+  data: string;
+  media_keys: string;
+};
+
+export const parseEnvelopeRow = (
+  entity: Entity,
+  row: EnvelopeRow,
+): KnownEnvelope => ({
+  entity,
+  id: row.id,
+  updatedAt: row.updated_at,
+  changeId: row.change_id,
+  deleted: row.deleted === 1,
+  data: JSON.parse(row.data),
+  mediaKeys: JSON.parse(row.media_keys),
+});
+
+const buildSearchText = ({ entity, data }: KnownEnvelope): string =>
+  normalizeSearchText(
+    (SEARCH_FIELDS[entity] ?? []).map(field => data[field]).join('\n'),
+  );
+
+/** Returns the stored versions by id, tombstones included. */
+export const getEnvelopes = async (
+  reader: SqlReader,
+  entity: Entity,
+  ids: string[],
+): Promise<Map<string, KnownEnvelope>> => {
+  const rows = await reader.query<EnvelopeRow>(
+    `SELECT ${ENVELOPE_COLUMNS.join()} FROM ${entity} WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(ids)],
+  );
+  return indexById(rows.map(row => parseEnvelopeRow(entity, row)));
+};
+
+/** Stores `envelopes` as they are, without comparing versions or queueing. */
+export const putEnvelopes = async (
+  transaction: Transaction,
+  entity: Entity,
+  envelopes: KnownEnvelope[],
+): Promise<void> => {
+  if (envelopes.length === 0) {
+    return;
+  }
+  await replaceRows(
+    transaction,
+    entity,
+    [...ENVELOPE_COLUMNS, 'search_text'],
+    envelopes.map(envelope => [
+      envelope.id,
+      envelope.updatedAt,
+      envelope.changeId,
+      Number(envelope.deleted),
+      JSON.stringify(envelope.data),
+      JSON.stringify(envelope.mediaKeys),
+      buildSearchText(envelope),
+    ]),
+  );
+  transaction.changedTables.add(entity);
+};

@@ -1,0 +1,131 @@
+import type { InstrumentFilter, InstrumentType } from '@/types/instruments';
+import type { SqlFragment, SqlReader, SqlValue } from '@/types/sql';
+import { OTHER_TYPE } from '@/utils/builtInTypes';
+import { removeDuplicates } from '@/utils/collections';
+import { normalizeSearchText, splitSearchWords } from '@/utils/searchText';
+
+import { IN_JSON_ARRAY, joinConditions, queryIds } from '../database/sql';
+
+import { listInstrumentTypes } from './instrumentTypes';
+
+/** Bounds the statement's size when a long text is pasted into the search field. */
+const MAX_SEARCH_WORD_COUNT = 20;
+
+const createCondition = (
+  sql: string,
+  ...parameters: SqlValue[]
+): SqlFragment => ({
+  sql,
+  parameters,
+});
+
+const matchIds = (column: string, ids: (string | null)[]): SqlFragment =>
+  createCondition(`instrument.${column} ${IN_JSON_ARRAY}`, JSON.stringify(ids));
+
+const matchTags = (tagIds: string[]): SqlFragment =>
+  createCondition(
+    `EXISTS (SELECT 1 FROM json_each(instrument.tag_ids) AS tag_id
+             WHERE tag_id.value ${IN_JSON_ARRAY})`,
+    JSON.stringify(tagIds),
+  );
+
+/** A null id matches an empty reference, and one to a deleted label. */
+const matchLabels = (
+  entity: 'brand' | 'location',
+  ids: (string | null)[],
+): SqlFragment => {
+  const hasListedLabel = matchIds(`${entity}_id`, ids);
+  const hasNoLabel = createCondition(
+    `coalesce(instrument.${entity}_id, '') NOT IN (SELECT id FROM ${entity} WHERE deleted = 0)`,
+  );
+  return ids.includes(null)
+    ? joinConditions([hasListedLabel, hasNoLabel], 'OR')
+    : hasListedLabel;
+};
+
+/** A type id that is not in `types` is displayed as `OTHER_TYPE`, so it matches as that type. */
+const matchTypes = (
+  types: InstrumentType[],
+  isMatch: (type: InstrumentType) => boolean,
+): SqlFragment => {
+  if (!isMatch(OTHER_TYPE)) {
+    return matchIds(
+      'type_id',
+      types.filter(isMatch).map(type => type.id),
+    );
+  }
+  const excludedIds = types.filter(type => !isMatch(type)).map(type => type.id);
+  return createCondition(
+    `instrument.type_id NOT ${IN_JSON_ARRAY}`,
+    JSON.stringify(excludedIds),
+  );
+};
+
+const matchSearchWord = async (
+  reader: SqlReader,
+  types: InstrumentType[],
+  word: string,
+): Promise<SqlFragment> => {
+  // `instr` has no wildcards, so `%` and `_` need no escaping.
+  const alternatives = [
+    createCondition('instr(instrument.search_text, ?)', word),
+    matchTypes(types, type => normalizeSearchText(type.name).includes(word)),
+  ];
+  for (const entity of ['brand', 'location', 'tag'] as const) {
+    const ids = await queryIds(
+      reader,
+      `SELECT id FROM ${entity} WHERE instr(search_text, ?)`,
+      [word],
+    );
+    if (ids.length > 0) {
+      alternatives.push(
+        entity === 'tag' ? matchTags(ids) : matchLabels(entity, ids),
+      );
+    }
+  }
+  return joinConditions(alternatives, 'OR');
+};
+
+/** Returns the WHERE condition of `filter` over the `instrument` table. */
+export const buildFilterCondition = async (
+  reader: SqlReader,
+  filter: InstrumentFilter,
+): Promise<SqlFragment> => {
+  const types = await listInstrumentTypes(reader);
+  const words = removeDuplicates(splitSearchWords(filter.searchText));
+  const wordConditions = await Promise.all(
+    words
+      .slice(0, MAX_SEARCH_WORD_COUNT)
+      .map(word => matchSearchWord(reader, types, word)),
+  );
+
+  const conditions = [
+    filter.status === 'all'
+      ? createCondition('instrument.deleted = 0')
+      : createCondition('instrument.status = ?', filter.status),
+    filter.favoritesOnly && createCondition('instrument.favorite = 1'),
+    filter.minimumRating > 0 &&
+      createCondition('instrument.rating >= ?', filter.minimumRating),
+    filter.category !== null &&
+      matchTypes(types, type => type.category === filter.category),
+    filter.typeIds.length > 0 &&
+      matchTypes(types, type => filter.typeIds.includes(type.id)),
+    filter.brandIds.length > 0 && matchLabels('brand', filter.brandIds),
+    filter.locationIds.length > 0 &&
+      matchLabels('location', filter.locationIds),
+    filter.tagIds.length > 0 && matchTags(filter.tagIds),
+    filter.onLoanOnly &&
+      createCondition(
+        'instrument.id IN (SELECT instrument_id FROM active_loan)',
+      ),
+    filter.missingOnly &&
+      createCondition(
+        'instrument.id IN (SELECT instrument_id FROM active_missing_report)',
+      ),
+    ...wordConditions,
+  ];
+  return joinConditions(
+    conditions.filter(condition => condition !== false),
+    'AND',
+  );
+};

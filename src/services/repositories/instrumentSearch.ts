@@ -1,0 +1,68 @@
+import type {
+  CollectionTotals,
+  InstrumentFilter,
+  InstrumentSort,
+  InstrumentSummary,
+} from '@/types/instruments';
+import type { SqlReader } from '@/types/sql';
+
+import { queryIds, queryRow } from '../database/sql';
+
+import { buildFilterCondition } from './instrumentFilter';
+import { listInstrumentSummaries } from './instrumentSummaries';
+
+type InstrumentSearch = {
+  filter: InstrumentFilter;
+  sort: InstrumentSort;
+  page?: { limit: number; offset: number };
+};
+
+const ALL_ROWS = { limit: -1, offset: 0 };
+
+const SORT_EXPRESSIONS: Record<InstrumentSort['field'], string> = {
+  name: "coalesce(brand.search_text || ' ', '') || instrument.search_text",
+  purchaseDate: 'instrument.purchase_date',
+  value: 'instrument.value_cents',
+  rating: 'nullif(instrument.rating, 0)',
+};
+
+/** Instruments that lack the sorted field come last in both directions. */
+export const searchInstrumentIds = async (
+  reader: SqlReader,
+  { filter, sort, page = ALL_ROWS }: InstrumentSearch,
+): Promise<string[]> => {
+  const condition = await buildFilterCondition(reader, filter);
+  const direction = sort.direction === 'ascending' ? 'ASC' : 'DESC';
+  return queryIds(
+    reader,
+    `SELECT instrument.id FROM instrument
+     LEFT JOIN brand ON brand.id = instrument.brand_id AND brand.deleted = 0
+     WHERE ${condition.sql}
+     ORDER BY ${SORT_EXPRESSIONS[sort.field]} ${direction} NULLS LAST, instrument.id
+     LIMIT ? OFFSET ?`,
+    [...condition.parameters, page.limit, page.offset],
+  );
+};
+
+export const searchInstruments = async (
+  reader: SqlReader,
+  search: InstrumentSearch,
+): Promise<InstrumentSummary[]> =>
+  listInstrumentSummaries(reader, await searchInstrumentIds(reader, search));
+
+export const calculateTotals = async (
+  reader: SqlReader,
+  filter: InstrumentFilter,
+): Promise<CollectionTotals> => {
+  const condition = await buildFilterCondition(reader, filter);
+  return queryRow<CollectionTotals>(
+    reader,
+    `SELECT count(*) AS itemCount,
+            total(value_cents) AS totalValueCents,
+            total(purchase_price_cents) AS totalCostCents,
+            count(value_cents) AS valuedItemCount,
+            count(value_cents) FILTER (WHERE purchase_price_cents IS NULL) AS unpricedItemCount
+     FROM instrument WHERE ${condition.sql}`,
+    condition.parameters,
+  );
+};
