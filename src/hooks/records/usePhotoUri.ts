@@ -1,0 +1,23 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { findPhotoFile } from '@/services/files/photoFiles';
+import { useServices } from '@/store/ServicesContext';
+import type { PhotoSize } from '@/types/photos';
+
+/** The data is null until the photo has been downloaded. */
+export const usePhotoUri = (
+  mediaKey: string,
+  size: PhotoSize,
+): UseQueryResult<string | null> => {
+  const services = useServices();
+  return useRecordQuery({
+    queryKey: ['photoUri', mediaKey, size],
+    // A save, an import and a download each write this table after storing the file.
+    tables: ['media_upload'],
+    read: async () => {
+      const path = await findPhotoFile(services, mediaKey, size);
+      return path && services.fileStorage.getFileUri(path);
+    },
+  });
+};

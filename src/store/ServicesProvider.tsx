@@ -1,0 +1,58 @@
+import { useEffect, useMemo, type ReactNode } from 'react';
+
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { AppServices } from '@/services/appServices';
+import { startBackgroundTasks } from '@/services/backgroundTasks';
+import { getCurrencyCode } from '@/services/repositories/currency';
+import { createFormatters } from '@/utils/formatters';
+
+import { FormattersContext } from './FormattersContext';
+import { usePreferences } from './PreferencesContext';
+import { refreshQueries } from './queryClient';
+import { ServicesContext } from './ServicesContext';
+
+/** The currency record governs. Its copy in the preferences serves until the record is read. */
+const useCurrencyCode = ({ recordStore, locale }: AppServices): string => {
+  const { preferences, updatePreferences } = usePreferences();
+  const { data: currencyCode = preferences.currencyCode } = useQuery({
+    queryKey: ['currencyCode'],
+    queryFn: () => getCurrencyCode(recordStore),
+    meta: { tables: ['currency'] },
+  });
+
+  useEffect(() => {
+    if (currencyCode !== preferences.currencyCode) {
+      updatePreferences({ currencyCode });
+    }
+  }, [currencyCode, preferences.currencyCode, updatePreferences]);
+
+  return currencyCode ?? locale.currencyCode;
+};
+
+type ServicesProviderProps = { services: AppServices; children: ReactNode };
+
+export const ServicesProvider = ({
+  services,
+  children,
+}: ServicesProviderProps): ReactNode => {
+  const { recordStore, locale } = services;
+  const queryClient = useQueryClient();
+  const currencyCode = useCurrencyCode(services);
+  const formatters = useMemo(
+    () => createFormatters(locale, currencyCode),
+    [locale, currencyCode],
+  );
+
+  useEffect(
+    () => recordStore.subscribe(tables => refreshQueries(queryClient, tables)),
+    [recordStore, queryClient],
+  );
+  useEffect(() => startBackgroundTasks(services), [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <FormattersContext value={formatters}>{children}</FormattersContext>
+    </ServicesContext>
+  );
+};
