@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#F0A441</color>
+    <color name="background">#14110F</color>
+</resources>

@@ -1,0 +1,9 @@
+<!-- Tokens are excluded: the Keystore key that decrypts them never leaves the device. -->
+<data-extraction-rules>
+    <cloud-backup>
+        <exclude domain="file" path="datastore/RN_KEYCHAIN.preferences_pb" />
+    </cloud-backup>
+    <device-transfer>
+        <exclude domain="file" path="datastore/RN_KEYCHAIN.preferences_pb" />
+    </device-transfer>
+</data-extraction-rules>
