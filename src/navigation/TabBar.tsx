@@ -1,5 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
 import { StyleSheet, View } from 'react-native';
+
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
@@ -17,7 +20,11 @@ const TAB_ICONS: Record<string, IconName> = {
   Settings: 'cog-outline',
 };
 
-export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
+export const TabBar = ({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const isRail = useIsWideWindow();
 

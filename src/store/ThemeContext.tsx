@@ -14,7 +14,10 @@ type ThemeProviderProps = {
   children: ReactNode;
 };
 
-export const ThemeProvider = ({ mode, children }: ThemeProviderProps) => {
+export const ThemeProvider = ({
+  mode,
+  children,
+}: ThemeProviderProps): ReactNode => {
   const { preferences } = usePreferences();
   const systemMode = useColorScheme() === 'light' ? 'light' : 'dark';
   const preferredMode =

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import {
   ActivityIndicator,
   StyleSheet,
@@ -51,7 +53,7 @@ export const Button = ({
   disabled = false,
   busy = false,
   style,
-}: ButtonProps) => {
+}: ButtonProps): ReactNode => {
   const { colors } = useTheme();
   const { background, foreground } = VARIANT_COLORS[variant];
 

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
@@ -11,7 +13,11 @@ export type IconName = MaterialDesignIconsIconName;
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** Decorative: the enclosing control or the adjacent text carries the label. */
-export const Icon = ({ name, size = 24, color = 'text' }: IconProps) => {
+export const Icon = ({
+  name,
+  size = 24,
+  color = 'text',
+}: IconProps): ReactNode => {
   const { colors } = useTheme();
 
   return (

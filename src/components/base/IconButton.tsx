@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -27,7 +29,7 @@ export const IconButton = ({
   color = variant === 'primary' ? 'onAccent' : 'text',
   badgeCount = 0,
   disabled,
-}: IconButtonProps) => {
+}: IconButtonProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
 
   return (

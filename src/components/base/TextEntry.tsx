@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -8,7 +8,10 @@ import { textVariants } from '@/theme/typography';
 type TextEntryProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A themed TextInput with no box. Its parent draws the border and the focus indicator. */
-export const TextEntry = ({ style, ...inputProps }: TextEntryProps) => {
+export const TextEntry = ({
+  style,
+  ...inputProps
+}: TextEntryProps): ReactNode => {
   const { colors, mode } = useTheme();
 
   return (

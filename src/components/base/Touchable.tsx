@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import {
   Pressable,
   StyleSheet,
@@ -15,7 +17,7 @@ export const Touchable = ({
   disabled,
   style,
   ...pressableProps
-}: TouchableProps) => (
+}: TouchableProps): ReactNode => (
   <Pressable
     role={role}
     disabled={disabled}

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -26,7 +28,7 @@ export const Typography = ({
   tabular = false,
   style,
   ...textProps
-}: TypographyProps) => {
+}: TypographyProps): ReactNode => {
   const { colors } = useTheme();
 
   return (

@@ -11,7 +11,9 @@ import type { Theme } from '@/theme/theme';
 type CheckboxIndicatorProps = { checked: boolean };
 
 /** The box alone, for a row or card that is itself the control. */
-export const CheckboxIndicator = ({ checked }: CheckboxIndicatorProps) => {
+export const CheckboxIndicator = ({
+  checked,
+}: CheckboxIndicatorProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -34,7 +36,7 @@ export const Checkbox = ({
   checked,
   onChange,
   children,
-}: CheckboxProps) => {
+}: CheckboxProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
 
   return (

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/base/Icon';
@@ -27,7 +29,7 @@ export const Chip = ({
   icon,
   trailingIcon,
   'aria-label': ariaLabel = label,
-}: ChipProps) => {
+}: ChipProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const color = selected ? 'accent' : 'text';
 

@@ -13,7 +13,7 @@ type ChipRowProps = {
 };
 
 /** Expects a parent with gutter padding, and scrolls through it to the screen's edges. */
-export const ChipRow = ({ wrap = false, children }: ChipRowProps) =>
+export const ChipRow = ({ wrap = false, children }: ChipRowProps): ReactNode =>
   wrap ? (
     <View style={styles.wrapping}>{children}</View>
   ) : (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -23,7 +23,7 @@ export const SearchField = ({
   placeholder,
   maxLength = 200,
   style,
-}: SearchFieldProps) => {
+}: SearchFieldProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
 

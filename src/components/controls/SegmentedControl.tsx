@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/base/Icon';
@@ -29,7 +31,7 @@ export const SegmentedControl = <Value extends string | number>({
   value,
   onChange,
   kind = 'radio',
-}: SegmentedControlProps<Value>) => {
+}: SegmentedControlProps<Value>): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const isTabs = kind === 'tabs';
 

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/base/Icon';
@@ -8,7 +10,7 @@ const RATINGS = [1, 2, 3, 4, 5];
 
 type StarProps = { isFilled: boolean; size: number };
 
-const Star = ({ isFilled, size }: StarProps) => (
+const Star = ({ isFilled, size }: StarProps): ReactNode => (
   <Icon
     name={isFilled ? 'star' : 'star-outline'}
     size={size}
@@ -18,7 +20,10 @@ const Star = ({ isFilled, size }: StarProps) => (
 
 type StarRatingProps = { value: number; size?: number };
 
-export const StarRating = ({ value, size = 14 }: StarRatingProps) => (
+export const StarRating = ({
+  value,
+  size = 14,
+}: StarRatingProps): ReactNode => (
   <View
     accessible
     role="img"
@@ -42,7 +47,7 @@ export const StarRatingInput = ({
   label,
   value,
   onChange,
-}: StarRatingInputProps) => (
+}: StarRatingInputProps): ReactNode => (
   <View role="radiogroup" aria-label={label} style={styles.row}>
     {RATINGS.map(rating => (
       <Touchable

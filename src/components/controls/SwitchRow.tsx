@@ -1,4 +1,7 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet, View } from 'react-native';
+
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -20,7 +23,11 @@ type SwitchRowProps = {
 };
 
 /** The whole row is the switch, so the indicator is drawn and not a nested control. */
-export const SwitchRow = ({ value, onChange, ...rowProps }: SwitchRowProps) => {
+export const SwitchRow = ({
+  value,
+  onChange,
+  ...rowProps
+}: SwitchRowProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [

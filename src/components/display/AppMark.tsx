@@ -1,11 +1,14 @@
+import type { ReactNode } from 'react';
+
 import { View } from 'react-native';
+
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { darkColors } from '@/theme/colors';
 
 type AppMarkProps = { size: number };
 
-export const AppMark = ({ size }: AppMarkProps) => (
+export const AppMark = ({ size }: AppMarkProps): ReactNode => (
   <View accessible role="img" aria-label="Tonecase">
     <Svg width={size} height={size} viewBox="0 0 1024 1024">
       <Rect width={1024} height={1024} rx={232} fill={darkColors.background} />

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/base/Icon';
@@ -26,7 +28,12 @@ type BadgeProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export const Badge = ({ label, icon, tone = 'neutral', style }: BadgeProps) => {
+export const Badge = ({
+  label,
+  icon,
+  tone = 'neutral',
+  style,
+}: BadgeProps): ReactNode => {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
 

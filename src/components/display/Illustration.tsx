@@ -1,6 +1,7 @@
-import { useId, useMemo } from 'react';
+import { useId, useMemo, type ReactNode } from 'react';
 
 import { StyleSheet, View } from 'react-native';
+
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -14,7 +15,7 @@ type IllustrationProps = { artwork: Artwork };
 /** Fills its parent, which sets the size and clips the corners. */
 export const Illustration = ({
   artwork: { illustration, tint },
-}: IllustrationProps) => {
+}: IllustrationProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const idPrefix = useId();
   const glowId = `${idPrefix}glow`;

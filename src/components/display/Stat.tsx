@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Typography } from '@/components/base/Typography';
@@ -18,7 +20,7 @@ export const Stat = ({
   variant = 'bodyStrong',
   color,
   style,
-}: StatProps) => (
+}: StatProps): ReactNode => (
   <View accessible role="group" aria-label={`${label}, ${value}`} style={style}>
     <Typography variant="caption" color="textMuted">
       {label}

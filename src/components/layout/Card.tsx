@@ -21,7 +21,7 @@ export const Card = ({
   padded = true,
   style,
   children,
-}: CardProps) => {
+}: CardProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const cardStyle = [styles.card, padded && styles.padded, style];
 

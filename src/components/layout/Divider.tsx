@@ -1,9 +1,11 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
 
-export const Divider = () => {
+export const Divider = (): ReactNode => {
   const styles = useThemedStyles(createStyles);
 
   return <View style={styles.divider} />;

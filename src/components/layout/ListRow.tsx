@@ -41,7 +41,7 @@ export const ListRow = ({
   role = 'button',
   checked,
   chevron = onPress !== undefined && role === 'button',
-}: ListRowProps) => {
+}: ListRowProps): ReactNode => {
   const content = (
     <>
       {leading}

@@ -13,7 +13,10 @@ type RowGroupProps = {
   children: ReactNode;
 };
 
-export const RowGroup = ({ variant = 'card', children }: RowGroupProps) => {
+export const RowGroup = ({
+  variant = 'card',
+  children,
+}: RowGroupProps): ReactNode => {
   const rows = Children.toArray(children)
     .filter(isValidElement)
     .map((row, index) => (

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonAction } from '@/components/base/Button';
@@ -14,7 +16,7 @@ export const SectionHeader = ({
   title,
   variant = 'heading',
   action,
-}: SectionHeaderProps) => (
+}: SectionHeaderProps): ReactNode => (
   <View style={[styles.header, action ? styles.withAction : styles.titleOnly]}>
     <Typography
       role="heading"

@@ -1,0 +1,165 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import { Button } from '@/components/base/Button';
+import { IconButton } from '@/components/base/IconButton';
+import { Banner } from '@/components/feedback/Banner';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import type { ConfirmOptions } from '@/store/FeedbackContext';
+import { spacing } from '@/theme/theme';
+import { CancelledError, RecordNotFoundError } from '@/types/errors';
+
+import { FieldRegistryContext, useFieldRegistry } from './fieldRegistry';
+
+const describeSaveError = (error: unknown): string =>
+  error instanceof RecordNotFoundError
+    ? 'Couldn’t save, because this was deleted on another device.'
+    : 'Couldn’t save. Your changes are still here. Check your free storage, then try again.';
+
+type FormScreenProps<Input extends FieldValues, Output, Result> = {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  /** A rejection is shown in a banner, except CancelledError, which only keeps the form open. */
+  onSave: (values: Output) => Promise<Result>;
+  /** Navigation in this callback skips the discard confirmation. Defaults to going back. */
+  onSaved?: (result: Result) => void;
+  saveLabel?: string;
+  /** A second button that validates and saves, then calls its own `onSaved`. */
+  secondaryAction?: { label: string; onSaved: (result: Result) => void };
+  deleteAction?: {
+    label: string;
+    confirmation: ConfirmOptions;
+    onDelete: () => Promise<unknown>;
+    onDeleted?: () => void;
+  };
+  children: ReactNode;
+};
+
+export const FormScreen = <Input extends FieldValues, Output, Result>({
+  title,
+  form,
+  onSave,
+  onSaved,
+  saveLabel = 'Save',
+  secondaryAction,
+  deleteAction,
+  children,
+}: FormScreenProps<Input, Output, Result>): ReactNode => {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { isDirty, submitCount } = useFormState({ control: form.control });
+  const { runUnguarded } = useDiscardGuard(isDirty);
+  const { registry, scrollRef, contentRef, revealFirstError } =
+    useFieldRegistry();
+  const { isRunning, runTask } = useExclusiveTask();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (submitCount > 0) {
+      void revealFirstError();
+    }
+  }, [revealFirstError, submitCount]);
+
+  const goBack = () => navigation.goBack();
+
+  const saveForm = async (onSuccess: (result: Result) => void) => {
+    setErrorMessage(null);
+    Keyboard.dismiss();
+    await form.handleSubmit(async values => {
+      try {
+        const result = await onSave(values);
+        runUnguarded(() => onSuccess(result));
+      } catch (error) {
+        if (!(error instanceof CancelledError)) {
+          setErrorMessage(describeSaveError(error));
+        }
+      }
+    })();
+  };
+
+  const finishSecondaryAction = (result: Result) => {
+    secondaryAction?.onSaved(result);
+    scrollRef.current?.scrollTo({ y: 0 });
+  };
+
+  const deleteRecord = async () => {
+    try {
+      await deleteAction?.onDelete();
+      runUnguarded(deleteAction?.onDeleted ?? goBack);
+    } catch {
+      setErrorMessage('Couldn’t delete. Try again.');
+    }
+  };
+
+  const confirmDeletion = async (confirmation: ConfirmOptions) => {
+    if (await confirm({ destructive: true, ...confirmation })) {
+      runTask(deleteRecord);
+    }
+  };
+
+  return (
+    <StackScreen
+      title={title}
+      leading="close"
+      scrollRef={scrollRef}
+      actions={
+        deleteAction && (
+          <IconButton
+            icon="trash-can-outline"
+            label={deleteAction.label}
+            color="negative"
+            disabled={isRunning}
+            onPress={() => void confirmDeletion(deleteAction.confirmation)}
+          />
+        )
+      }
+      footer={
+        <>
+          {errorMessage !== null && (
+            <Banner variant="error" message={errorMessage} />
+          )}
+          <View style={styles.buttons}>
+            {secondaryAction && (
+              <Button
+                label={secondaryAction.label}
+                variant="secondary"
+                disabled={isRunning}
+                onPress={() => runTask(() => saveForm(finishSecondaryAction))}
+                style={styles.button}
+              />
+            )}
+            <Button
+              label={saveLabel}
+              busy={isRunning}
+              onPress={() => runTask(() => saveForm(onSaved ?? goBack))}
+              style={styles.button}
+            />
+          </View>
+        </>
+      }
+    >
+      <FieldRegistryContext value={registry}>
+        <View ref={contentRef} collapsable={false} style={styles.fields}>
+          {children}
+        </View>
+      </FieldRegistryContext>
+    </StackScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

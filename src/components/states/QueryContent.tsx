@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { StackScreen } from '@/components/screen/StackScreen';
+
+import { ErrorState } from './ErrorState';
+import { MissingState } from './MissingState';
+import { SkeletonList } from './Skeleton';
+
+type QueryContentProps<Data> = {
+  query: Pick<UseQueryResult<Data>, 'data' | 'isError'> & {
+    refetch: () => unknown;
+  };
+  skeleton?: ReactNode;
+  /** Lowercase noun for the message that is displayed when `data` is null. */
+  recordName?: string;
+  /** Set it if `children` renders a whole screen: the other states then get a header too. */
+  screenTitle?: string;
+  children: (data: NonNullable<Data>) => ReactNode;
+};
+
+export const QueryContent = <Data,>({
+  query,
+  skeleton = <SkeletonList />,
+  recordName,
+  screenTitle,
+  children,
+}: QueryContentProps<Data>): ReactNode => {
+  const { data, isError } = query;
+  if (data !== undefined && data !== null) {
+    return children(data);
+  }
+
+  const renderPlaceholder = () => {
+    if (isError) {
+      return <ErrorState onRetry={() => query.refetch()} />;
+    }
+    return data === null ? <MissingState recordName={recordName} /> : skeleton;
+  };
+
+  return screenTitle === undefined ? (
+    renderPlaceholder()
+  ) : (
+    <StackScreen title={screenTitle}>{renderPlaceholder()}</StackScreen>
+  );
+};
