@@ -52,6 +52,7 @@ module.exports = {
       setupFilesAfterEnv: [
         `${setupDirectory}/failOnConsole.ts`,
         `${setupDirectory}/mockNativeLibraries.ts`,
+        `${setupDirectory}/configureTestingLibrary.ts`,
       ],
     },
   ],
