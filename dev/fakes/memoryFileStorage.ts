@@ -12,9 +12,10 @@ type MemoryFileStorageOptions = {
   hashBytes: (bytes: Uint8Array) => Promise<string>;
   readFontAsset: FileStorage['readFontAsset'];
   getEntryUri: (path: string, entry: StorageEntry | undefined) => string;
-  initialEntries?: [path: string, entry: StorageEntry][];
-  /** Receives each change. A null `entry` is a deletion. */
-  persistEntry?: (path: string, entry: StorageEntry | null) => Promise<void>;
+  /** Contents by path. Their parent directories are created. */
+  initialFiles?: Map<string, Uint8Array>;
+  /** Receives each change. A null `bytes` is a deletion. */
+  persistFile?: (path: string, bytes: Uint8Array | null) => Promise<void>;
 };
 
 const concatenateBytes = (first: Uint8Array, second: Uint8Array) => {
@@ -28,13 +29,12 @@ export const createMemoryFileStorage = ({
   hashBytes,
   readFontAsset,
   getEntryUri,
-  initialEntries = [],
-  persistEntry,
+  initialFiles,
+  persistFile,
 }: MemoryFileStorageOptions): FileStorage => {
   const entries = new Map<string, StorageEntry>([
     [DOCUMENT_DIRECTORY, 'directory'],
     [CACHE_DIRECTORY, 'directory'],
-    ...initialEntries,
   ]);
 
   const getBytes = (path: string) => {
@@ -53,10 +53,10 @@ export const createMemoryFileStorage = ({
       throw new Error(`EISDIR: path "${path}" is a directory`);
     }
     entries.set(path, new Uint8Array(bytes));
-    await persistEntry?.(path, bytes);
+    await persistFile?.(path, bytes);
   };
 
-  const createDirectory = async (path: string) => {
+  const createDirectory = (path: string) => {
     if (entries.get(path) === 'directory') {
       return;
     }
@@ -69,25 +69,34 @@ export const createMemoryFileStorage = ({
         `EACCES: path "${path}" is outside the app's directories`,
       );
     }
-    await createDirectory(parentDirectory);
+    createDirectory(parentDirectory);
     entries.set(path, 'directory');
-    await persistEntry?.(path, 'directory');
   };
 
   const deletePath = async (path: string) => {
-    for (const entryPath of [...entries.keys()]) {
-      if (entryPath === path || entryPath.startsWith(`${path}/`)) {
+    const subtree = [...entries].filter(([entryPath]) =>
+      `${entryPath}/`.startsWith(`${path}/`),
+    );
+    await Promise.all(
+      subtree.map(async ([entryPath, entry]) => {
         entries.delete(entryPath);
-        await persistEntry?.(entryPath, null);
-      }
-    }
+        if (entry !== 'directory') {
+          await persistFile?.(entryPath, null);
+        }
+      }),
+    );
   };
+
+  initialFiles?.forEach((bytes, path) => {
+    createDirectory(getParentDirectory(path));
+    entries.set(path, bytes);
+  });
 
   return {
     documentDirectory: DOCUMENT_DIRECTORY,
     cacheDirectory: CACHE_DIRECTORY,
     exists: async path => entries.has(path),
-    createDirectory,
+    createDirectory: async path => createDirectory(path),
     listDirectory: async directory =>
       [...entries]
         .filter(([path]) => getParentDirectory(path) === directory)

@@ -1,0 +1,47 @@
+@font-face {
+  font-family: 'Fraunces-SemiBold';
+  src: url('../../src/assets/fonts/Fraunces-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('../../src/assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws neither a scrollbar gutter nor a focus ring around a text field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
