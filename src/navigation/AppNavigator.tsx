@@ -1,0 +1,52 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import { accountRoutes } from './routes/accountRoutes';
+import { backupRoutes } from './routes/backupRoutes';
+import { collectionRoutes } from './routes/collectionRoutes';
+import { custodyRoutes } from './routes/custodyRoutes';
+import { editorRoutes } from './routes/editorRoutes';
+import { historyRoutes } from './routes/historyRoutes';
+import { instrumentRoutes } from './routes/instrumentRoutes';
+import { reportRoutes } from './routes/reportRoutes';
+import { settingsRoutes } from './routes/settingsRoutes';
+import { showRoutes } from './routes/showRoutes';
+import { spreadsheetRoutes } from './routes/spreadsheetRoutes';
+import { wishlistRoutes } from './routes/wishlistRoutes';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export const AppNavigator = (): ReactElement => {
+  const { mode, colors } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: mode === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [mode, colors],
+  );
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {collectionRoutes}
+        {editorRoutes}
+        {instrumentRoutes}
+        {historyRoutes}
+        {custodyRoutes}
+        {wishlistRoutes}
+        {showRoutes}
+        {settingsRoutes}
+        {accountRoutes}
+        {backupRoutes}
+        {spreadsheetRoutes}
+        {reportRoutes}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,4 @@
+export type BackupParams = {
+  Import: undefined;
+  Export: undefined;
+};

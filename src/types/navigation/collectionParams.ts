@@ -1,0 +1,3 @@
+export type CollectionParams = {
+  Attention: undefined;
+};

@@ -1,0 +1,3 @@
+export type HistoryParams = {
+  StringSetEditor: { instrumentId: string; stringSetId?: string };
+};

@@ -1,0 +1,3 @@
+export type InstrumentParams = {
+  InstrumentDetail: { instrumentId: string };
+};

@@ -1,0 +1,3 @@
+export type ShowParams = {
+  ShowDetail: { showId: string };
+};

@@ -1,0 +1,5 @@
+import type { PickedDocument } from '../files';
+
+export type SpreadsheetParams = {
+  SpreadsheetImport: { document: PickedDocument };
+};

@@ -1,0 +1,3 @@
+export type WishlistParams = {
+  FindSimilar: { instrumentId: string } | { wishlistItemId: string };
+};
