@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { lightFormat, parseISO } from 'date-fns';
 import type { FieldValues } from 'react-hook-form';
 
+import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/store/ServicesContext';
 
 import type { BoundFieldProps } from './fieldTypes';
@@ -30,19 +31,14 @@ export const TimeField = <Input extends FieldValues, Output>({
   clearable = false,
   ...boxProps
 }: TimeFieldProps<Input, Output>): ReactNode => {
-  const { DatePicker, locale } = useServices();
+  const { DatePicker } = useServices();
+  const { formatTime } = useFormatters();
   const { value, error, onChange } = useBoundField<
     Input,
     Output,
     string | null
   >({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const valueLabel =
-    value &&
-    toLocalTime(value).toLocaleTimeString(locale.languageTag, {
-      hour: 'numeric',
-      minute: '2-digit',
-    });
 
   const confirmTime = (date: Date) => {
     setIsOpen(false);
@@ -54,7 +50,7 @@ export const TimeField = <Input extends FieldValues, Output>({
       <SelectBox
         {...boxProps}
         icon="clock-outline"
-        valueLabel={valueLabel}
+        valueLabel={value && formatTime(value)}
         placeholder={clearable ? 'Optional' : 'Choose'}
         error={error}
         onPress={() => setIsOpen(true)}

@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { DragHandle } from '@/components/reorder/DragHandle';
+import { ReorderableList } from '@/components/reorder/ReorderableList';
+
+import { finishAnimations, renderComponent } from './renderComponent';
+
+const SongList = ({ titles = ['A', 'B', 'C'], onReorder = jest.fn() }) => (
+  <ReorderableList
+    items={titles}
+    getKey={title => title}
+    onReorder={onReorder}
+    renderItem={({ item, index, dragProps }) => (
+      <>
+        <Text>{`${index + 1}. ${item}`}</Text>
+        <DragHandle itemName={item} {...dragProps} />
+      </>
+    )}
+  />
+);
+
+const moveSong = async (title, actionName) => {
+  fireEvent(screen.getByLabelText(`Reorder ${title}`), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await finishAnimations();
+};
+
+const listRows = () =>
+  screen.getAllByText(/^\d\./).map(row => row.props.children);
+
+it.each([
+  ['moveUp', ['B', 'A', 'C']],
+  ['moveDown', ['A', 'C', 'B']],
+])('reorders on the %s action', async (actionName, expected) => {
+  const onReorder = jest.fn();
+  renderComponent(<SongList onReorder={onReorder} />);
+
+  await moveSong('B', actionName);
+
+  expect(onReorder).toHaveBeenCalledWith(expected);
+});
+
+it('offers only "Move down" on the first item', () => {
+  renderComponent(<SongList />);
+
+  expect(screen.getByLabelText('Reorder A')).toHaveProp(
+    'accessibilityActions',
+    [{ name: 'moveDown', label: 'Move down' }],
+  );
+});
+
+it('displays the new order before items has changed', async () => {
+  renderComponent(<SongList />);
+
+  await moveSong('C', 'moveUp');
+
+  expect(listRows()).toEqual(['1. A', '2. C', '3. B']);
+});
+
+it('follows items again once they change', async () => {
+  renderComponent(<SongList />);
+  await moveSong('C', 'moveUp');
+
+  screen.rerender(<SongList titles={['C', 'B', 'A']} />);
+  await finishAnimations();
+
+  expect(listRows()).toEqual(['1. C', '2. B', '3. A']);
+});
+
+it('restores the saved order when onReorder rejects', async () => {
+  renderComponent(
+    <SongList
+      onReorder={jest.fn().mockRejectedValue(new Error('SQLITE_FULL'))}
+    />,
+  );
+
+  await moveSong('C', 'moveUp');
+
+  expect(listRows()).toEqual(['1. A', '2. B', '3. C']);
+  expect(screen.getByText('Couldn’t save the new order.')).toBeOnTheScreen();
+});
