@@ -1,5 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
+import * as appServicesModule from '@/services/appServices';
 import type { PlatformServices } from '@/types/platform';
 
 import { App } from '../../App';
@@ -7,8 +8,20 @@ import { App } from '../../App';
 import { TestDatePicker } from './TestDatePicker';
 import { TestPager } from './TestPager';
 
+const { createAppServices } = appServicesModule;
+
+/** Runs the real startup but keeps the test's record store, so its writes refresh the screen. */
+const shareServicesWithApp = () =>
+  jest
+    .spyOn(appServicesModule, 'createAppServices')
+    .mockImplementation(async services => ({
+      ...(await createAppServices(services)),
+      ...services,
+    }));
+
 /** The app starts asynchronously, so the first query must be a `findBy`. */
 export const renderApp = (services: PlatformServices) => {
+  shareServicesWithApp();
   render(
     <App
       services={{ ...services, Pager: TestPager, DatePicker: TestDatePicker }}
@@ -17,7 +30,7 @@ export const renderApp = (services: PlatformServices) => {
   return { user: userEvent.setup() };
 };
 
-/** Discards all in-memory state and starts the app on the same storage. */
+/** Unmounts the app, with its query cache, and starts it again on the same services. */
 export const restartApp = (services: PlatformServices) => {
   screen.unmount();
   return renderApp(services);

@@ -1,8 +1,13 @@
 import { createAppServices } from '@/services/appServices';
 import type { PlatformServices } from '@/types/platform';
 
+import { loadSampleCustody } from './sampleCustody';
+import { loadSampleHistory } from './sampleHistory';
 import { loadSampleInstruments } from './sampleInstruments';
 import { loadSamplePhotos } from './samplePhotos';
+import { loadSampleShows } from './sampleShows';
+import { loadSampleValues } from './sampleValues';
+import { loadSampleWishlists } from './sampleWishlists';
 
 const LOADED_KEY = 'isSampleDataLoaded';
 
@@ -17,6 +22,11 @@ export const loadSampleData = async (
 
   await loadSampleInstruments(services);
   await loadSamplePhotos(services);
+  await loadSampleHistory(services);
+  await loadSampleValues(services);
+  await loadSampleWishlists(services);
+  await loadSampleShows(services);
+  await loadSampleCustody(services);
 
   localStorage.setItem(LOADED_KEY, 'true');
 };

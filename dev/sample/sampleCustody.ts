@@ -1,0 +1,5 @@
+import type { AppServices } from '@/services/appServices';
+
+export const loadSampleCustody: (
+  services: AppServices,
+) => Promise<void> = async () => {};

@@ -1,0 +1,5 @@
+import type { AppServices } from '@/services/appServices';
+
+export const loadSampleValues: (
+  services: AppServices,
+) => Promise<void> = async () => {};
