@@ -76,7 +76,7 @@ export default defineConfig(({ mode }) => ({
       plugins: [createWorkletsPlugin()],
     },
   },
-  server: { strictPort: true },
+  server: { port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true },
   build: {
     outDir: resolvePath('build/preview'),
     emptyOutDir: true,
