@@ -1,0 +1,111 @@
+import { useCallback, useState } from 'react';
+
+import type { ViewabilityConfig } from 'react-native';
+
+import {
+  hashKey,
+  keepPreviousData,
+  replaceEqualDeep,
+  useQuery,
+} from '@tanstack/react-query';
+
+import { searchInstrumentIds } from '@/services/repositories/instrumentSearch';
+import {
+  INSTRUMENT_SUMMARY_TABLES,
+  listInstrumentSummaries,
+} from '@/services/repositories/instrumentSummaries';
+import { useServices } from '@/store/ServicesContext';
+import type {
+  InstrumentFilter,
+  InstrumentSort,
+  InstrumentSummary,
+} from '@/types/instruments';
+
+const PAGE_SIZE = 24;
+
+/** The number of pages before and from the viewport's page that each read covers. */
+const PAGE_RADIUS = 2;
+
+const VIEWABILITY_CONFIG: ViewabilityConfig = {
+  itemVisiblePercentThreshold: 1,
+  minimumViewTime: 0,
+};
+
+type ViewabilityChange = { viewableItems: { index: number | null }[] };
+
+export type InstrumentSearchResult = {
+  /** The pages loaded so far. Those of the previous search stay until the next one loads. */
+  data: InstrumentSummary[] | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+  /** Spread onto the FlashList or FlatList of `data`, to load pages as it scrolls. */
+  pagingProps: {
+    viewabilityConfig: ViewabilityConfig;
+    onViewableItemsChanged: (change: ViewabilityChange) => void;
+  };
+};
+
+/**
+ * Each read gets the order from SQL, but summaries only near the viewport, so a refresh stays
+ * quick at any scroll position. Rows further up are read again as the viewport approaches them.
+ */
+export const useInstrumentSearch = (
+  filter: InstrumentFilter,
+  sort: InstrumentSort,
+): InstrumentSearchResult => {
+  const { recordStore } = useServices();
+  const [summaryCache] = useState(() => new Map<string, InstrumentSummary>());
+  const [pageIndex, setPageIndex] = useState(0);
+
+  const searchKey = hashKey([filter, sort]);
+  const [previousSearchKey, setPreviousSearchKey] = useState(searchKey);
+  if (searchKey !== previousSearchKey) {
+    setPreviousSearchKey(searchKey);
+    setPageIndex(0);
+  }
+
+  const readPages = async () => {
+    const startIndex = (pageIndex - PAGE_RADIUS) * PAGE_SIZE;
+    const page = { offset: 0, limit: (pageIndex + PAGE_RADIUS) * PAGE_SIZE };
+    const ids = await searchInstrumentIds(recordStore, { filter, sort, page });
+    const summaries = await listInstrumentSummaries(
+      recordStore,
+      ids.filter((id, index) => index >= startIndex || !summaryCache.has(id)),
+    );
+    for (const summary of summaries) {
+      // An unchanged summary keeps its identity, so that its memoized row does not render.
+      const cachedSummary = summaryCache.get(summary.id);
+      summaryCache.set(summary.id, replaceEqualDeep(cachedSummary, summary));
+    }
+    return ids.flatMap(id => summaryCache.get(id) ?? []);
+  };
+
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['instrumentSearch', searchKey, pageIndex],
+    queryFn: readPages,
+    meta: { tables: INSTRUMENT_SUMMARY_TABLES },
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    gcTime: 0,
+  });
+
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: ViewabilityChange) => {
+      const indexes = viewableItems.flatMap(item => item.index ?? []);
+      if (indexes.length > 0) {
+        setPageIndex(Math.floor(Math.max(...indexes) / PAGE_SIZE));
+      }
+    },
+    [],
+  );
+
+  return {
+    data,
+    isError,
+    refetch,
+    pagingProps: {
+      viewabilityConfig: VIEWABILITY_CONFIG,
+      onViewableItemsChanged,
+    },
+  };
+};
