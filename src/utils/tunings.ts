@@ -1,5 +1,5 @@
 import type { InstrumentSummary } from '@/types/instruments';
-import type { StringLayout, Tuning } from '@/types/tunings';
+import type { StringLayout, Tuning, TuningFamily } from '@/types/tunings';
 
 import { BUILT_IN_TUNINGS } from './builtInTunings';
 
@@ -43,3 +43,19 @@ export const findStandardTuning = (layout: StringLayout): Tuning | null =>
   layout.family === null
     ? null
     : (filterTuningsByLayout(BUILT_IN_TUNINGS, layout)[0] ?? null);
+
+/** Returns the indexes of `notes` that differ from the family's standard tuning, if it has one. */
+export const findAlteredStrings = (
+  notes: string[],
+  family: TuningFamily | null,
+): number[] => {
+  const standardTuning = findStandardTuning({ count: notes.length, family });
+  const pitchClasses = notes.map(getPitchClass);
+  return (standardTuning?.notes ?? []).flatMap((note, index) =>
+    getPitchClass(note) === pitchClasses[index] ? [] : index,
+  );
+};
+
+/** Such as `D A D F♯ A D`. */
+export const formatNotes = (notes: string[]): string =>
+  notes.map(formatNote).join(' ');
