@@ -4,6 +4,14 @@ import { z } from 'zod';
 export const preferencesSchema = z.object({
   theme: z.enum(['system', 'dark', 'light']).catch('system'),
   collectionLayout: z.enum(['grid', 'list']).catch('grid'),
+  /** Null until the user chooses a sort. */
+  collectionSort: z
+    .object({
+      field: z.enum(['name', 'purchaseDate', 'value', 'rating']),
+      direction: z.enum(['ascending', 'descending']),
+    })
+    .nullable()
+    .catch(null),
   /** A copy of the currency record, which governs. Null until that record exists. */
   currencyCode: z.string().nullable().catch(null),
   /** Epoch milliseconds of the last shared backup. */
@@ -11,3 +19,5 @@ export const preferencesSchema = z.object({
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+export type CollectionLayout = Preferences['collectionLayout'];

@@ -1,0 +1,113 @@
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+
+import { StyleSheet } from 'react-native';
+
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+
+import type { Selection } from '@/hooks/collection/useSelection';
+import { useToggleFavorite } from '@/hooks/collection/useToggleFavorite';
+import type { InstrumentSearchResult } from '@/hooks/records/useInstrumentSearch';
+import { spacing } from '@/theme/theme';
+import type { InstrumentSummary } from '@/types/instruments';
+import type { CollectionLayout } from '@/types/preferences';
+
+import { CELL_MARGIN, LIST_PADDING } from './columns';
+import { InstrumentCard } from './InstrumentCard';
+import { InstrumentRow } from './InstrumentRow';
+
+type InstrumentListProps = {
+  search: InstrumentSearchResult;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey: string;
+  layout: CollectionLayout;
+  columnCount: number;
+  selection: Selection;
+  header: ReactElement;
+  emptyState: ReactElement;
+};
+
+export const InstrumentList = ({
+  search: { data: instruments = [], pagingProps },
+  scrollResetKey,
+  layout,
+  columnCount,
+  selection,
+  header,
+  emptyState,
+}: InstrumentListProps): ReactNode => {
+  const navigation = useNavigation();
+  const toggleFavorite = useToggleFavorite();
+  const listRef = useRef<FlashListRef<InstrumentSummary>>(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
+
+  const openInstrument = useCallback(
+    (instrumentId: string) =>
+      navigation.navigate('InstrumentDetail', { instrumentId }),
+    [navigation],
+  );
+
+  const renderItem: ListRenderItem<InstrumentSummary> = ({ item, index }) => {
+    const itemProps = {
+      instrument: item,
+      isSelected: selection.ids?.has(item.id),
+      onOpen: openInstrument,
+      onToggleSelected: selection.toggleId,
+    };
+    return layout === 'grid' ? (
+      <InstrumentCard {...itemProps} onToggleFavorite={toggleFavorite} />
+    ) : (
+      <InstrumentRow
+        {...itemProps}
+        startsCard={columnCount > 1 || index === 0}
+        endsCard={columnCount > 1 || index === instruments.length - 1}
+      />
+    );
+  };
+
+  return (
+    <FlashList
+      // The heights measured for one layout do not apply to the other.
+      key={layout}
+      ref={listRef}
+      testID="instrument-list"
+      data={instruments}
+      renderItem={renderItem}
+      keyExtractor={instrument => instrument.id}
+      numColumns={columnCount}
+      {...pagingProps}
+      // By default, a new first item would be scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.md },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: CELL_MARGIN,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,125 @@
+import { memo, type ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/base/Icon';
+import { Typography } from '@/components/base/Typography';
+import { CheckboxIndicator } from '@/components/controls/Checkbox';
+import { StarRating } from '@/components/controls/StarRating';
+import { GainText } from '@/components/display/GainText';
+import { Divider } from '@/components/layout/Divider';
+import { InstrumentBadges } from '@/components/records/InstrumentBadges';
+import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import type { Theme } from '@/theme/theme';
+import { calculateInstrumentGain, getInstrumentValueCents } from '@/utils/gain';
+
+import { CELL_MARGIN } from './columns';
+import { InstrumentTitle } from './InstrumentTitle';
+import {
+  InstrumentTouchable,
+  type InstrumentItemProps,
+} from './InstrumentTouchable';
+
+/** Consecutive rows draw one card, from the row that starts it to the row that ends it. */
+type InstrumentRowProps = InstrumentItemProps & {
+  startsCard: boolean;
+  endsCard: boolean;
+};
+
+export const InstrumentRow = memo(function InstrumentRow({
+  startsCard,
+  endsCard,
+  ...itemProps
+}: InstrumentRowProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const { formatMoney } = useFormatters();
+  const { instrument, isSelected } = itemProps;
+  const valueCents = getInstrumentValueCents(instrument);
+  const gain = calculateInstrumentGain(instrument);
+
+  return (
+    <View
+      style={[styles.cell, startsCard && styles.top, endsCard && styles.bottom]}
+    >
+      <InstrumentTouchable {...itemProps} style={styles.row}>
+        {isSelected !== undefined && <CheckboxIndicator checked={isSelected} />}
+        <InstrumentThumbnail instrument={instrument} />
+        <View style={styles.content}>
+          <View style={styles.details}>
+            <InstrumentTitle instrument={instrument} />
+            <View style={styles.indicators}>
+              {instrument.rating > 0 && (
+                <StarRating value={instrument.rating} />
+              )}
+              {instrument.favorite && (
+                <Icon name="heart" size={13} color="accent" />
+              )}
+              <InstrumentBadges instrument={instrument} />
+            </View>
+          </View>
+          {valueCents !== null && (
+            <View style={styles.amounts}>
+              <Typography variant="bodyStrong" tabular>
+                {formatMoney(valueCents)}
+              </Typography>
+              {gain !== null && gain.amountCents !== 0 && (
+                <GainText percent={gain.percent} variant="caption" />
+              )}
+            </View>
+          )}
+        </View>
+      </InstrumentTouchable>
+      {!endsCard && <Divider />}
+    </View>
+  );
+});
+
+const createStyles = ({ colors, radius, spacing }: Theme) =>
+  StyleSheet.create({
+    cell: {
+      flexGrow: 1,
+      marginHorizontal: CELL_MARGIN,
+      paddingHorizontal: spacing.md,
+      borderLeftWidth: 1,
+      borderRightWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.surface,
+    },
+    top: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    },
+    bottom: {
+      marginBottom: 2 * CELL_MARGIN,
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
+    row: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingVertical: 10,
+    },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      columnGap: spacing.sm,
+    },
+    details: { flexGrow: 1, flexBasis: 104, gap: 2 },
+    indicators: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+      rowGap: spacing.xs,
+    },
+    amounts: { alignItems: 'flex-end', maxWidth: '100%' },
+  });

@@ -1,0 +1,86 @@
+import type {
+  CollectionOverview,
+  MatchTotals,
+  StatusTotals,
+} from '@/types/collection';
+import type { Instrument, InstrumentFilter } from '@/types/instruments';
+import type { SqlReader } from '@/types/sql';
+import { OTHER_TYPE } from '@/utils/builtInTypes';
+import { indexById } from '@/utils/collections';
+
+import { queryRow } from '../database/sql';
+
+import { buildFilterCondition } from './instrumentFilter';
+import { listInstrumentTypes } from './instrumentTypes';
+
+type TypeCountRow = Pick<Instrument, 'typeId' | 'status'> & {
+  itemCount: number;
+};
+
+const hasOwnedInstrumentIn = async (
+  reader: SqlReader,
+  view: 'active_loan' | 'active_missing_report',
+): Promise<boolean> => {
+  const rows = await reader.query(
+    `SELECT 1 FROM ${view}
+     CROSS JOIN instrument ON instrument.id = instrument_id AND instrument.status = 'owned'
+     LIMIT 1`,
+  );
+  return rows.length > 0;
+};
+
+export const getCollectionOverview = async (
+  reader: SqlReader,
+): Promise<CollectionOverview> => {
+  const [rows, types, hasItemsOnLoan, hasMissingItems] = await Promise.all([
+    reader.query<TypeCountRow>(
+      `SELECT type_id AS typeId, status, count(*) AS itemCount
+       FROM instrument WHERE type_id IS NOT NULL GROUP BY type_id, status`,
+    ),
+    listInstrumentTypes(reader),
+    hasOwnedInstrumentIn(reader, 'active_loan'),
+    hasOwnedInstrumentIn(reader, 'active_missing_report'),
+  ]);
+  const typesById = indexById(types);
+  const countItems = (status: Instrument['status']) =>
+    rows
+      .filter(row => row.status === status)
+      .reduce((sum, row) => sum + row.itemCount, 0);
+
+  return {
+    ownedCount: countItems('owned'),
+    soldCount: countItems('sold'),
+    usedTypes: rows.map(({ typeId, status }) => ({
+      type: typesById.get(typeId) ?? OTHER_TYPE,
+      status,
+    })),
+    hasItemsOnLoan,
+    hasMissingItems,
+  };
+};
+
+const calculateStatusTotals = async (
+  reader: SqlReader,
+  filter: InstrumentFilter,
+): Promise<StatusTotals> => {
+  const condition = await buildFilterCondition(reader, filter);
+  return queryRow<StatusTotals>(
+    reader,
+    `SELECT count(*) AS itemCount,
+            total(value_cents) AS valueCents,
+            sum(value_cents - purchase_price_cents) AS gainCents
+     FROM instrument WHERE ${condition.sql}`,
+    condition.parameters,
+  );
+};
+
+export const calculateMatchTotals = async (
+  reader: SqlReader,
+  filter: InstrumentFilter,
+): Promise<MatchTotals> => {
+  const [owned, sold] = await Promise.all([
+    calculateStatusTotals(reader, { ...filter, status: 'owned' }),
+    calculateStatusTotals(reader, { ...filter, status: 'sold' }),
+  ]);
+  return { filter, owned, sold };
+};
