@@ -22,7 +22,10 @@ type TypeFieldProps<Input extends FieldValues, Output> = BoundFieldProps<
 > & {
   /** Lets the user reset the value to null. */
   clearable?: boolean;
-  onSelect?: (type: InstrumentType) => void;
+  onSelect?: (
+    type: InstrumentType,
+    previousType: InstrumentType | null,
+  ) => void;
 };
 
 /** Holds the id of an instrument type. */
@@ -40,11 +43,11 @@ export const TypeField = <Input extends FieldValues, Output>({
   >({ control, name });
   const { data: types } = useInstrumentTypes();
   const [isOpen, setIsOpen] = useState(false);
-  const selectedType = types && findType(types, value);
+  const selectedType = types ? findType(types, value) : null;
 
   const selectType = (type: InstrumentType) => {
     onChange(type.id);
-    onSelect?.(type);
+    onSelect?.(type, selectedType);
   };
 
   return (

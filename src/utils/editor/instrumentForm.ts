@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import type { EditorFields, InstrumentDraft } from '@/types/editor';
+import type { PhotoDraft } from '@/types/photos';
+import { conditionSchema, ratingSchema } from '@/types/records/catalog';
+import { calendarDateSchema } from '@/types/records/fields';
+import {
+  createMoneySchema,
+  createYearSchema,
+  fretCountSchema,
+  longTextSchema,
+  modelSchema,
+  optionalTextSchema,
+  scaleLengthSchema,
+  stringCountSchema,
+} from '@/utils/fieldSchemas';
+import { formatMoneyInput } from '@/utils/money';
+
+export const MAX_PHOTO_COUNT = 12;
+
+const guitarSpecsFormSchema = z.object({
+  scaleLengthInches: scaleLengthSchema,
+  stringCount: stringCountSchema,
+  fretCount: fretCountSchema,
+  bodyWood: optionalTextSchema,
+  neck: optionalTextSchema,
+  pickupConfiguration: optionalTextSchema,
+});
+
+const createFieldsSchema = (today: string, decimalSeparator: string) =>
+  z.object({
+    photos: z.custom<PhotoDraft[]>(),
+    typeId: z.string().nullable().pipe(z.string('Choose the type')),
+    brandName: z.string().nullable(),
+    model: modelSchema,
+    year: createYearSchema(today),
+    serial: optionalTextSchema,
+    purchasePriceCents: createMoneySchema(decimalSeparator),
+    estimatedValueCents: createMoneySchema(decimalSeparator),
+    purchaseDate: calendarDateSchema.nullable(),
+    guitarSpecs: guitarSpecsFormSchema.nullable(),
+    color: optionalTextSchema,
+    condition: conditionSchema.nullable(),
+    locationName: z.string().nullable(),
+    tagNames: z.array(z.string()),
+    rating: ratingSchema,
+    favorite: z.boolean(),
+    notes: longTextSchema,
+  });
+
+/** `guitarSpecs` keeps its text while `hasGuitarSpecs` is false, in case the type changes back. */
+export type InstrumentFormValues = Omit<
+  z.input<ReturnType<typeof createFieldsSchema>>,
+  'guitarSpecs'
+> & {
+  hasGuitarSpecs: boolean;
+  guitarSpecs: z.input<typeof guitarSpecsFormSchema>;
+};
+
+/** Hidden guitar specs are neither validated nor saved. */
+export const createInstrumentFormSchema = (
+  today: string,
+  decimalSeparator: string,
+): z.ZodType<EditorFields, InstrumentFormValues> =>
+  z.preprocess(
+    ({ hasGuitarSpecs, guitarSpecs, ...values }: InstrumentFormValues) => ({
+      ...values,
+      guitarSpecs: hasGuitarSpecs ? guitarSpecs : null,
+    }),
+    createFieldsSchema(today, decimalSeparator),
+  );
+
+export const toInstrumentFormValues = (
+  { guitarSpecs, ...draft }: InstrumentDraft,
+  decimalSeparator: string,
+): InstrumentFormValues => {
+  const formatNumber = (value: number | null | undefined) =>
+    String(value ?? '').replace('.', decimalSeparator);
+  const formatAmount = (cents: number | null) =>
+    formatMoneyInput(cents, decimalSeparator);
+
+  return {
+    ...draft,
+    year: formatNumber(draft.year),
+    serial: draft.serial ?? '',
+    color: draft.color ?? '',
+    purchasePriceCents: formatAmount(draft.purchasePriceCents),
+    estimatedValueCents: formatAmount(draft.estimatedValueCents),
+    hasGuitarSpecs: guitarSpecs !== null,
+    guitarSpecs: {
+      scaleLengthInches: formatNumber(guitarSpecs?.scaleLengthInches),
+      stringCount: formatNumber(guitarSpecs?.stringCount),
+      fretCount: formatNumber(guitarSpecs?.fretCount),
+      bodyWood: guitarSpecs?.bodyWood ?? '',
+      neck: guitarSpecs?.neck ?? '',
+      pickupConfiguration: guitarSpecs?.pickupConfiguration ?? '',
+    },
+  };
+};
