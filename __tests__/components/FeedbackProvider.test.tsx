@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/base/Button';
 import { useConfirm } from '@/hooks/useConfirm';

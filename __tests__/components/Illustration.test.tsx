@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+
+import { render, screen } from '@testing-library/react-native';
 
 import { illustrationSources } from '@/assets/illustrations/illustrationSources';
 import { Illustration } from '@/components/display/Illustration';

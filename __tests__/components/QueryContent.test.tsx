@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+
+import { screen } from '@testing-library/react-native';
 
 import { QueryContent } from '@/components/states/QueryContent';
 

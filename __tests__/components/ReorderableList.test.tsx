@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DragHandle } from '@/components/reorder/DragHandle';
 import { ReorderableList } from '@/components/reorder/ReorderableList';

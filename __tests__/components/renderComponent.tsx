@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Text } from 'react-native';
+
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
 
 import { FeedbackProvider } from '@/components/feedback/FeedbackProvider';
 import { FormattersContext } from '@/store/FormattersContext';

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
 import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/theme';
+
+const MAX_INLINE_FONT_SCALE = 1.35;
 
 type ListRowProps = {
   title: string;
@@ -42,12 +44,14 @@ export const ListRow = ({
   checked,
   chevron = onPress !== undefined && role === 'button',
 }: ListRowProps): ReactNode => {
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} size={22} color={iconColor} />}
-      <View style={styles.texts}>
-        <View style={styles.titles}>
+      <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
+        <View style={!isStacked && styles.inlineTitles}>
           <Typography
             variant={strong ? 'bodyStrong' : 'body'}
             color={destructive ? 'negative' : 'text'}
@@ -61,7 +65,10 @@ export const ListRow = ({
           ) : null}
         </View>
         {value ? (
-          <Typography color="textMuted" align="right" style={styles.value}>
+          <Typography
+            color="textMuted"
+            style={!isStacked && styles.inlineValue}
+          >
             {value}
           </Typography>
         ) : null}
@@ -95,13 +102,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  titles: { flex: 1 },
-  value: { maxWidth: '58%' },
+  texts: { flex: 1, paddingVertical: spacing.md },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineTitles: { flex: 1 },
+  inlineValue: { maxWidth: '58%', textAlign: 'right' },
 });

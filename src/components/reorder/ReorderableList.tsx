@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import {
   AccessibilityInfo,
@@ -60,6 +60,8 @@ export const ReorderableList = <Item,>({
   contentContainerStyle,
 }: ReorderableListProps<Item>): ReactNode => {
   const { orderedItems, saveOrder } = usePendingOrder(items, getKey, onReorder);
+  // Part of each key: a cell that is not remounted keeps its drag offset for one more frame.
+  const [dropCount, setDropCount] = useState(0);
   const lastIndex = orderedItems.length - 1;
 
   const moveItem = (item: Item, targetIndex: number) => {
@@ -99,10 +101,11 @@ export const ReorderableList = <Item,>({
   return (
     <DraggableFlatList
       data={orderedItems}
-      keyExtractor={getKey}
+      keyExtractor={item => `${getKey(item)}:${dropCount}`}
       renderItem={renderCell}
       onDragEnd={({ data, from, to }) => {
         if (from !== to) {
+          setDropCount(dropCount + 1);
           void saveOrder(data);
         }
       }}

@@ -125,6 +125,7 @@ const createStyles = ({ colors, radius, sizes }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     backdrop: { backgroundColor: colors.scrim },
+    // Moves the focus ring outside the window, which it would otherwise frame.
     dismissArea: { outlineOffset: spacing.xs },
     sheetArea: { justifyContent: 'flex-end' },
     dialogArea: { alignItems: 'center', justifyContent: 'center' },
