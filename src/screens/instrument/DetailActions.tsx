@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { IconButton } from '@/components/base/IconButton';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
+import { useDeleteInstrument } from '@/hooks/instrument/useDeleteInstrument';
+import { useUpdateInstrument } from '@/hooks/instrument/useUpdateInstrument';
+import { useRunAction } from '@/hooks/useRunAction';
+import { useToast } from '@/hooks/useToast';
+import type { InstrumentSummary } from '@/types/instruments';
+import { pickSaleFields, UNSOLD_FIELDS } from '@/utils/instrument/sale';
+
+type DetailActionsProps = {
+  instrument: InstrumentSummary;
+  onUpdateValue: () => void;
+};
+
+/** The header's favorite button and menu. */
+export const DetailActions = ({
+  instrument,
+  onUpdateValue,
+}: DetailActionsProps): ReactNode => {
+  const { id: instrumentId, favorite } = instrument;
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const showToast = useToast();
+  const updateInstrument = useUpdateInstrument(instrumentId);
+  const deleteInstrument = useDeleteInstrument(instrument);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const openSaleEditor = () =>
+    navigation.navigate('SaleEditor', { instrumentId });
+
+  const undoSale = async () => {
+    await updateInstrument(UNSOLD_FIELDS);
+    showToast({
+      message: 'Back in your collection',
+      onUndo: () => updateInstrument(pickSaleFields(instrument)),
+    });
+  };
+
+  const ownedActions: SheetAction[] = [
+    { label: 'Update value', icon: 'chart-line', onPress: onUpdateValue },
+    { label: 'Mark sold', icon: 'tag-check-outline', onPress: openSaleEditor },
+  ];
+  const soldActions: SheetAction[] = [
+    { label: 'Edit sale', icon: 'tag-edit-outline', onPress: openSaleEditor },
+    { label: 'Undo sale', icon: 'undo', onPress: () => runAction(undoSale) },
+  ];
+  const menuActions: SheetAction[] = [
+    ...(instrument.status === 'sold' ? soldActions : ownedActions),
+    {
+      label: 'Duplicate',
+      icon: 'content-duplicate',
+      onPress: () =>
+        navigation.navigate('InstrumentEditor', {
+          mode: 'duplicate',
+          instrumentId,
+        }),
+    },
+    {
+      label: 'Delete',
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: () => runAction(deleteInstrument, 'Couldn’t delete. Try again.'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={favorite ? 'heart' : 'heart-outline'}
+        label={favorite ? 'Remove from favorites' : 'Add to favorites'}
+        color={favorite ? 'accent' : 'text'}
+        onPress={() =>
+          runAction(() => updateInstrument({ favorite: !favorite }))
+        }
+      />
+      <IconButton
+        icon="dots-horizontal"
+        label="More actions"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        visible={isMenuOpen}
+        title={instrument.name}
+        actions={menuActions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+};

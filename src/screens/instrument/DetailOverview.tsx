@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/components/base/Button';
+import { Typography } from '@/components/base/Typography';
+import { StarRating } from '@/components/controls/StarRating';
+import {
+  InstrumentBadges,
+  listInstrumentBadges,
+} from '@/components/records/InstrumentBadges';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme/theme';
+import type { InstrumentSummary } from '@/types/instruments';
+import { joinWithDots } from '@/utils/text';
+
+import { MoneyCard } from './MoneyCard';
+
+type DetailOverviewProps = { instrument: InstrumentSummary };
+
+export const DetailOverview = ({
+  instrument,
+}: DetailOverviewProps): ReactNode => {
+  const { id: instrumentId, brandName, year, type, model, rating } = instrument;
+  const navigation = useNavigation();
+  const today = useToday();
+
+  return (
+    <>
+      <View>
+        <View style={styles.captionRow}>
+          <Typography
+            variant="caption"
+            color="textMuted"
+            style={styles.caption}
+          >
+            {joinWithDots([brandName, year, type.name])}
+          </Typography>
+          <StarRating value={rating} size={16} />
+        </View>
+        <Typography role="heading" variant="title">
+          {model}
+        </Typography>
+      </View>
+      {listInstrumentBadges(instrument, today).length > 0 && (
+        <View style={styles.wrappingRow}>
+          <InstrumentBadges instrument={instrument} />
+        </View>
+      )}
+      <MoneyCard instrument={instrument} />
+      <View style={styles.wrappingRow}>
+        <Button
+          label="Edit"
+          icon="pencil-outline"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate('InstrumentEditor', {
+              mode: 'edit',
+              instrumentId,
+            })
+          }
+          style={styles.button}
+        />
+        <Button
+          label="Find similar"
+          icon="store-search-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate('FindSimilar', { instrumentId })}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  caption: { flex: 1 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '42%' },
+});

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+
+import { UpdateValueSheet } from '@/components/records/UpdateValueSheet';
+import type { InstrumentSummary } from '@/types/instruments';
+
+import { DetailActions } from './DetailActions';
+import { DetailLayout } from './DetailLayout';
+import { DetailOverview } from './DetailOverview';
+import { DetailTabs } from './DetailTabs';
+import { PhotoCarousel } from './gallery/PhotoCarousel';
+
+type InstrumentDetailProps = { instrument: InstrumentSummary };
+
+export const InstrumentDetail = ({
+  instrument,
+}: InstrumentDetailProps): ReactNode => {
+  const [photoIndex, setPhotoIndex] = useState(0);
+  const [isValueSheetOpen, setIsValueSheetOpen] = useState(false);
+  const openValueSheet = () => setIsValueSheetOpen(true);
+
+  return (
+    <>
+      <DetailLayout
+        title={instrument.model}
+        actions={
+          <DetailActions
+            instrument={instrument}
+            onUpdateValue={openValueSheet}
+          />
+        }
+        gallery={
+          <PhotoCarousel
+            instrument={instrument}
+            photoIndex={photoIndex}
+            onPhotoChange={setPhotoIndex}
+          />
+        }
+        overview={<DetailOverview instrument={instrument} />}
+      >
+        <DetailTabs instrument={instrument} onUpdateValue={openValueSheet} />
+      </DetailLayout>
+      <UpdateValueSheet
+        visible={isValueSheetOpen}
+        instrument={instrument}
+        onClose={() => setIsValueSheetOpen(false)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Typography } from '@/components/base/Typography';
+import { DateField } from '@/components/form/DateField';
+import { EditorContent } from '@/components/form/EditorContent';
+import { FieldRow } from '@/components/form/FieldRow';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MoneyField } from '@/components/form/MoneyField';
+import { ListRow } from '@/components/layout/ListRow';
+import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
+import { useUpdateInstrument } from '@/hooks/instrument/useUpdateInstrument';
+import { useInstrument } from '@/hooks/records/useInstrument';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useToast } from '@/hooks/useToast';
+import { useToday } from '@/hooks/useToday';
+import { useServices } from '@/store/ServicesContext';
+import type { InstrumentSummary } from '@/types/instruments';
+import type { StackRouteProps } from '@/types/navigation';
+import { createSaleFormSchema, pickSaleFields } from '@/utils/instrument/sale';
+
+import { MoneyCard } from './MoneyCard';
+
+type SaleFormProps = { instrument: InstrumentSummary };
+
+const SaleForm = ({ instrument }: SaleFormProps): ReactNode => {
+  const { purchaseDate, estimatedValueCents } = instrument;
+  const isSold = instrument.status === 'sold';
+  const { locale } = useServices();
+  const { formatMoney, formatMoneyInput } = useFormatters();
+  const today = useToday();
+  const showToast = useToast();
+  const updateInstrument = useUpdateInstrument(instrument.id);
+  const schema = createSaleFormSchema(locale.decimalSeparator, purchaseDate);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      soldPriceCents: formatMoneyInput(instrument.soldPriceCents),
+      soldDate: instrument.soldDate ?? today,
+    },
+  });
+  const { control } = form;
+  const draftSale = schema.safeParse(useWatch({ control })).data;
+
+  return (
+    <FormScreen
+      title={isSold ? 'Edit sale' : 'Mark sold'}
+      saveLabel={isSold ? 'Save' : 'Mark sold'}
+      form={form}
+      onSave={async sale => {
+        // Status, price and date are valid only together, so all three are written.
+        await updateInstrument(sale);
+        showToast({
+          message: isSold ? 'Sale saved' : 'Marked as sold',
+          onUndo: () => updateInstrument(pickSaleFields(instrument)),
+        });
+      }}
+    >
+      <ListRow
+        strong
+        title={instrument.name}
+        subtitle={
+          estimatedValueCents === null
+            ? instrument.type.name
+            : `Valued at ${formatMoney(estimatedValueCents)}`
+        }
+        leading={<InstrumentThumbnail instrument={instrument} />}
+      />
+      <FieldRow>
+        <MoneyField
+          autoFocus={!isSold}
+          control={control}
+          name="soldPriceCents"
+          label="Sold price"
+        />
+        <DateField
+          control={control}
+          name="soldDate"
+          label="Sold date"
+          maximumDate={today}
+        />
+      </FieldRow>
+      {draftSale && (
+        <MoneyCard
+          instrument={{ ...instrument, ...draftSale, soldDate: null }}
+        />
+      )}
+      <Typography variant="caption" color="textMuted">
+        A sold item leaves your totals. It keeps its photos and history under
+        the Sold filter.
+      </Typography>
+    </FormScreen>
+  );
+};
+
+export const SaleEditorScreen = ({
+  route,
+}: StackRouteProps<'SaleEditor'>): ReactNode => {
+  const instrumentQuery = useInstrument(route.params.instrumentId);
+
+  return (
+    <EditorContent query={instrumentQuery} recordName="instrument">
+      {instrument => <SaleForm instrument={instrument} />}
+    </EditorContent>
+  );
+};

@@ -1,0 +1,42 @@
+import type { Photo, PhotoDraft } from './photos';
+import type { Entity, LiveRecord, RecordData } from './records';
+
+/** The fields of a history entry that its editor sets. */
+export type EntryFields<E extends Entity> = Omit<
+  RecordData<E>,
+  'instrumentId' | 'createdAt'
+>;
+
+export type EntryEdit<Entry, Fields> = {
+  instrumentId: string;
+  /** The entry as it was when the editor opened; null for a new one. */
+  initial: Entry | null;
+  fields: Fields;
+};
+
+export type StringSet = LiveRecord<'string_set'>;
+export type CustomTuning = LiveRecord<'tuning'>;
+export type Pickup = LiveRecord<'pickup'>;
+export type Battery = LiveRecord<'battery'>;
+export type Valuation = LiveRecord<'valuation'>;
+export type Mod = LiveRecord<'customization'> & { photos: Photo[] };
+
+export type StringHistory = {
+  activeSet: StringSet | null;
+  /** Newest first. */
+  removedSets: (StringSet & { removedDate: string })[];
+};
+
+export type StringSetFields = Omit<EntryFields<'string_set'>, 'tuningId'> & {
+  /** The id of an existing tuning, or a custom tuning to create. */
+  tuning: string | RecordData<'tuning'>;
+};
+
+export type StringSetEdit = EntryEdit<StringSet, StringSetFields>;
+export type PickupEdit = EntryEdit<Pickup, EntryFields<'pickup'>>;
+export type BatteryEdit = EntryEdit<Battery, EntryFields<'battery'>>;
+
+export type ModFields = EntryFields<'customization'> & { photos: PhotoDraft[] };
+export type ModEdit = EntryEdit<Mod, ModFields>;
+
+export type StringSuggestions = { brands: string[]; gauges: string[] };

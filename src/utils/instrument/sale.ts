@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import type { Instrument } from '@/types/instruments';
+import { calendarDateSchema } from '@/types/records/fields';
+
+import { createRequiredMoneySchema } from '../fieldSchemas';
+
+type SaleFields = Pick<Instrument, 'status' | 'soldPriceCents' | 'soldDate'>;
+
+type SaleFormValues = { soldPriceCents: string; soldDate: string };
+
+export const UNSOLD_FIELDS: SaleFields = {
+  status: 'owned',
+  soldPriceCents: null,
+  soldDate: null,
+};
+
+export const pickSaleFields = ({
+  status,
+  soldPriceCents,
+  soldDate,
+}: Instrument): SaleFields => ({ status, soldPriceCents, soldDate });
+
+export const createSaleFormSchema = (
+  decimalSeparator: string,
+  purchaseDate: string | null,
+): z.ZodType<SaleFields, SaleFormValues> =>
+  z
+    .object({
+      soldPriceCents: createRequiredMoneySchema(
+        decimalSeparator,
+        'Enter the sold price',
+      ),
+      soldDate: calendarDateSchema.refine(
+        soldDate => purchaseDate === null || soldDate >= purchaseDate,
+        'Choose a date on or after the purchase date',
+      ),
+    })
+    .transform((sale): SaleFields => ({ status: 'sold', ...sale }));
