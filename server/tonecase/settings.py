@@ -19,7 +19,7 @@ class Settings(DatabaseSettings):
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)
-    smtp_sender: str
+    smtp_sender: str = Field(pattern=r"^.+@.+$")
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -36,7 +36,7 @@ class Signer:
     """Every use of `JWT_SECRET`."""
 
     def __init__(self, secret: str) -> None:
-        self._secret = secret
+        self._jwt_key = jwt.Key.load(secret, JWT_ALGORITHM)
         # A separate key, so that a stored HMAC of user input is never a valid JWT signature.
         self._hmac_key = hmac.digest(secret.encode(), b"stored values", "sha256")
 
@@ -44,12 +44,12 @@ class Signer:
         return hmac.digest(self._hmac_key, value.encode(), "sha256").hex()
 
     def encode_token(self, claims: Claims) -> str:
-        return jwt.encode(claims.model_dump(mode="json"), self._secret, JWT_ALGORITHM)
+        return jwt.encode(claims.model_dump(mode="json"), self._jwt_key, JWT_ALGORITHM)
 
     def decode_token(self, token: str, claims_type: type[ClaimsT], now: datetime) -> ClaimsT:
         try:
             # PyJWT reads the system clock, so `exp` is compared with `now` below.
-            payload = jwt.decode(token, self._secret, [JWT_ALGORITHM], {"verify_exp": False})
+            payload = jwt.decode(token, self._jwt_key, [JWT_ALGORITHM], {"verify_exp": False})
             claims = claims_type.model_validate(payload)
         except (jwt.InvalidTokenError, ValidationError) as error:
             raise UnauthorizedError("The token is invalid") from error
