@@ -1,5 +1,6 @@
 import type { Photo, PhotoDraft } from './photos';
 import type { Entity, LiveRecord, RecordData } from './records';
+import type { StringLayout, Tuning } from './tunings';
 
 /** The fields of a history entry that its editor sets. */
 export type EntryFields<E extends Entity> = Omit<
@@ -27,6 +28,8 @@ export type StringHistory = {
   removedSets: (StringSet & { removedDate: string })[];
 };
 
+export type Electronics = { pickups: Pickup[]; battery: Battery | null };
+
 export type StringSetFields = Omit<EntryFields<'string_set'>, 'tuningId'> & {
   /** The id of an existing tuning, or a custom tuning to create. */
   tuning: string | RecordData<'tuning'>;
@@ -40,3 +43,12 @@ export type ModFields = EntryFields<'customization'> & { photos: PhotoDraft[] };
 export type ModEdit = EntryEdit<Mod, ModFields>;
 
 export type StringSuggestions = { brands: string[]; gauges: string[] };
+
+export type StringSetEditorData = {
+  instrumentId: string;
+  layout: StringLayout;
+  tunings: Tuning[];
+  activeSet: StringSet | null;
+  /** Null when the editor creates a set. */
+  editedSet: StringSet | null;
+};

@@ -7,6 +7,11 @@ import { BUILT_IN_TUNINGS } from './builtInTunings';
 const NATURAL_NOTES = 'C D EF G A B';
 const ACCIDENTAL_SEMITONES: Record<string, number> = { '#': 1, b: -1 };
 
+export const CHROMATIC_SCALES = {
+  sharps: 'C C# D D# E F F# G G# A A# B'.split(' '),
+  flats: 'C Db D Eb E F Gb G Ab A Bb B'.split(' '),
+};
+
 /** Returns 0 for C to 11 for B, so that `D#` equals `Eb`. */
 export const getPitchClass = (note: string): number =>
   (NATURAL_NOTES.indexOf(note.charAt(0)) +

@@ -26,10 +26,9 @@ export const useDeleteInstrument = (
   );
 
   return async () => {
-    const presetCount = await countInstrumentPresets(
-      recordStore,
+    const presetCount = await countInstrumentPresets(recordStore, [
       instrument.id,
-    );
+    ]);
     const presetWarning =
       presetCount === 0
         ? ''

@@ -1,15 +1,15 @@
 import type { SqlReader } from '@/types/sql';
 
-import { queryRow } from '../database/sql';
+import { IN_JSON_ARRAY, queryRow } from '../database/sql';
 
 export const countInstrumentPresets = async (
   reader: SqlReader,
-  instrumentId: string,
+  instrumentIds: string[],
 ): Promise<number> => {
   const { presetCount } = await queryRow<{ presetCount: number }>(
     reader,
-    'SELECT count(*) AS presetCount FROM song_preset WHERE instrument_id = ?',
-    [instrumentId],
+    `SELECT count(*) AS presetCount FROM song_preset WHERE instrument_id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(instrumentIds)],
   );
   return presetCount;
 };

@@ -1,0 +1,83 @@
+import type { FileStorage } from '@/types/files';
+import type { Mod, ModEdit } from '@/types/history';
+import type { SqlReader } from '@/types/sql';
+import { pickChangedFields } from '@/utils/changes';
+import { groupByKey } from '@/utils/collections';
+import { createId } from '@/utils/ids';
+
+import { listRecords } from '../database/recordQueries';
+import {
+  deleteRecords,
+  saveRecord,
+  updateRecord,
+} from '../database/recordWrites';
+import { queryIds } from '../database/sql';
+import type { Transaction } from '../database/transaction';
+
+import { savePhotos } from './photos';
+
+/** Returns the instrument's customizations with their photos, newest first. */
+export const listMods = async (
+  reader: SqlReader,
+  instrumentId: string,
+): Promise<Mod[]> => {
+  const ofInstrument = {
+    where: 'instrument_id = ?',
+    parameters: [instrumentId],
+  };
+  const [customizations, photos] = await Promise.all([
+    listRecords(reader, 'customization', {
+      ...ofInstrument,
+      orderBy: 'date DESC, created_at DESC, id DESC',
+    }),
+    listRecords(reader, 'photo', ofInstrument),
+  ]);
+  const photosByMod = groupByKey(photos, photo => photo.customizationId);
+  return customizations.map(customization => ({
+    ...customization,
+    photos: photosByMod.get(customization.id) ?? [],
+  }));
+};
+
+export const saveMod = async (
+  transaction: Transaction,
+  fileStorage: FileStorage,
+  { instrumentId, initial, fields }: ModEdit,
+): Promise<void> => {
+  const { photos, ...data } = fields;
+  const id = initial?.id ?? createId();
+  if (initial === null) {
+    await saveRecord(transaction, 'customization', {
+      ...data,
+      id,
+      instrumentId,
+      createdAt: transaction.now,
+    });
+  } else {
+    await updateRecord(
+      transaction,
+      'customization',
+      id,
+      pickChangedFields(initial, data),
+    );
+  }
+  await savePhotos(transaction, fileStorage, {
+    instrumentId,
+    customizationId: id,
+    initialIds: initial?.photos.map(photo => photo.id) ?? [],
+    drafts: photos,
+  });
+};
+
+export const deleteMod = async (
+  transaction: Transaction,
+  { id, instrumentId }: Mod,
+): Promise<void> => {
+  const photoIds = await queryIds(
+    transaction,
+    'SELECT id FROM photo WHERE instrument_id = ? AND customization_id = ?',
+    [instrumentId, id],
+  );
+  await deleteRecords(transaction, 'photo', photoIds);
+  await deleteRecords(transaction, 'customization', [id]);
+};
