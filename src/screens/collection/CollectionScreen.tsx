@@ -1,69 +1,72 @@
 import type { ReactNode } from 'react';
 
-import { useWindowDimensions } from 'react-native';
-
-import { IconButton } from '@/components/base/IconButton';
-import { Stat } from '@/components/display/Stat';
 import { TabScreen } from '@/components/screen/TabScreen';
-import { EmptyState } from '@/components/states/EmptyState';
 import { QueryContent } from '@/components/states/QueryContent';
-import { useMatchTotals } from '@/hooks/collection/useMatchTotals';
+import { useCollectionCriteria } from '@/hooks/collection/useCollectionCriteria';
+import { useCollectionOverview } from '@/hooks/collection/useCollectionOverview';
 import { useSelection } from '@/hooks/collection/useSelection';
-import { useInstrumentSearch } from '@/hooks/records/useInstrumentSearch';
-import { useFormatters } from '@/hooks/useFormatters';
-import type { TabRouteProps } from '@/types/navigation';
-import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
+import type { CollectionOverview } from '@/types/collection';
 
-import { calculateColumnCount } from './list/columns';
-import { InstrumentList } from './list/InstrumentList';
+import { CollectionActions } from './CollectionActions';
+import { CollectionBrowser } from './CollectionBrowser';
+import { CollectionSkeleton } from './CollectionSkeleton';
 import { Onboarding } from './Onboarding';
+import { SelectionActions } from './selection/SelectionActions';
+import { SelectionToolbar } from './selection/SelectionToolbar';
 
-export const CollectionScreen = ({
-  navigation,
-}: TabRouteProps<'Collection'>): ReactNode => {
-  const { width, fontScale } = useWindowDimensions();
-  const { formatMoney } = useFormatters();
-  const search = useInstrumentSearch(DEFAULT_FILTER, DEFAULT_SORT);
-  const totalsQuery = useMatchTotals(DEFAULT_FILTER);
+type PopulatedCollectionProps = { overview: CollectionOverview };
+
+/** Holds the filter and the selection, so both are discarded when the last item is deleted. */
+const PopulatedCollection = ({
+  overview,
+}: PopulatedCollectionProps): ReactNode => {
+  const criteria = useCollectionCriteria();
   const selection = useSelection();
+  const selectedIds = selection.ids;
+
   return (
     <TabScreen
-      title="Collection"
+      title={selectedIds ? 'Select' : 'Collection'}
       scrollable={false}
       fullWidth
       actions={
-        <IconButton
-          icon="plus"
-          label="Add instrument"
-          variant="primary"
-          onPress={() =>
-            navigation.navigate('InstrumentEditor', { mode: 'create' })
-          }
-        />
+        selectedIds ? (
+          <SelectionActions selection={selection} filter={criteria.filter} />
+        ) : (
+          <CollectionActions
+            itemCount={overview.itemCount}
+            onStartSelection={() => selection.selectIds([])}
+          />
+        )
       }
     >
-      <QueryContent query={totalsQuery}>
-        {({ owned, sold }) =>
-          owned.itemCount + sold.itemCount === 0 ? (
-            <Onboarding />
-          ) : (
-            <InstrumentList
-              search={search}
-              scrollResetKey=""
-              layout="grid"
-              columnCount={calculateColumnCount('grid', width, fontScale)}
-              selection={selection}
-              header={
-                <Stat
-                  label="Total value"
-                  value={formatMoney(owned.valueCents)}
-                  variant="title"
-                />
-              }
-              emptyState={<EmptyState title="Everything is sold" />}
-            />
-          )
-        }
+      <CollectionBrowser
+        overview={overview}
+        criteria={criteria}
+        selection={selection}
+      />
+      {selectedIds && (
+        <SelectionToolbar
+          ids={[...selectedIds]}
+          filter={criteria.filter}
+          onDone={selection.endSelection}
+        />
+      )}
+    </TabScreen>
+  );
+};
+
+export const CollectionScreen = (): ReactNode => {
+  const overviewQuery = useCollectionOverview();
+  const overview = overviewQuery.data;
+
+  if (overview !== undefined && overview.itemCount > 0) {
+    return <PopulatedCollection overview={overview} />;
+  }
+  return (
+    <TabScreen title="Collection" scrollable={false} fullWidth>
+      <QueryContent query={overviewQuery} skeleton={<CollectionSkeleton />}>
+        {() => <Onboarding />}
       </QueryContent>
     </TabScreen>
   );

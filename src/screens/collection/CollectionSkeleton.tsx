@@ -4,39 +4,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { screenStyles } from '@/components/screen/screenStyles';
 import { Skeleton, SkeletonGroup } from '@/components/states/Skeleton';
+import { useCollectionLayout } from '@/hooks/collection/useCollectionLayout';
 import { radius, spacing } from '@/theme/theme';
 import type { CollectionLayout } from '@/types/preferences';
 
 const ROW_COUNT = 6;
 const ROW_HEIGHTS: Record<CollectionLayout, number> = { grid: 280, list: 76 };
 
-type CollectionSkeletonProps = {
-  layout: CollectionLayout;
-  columnCount: number;
-};
+export const CollectionSkeleton = (): ReactNode => {
+  const { layout, columnCount } = useCollectionLayout();
 
-export const CollectionSkeleton = ({
-  layout,
-  columnCount,
-}: CollectionSkeletonProps): ReactNode => (
-  <SkeletonGroup style={[screenStyles.scrollContent, styles.clipped]}>
-    <Skeleton width={180} height={54} />
-    <Skeleton height={46} borderRadius={radius.control} />
-    <Skeleton width={260} height={36} borderRadius={radius.full} />
-    {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
-      <View key={rowIndex} style={styles.row}>
-        {Array.from({ length: columnCount }, (_, columnIndex) => (
-          <Skeleton
-            key={columnIndex}
-            height={ROW_HEIGHTS[layout]}
-            borderRadius={radius.card}
-            style={screenStyles.fill}
-          />
-        ))}
-      </View>
-    ))}
-  </SkeletonGroup>
-);
+  return (
+    <SkeletonGroup style={[screenStyles.scrollContent, styles.clipped]}>
+      <Skeleton width={180} height={54} />
+      <Skeleton height={46} borderRadius={radius.control} />
+      <Skeleton width={260} height={36} borderRadius={radius.full} />
+      {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <Skeleton
+              key={columnIndex}
+              height={ROW_HEIGHTS[layout]}
+              borderRadius={radius.card}
+              style={screenStyles.fill}
+            />
+          ))}
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+};
 
 const styles = StyleSheet.create({
   clipped: { flex: 1, overflow: 'hidden' },

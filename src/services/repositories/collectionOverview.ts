@@ -17,6 +17,9 @@ type TypeCountRow = Pick<Instrument, 'typeId' | 'status'> & {
   itemCount: number;
 };
 
+const sumItemCounts = (rows: TypeCountRow[]): number =>
+  rows.reduce((sum, row) => sum + row.itemCount, 0);
+
 const hasOwnedInstrumentIn = async (
   reader: SqlReader,
   view: 'active_loan' | 'active_missing_report',
@@ -41,19 +44,20 @@ export const getCollectionOverview = async (
     hasOwnedInstrumentIn(reader, 'active_loan'),
     hasOwnedInstrumentIn(reader, 'active_missing_report'),
   ]);
+  const collator = new Intl.Collator();
   const typesById = indexById(types);
-  const countItems = (status: Instrument['status']) =>
-    rows
-      .filter(row => row.status === status)
-      .reduce((sum, row) => sum + row.itemCount, 0);
 
   return {
-    ownedCount: countItems('owned'),
-    soldCount: countItems('sold'),
-    usedTypes: rows.map(({ typeId, status }) => ({
-      type: typesById.get(typeId) ?? OTHER_TYPE,
-      status,
-    })),
+    itemCount: sumItemCounts(rows),
+    ownedCount: sumItemCounts(rows.filter(row => row.status === 'owned')),
+    usedTypes: rows
+      .map(({ typeId, ...row }) => ({
+        ...row,
+        type: typesById.get(typeId) ?? OTHER_TYPE,
+      }))
+      .sort((first, second) =>
+        collator.compare(first.type.name, second.type.name),
+      ),
     hasItemsOnLoan,
     hasMissingItems,
   };
@@ -68,7 +72,7 @@ const calculateStatusTotals = async (
     reader,
     `SELECT count(*) AS itemCount,
             total(value_cents) AS valueCents,
-            sum(value_cents - purchase_price_cents) AS gainCents
+            total(value_cents - purchase_price_cents) AS gainCents
      FROM instrument WHERE ${condition.sql}`,
     condition.parameters,
   );

@@ -26,7 +26,7 @@ const SORT_EXPRESSIONS: Record<InstrumentSort['field'], string> = {
   rating: 'nullif(instrument.rating, 0)',
 };
 
-/** Instruments that lack the sorted field come last in both directions. */
+/** Instruments that lack the sorted field come last in both directions. Ties go by name. */
 export const searchInstrumentIds = async (
   reader: SqlReader,
   { filter, sort, page = ALL_ROWS }: InstrumentSearch,
@@ -38,7 +38,8 @@ export const searchInstrumentIds = async (
     `SELECT instrument.id FROM instrument
      LEFT JOIN brand ON brand.id = instrument.brand_id AND brand.deleted = 0
      WHERE ${condition.sql}
-     ORDER BY ${SORT_EXPRESSIONS[sort.field]} ${direction} NULLS LAST, instrument.id
+     ORDER BY ${SORT_EXPRESSIONS[sort.field]} ${direction} NULLS LAST,
+              ${SORT_EXPRESSIONS.name}, instrument.id
      LIMIT ? OFFSET ?`,
     [...condition.parameters, page.limit, page.offset],
   );

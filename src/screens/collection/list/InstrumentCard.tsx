@@ -12,7 +12,7 @@ import type { Theme } from '@/theme/theme';
 import type { Instrument } from '@/types/instruments';
 import { getInstrumentValueCents } from '@/utils/gain';
 
-import { CELL_MARGIN } from './columns';
+import { CELL_MARGIN } from './listMetrics';
 import { FavoriteToggle } from './FavoriteToggle';
 import { InstrumentTitle } from './InstrumentTitle';
 import {

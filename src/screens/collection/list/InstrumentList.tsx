@@ -15,14 +15,14 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 
+import { useCollectionLayout } from '@/hooks/collection/useCollectionLayout';
 import type { Selection } from '@/hooks/collection/useSelection';
 import { useToggleFavorite } from '@/hooks/collection/useToggleFavorite';
 import type { InstrumentSearchResult } from '@/hooks/records/useInstrumentSearch';
 import { spacing } from '@/theme/theme';
 import type { InstrumentSummary } from '@/types/instruments';
-import type { CollectionLayout } from '@/types/preferences';
 
-import { CELL_MARGIN, LIST_PADDING } from './columns';
+import { CELL_MARGIN, LIST_PADDING } from './listMetrics';
 import { InstrumentCard } from './InstrumentCard';
 import { InstrumentRow } from './InstrumentRow';
 
@@ -30,8 +30,6 @@ type InstrumentListProps = {
   search: InstrumentSearchResult;
   /** The list scrolls to the top when this changes. */
   scrollResetKey: string;
-  layout: CollectionLayout;
-  columnCount: number;
   selection: Selection;
   header: ReactElement;
   emptyState: ReactElement;
@@ -40,13 +38,12 @@ type InstrumentListProps = {
 export const InstrumentList = ({
   search: { data: instruments = [], pagingProps },
   scrollResetKey,
-  layout,
-  columnCount,
   selection,
   header,
   emptyState,
 }: InstrumentListProps): ReactNode => {
   const navigation = useNavigation();
+  const { layout, columnCount } = useCollectionLayout();
   const toggleFavorite = useToggleFavorite();
   const listRef = useRef<FlashListRef<InstrumentSummary>>(null);
   useScrollToTop(listRef);

@@ -15,7 +15,7 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
 import { calculateInstrumentGain, getInstrumentValueCents } from '@/utils/gain';
 
-import { CELL_MARGIN } from './columns';
+import { CELL_MARGIN } from './listMetrics';
 import { InstrumentTitle } from './InstrumentTitle';
 import {
   InstrumentTouchable,

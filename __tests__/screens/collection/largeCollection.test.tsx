@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import * as instrumentImage from '@/components/records/InstrumentImage';
+import { updateInstrument } from '@/services/repositories/instruments';
+import * as instrumentSummaries from '@/services/repositories/instrumentSummaries';
+
+import { renderCollection } from '../../support/collection';
+
+/** FlashList's Jest setup gives every row this height. */
+const ROW_HEIGHT = 100;
+const COLUMN_COUNT = 2;
+const SCROLL_STEP_ITEM_COUNT = 20;
+
+const formatModel = (index: number) => `Unit ${String(index).padStart(3, '0')}`;
+
+const renderUnits = (count: number) =>
+  renderCollection(
+    Array.from({ length: count }, (_, index) => ({
+      id: `unit-${index}`,
+      typeId: 'other',
+      model: formatModel(index),
+    })),
+  );
+
+const jumpToIndex = (index: number) =>
+  fireEvent.scroll(screen.getByTestId('instrument-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: (index / COLUMN_COUNT) * ROW_HEIGHT },
+      contentSize: { width: 400, height: 100_000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+
+const scrollDownToIndex = async (endIndex: number) => {
+  for (let index = 0; index <= endIndex; index += SCROLL_STEP_ITEM_COUNT) {
+    jumpToIndex(index);
+    await screen.findByText(formatModel(index + 16));
+  }
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+it('renders one card again for one favorite', async () => {
+  const imageSpy = jest.spyOn(instrumentImage, 'InstrumentImage');
+  const { user } = await renderUnits(8);
+  await screen.findByText('Unit 007');
+  imageSpy.mockClear();
+
+  await user.press(screen.getByLabelText('Favorite Unit 003'));
+
+  await screen.findByRole('checkbox', {
+    name: 'Favorite Unit 003',
+    checked: true,
+  });
+  expect(imageSpy.mock.calls.map(([props]) => props.instrument.model)).toEqual([
+    'Unit 003',
+  ]);
+});
+
+it('loads further pages as the list scrolls', async () => {
+  await renderUnits(100);
+
+  await scrollDownToIndex(60);
+
+  expect(screen.getByText('Unit 070')).toBeOnTheScreen();
+});
+
+it('refreshes only the pages near the viewport after an edit', async () => {
+  const { user } = await renderUnits(300);
+  await scrollDownToIndex(120);
+  const readSpy = jest.spyOn(instrumentSummaries, 'listInstrumentSummaries');
+
+  await user.press(screen.getByLabelText('Favorite Unit 125'));
+
+  await screen.findByRole('checkbox', {
+    name: 'Favorite Unit 125',
+    checked: true,
+  });
+  expect(readSpy.mock.lastCall?.[1]).toHaveLength(96);
+});
+
+it('shows an edit to a distant row after scrolling back to it', async () => {
+  const { services } = await renderUnits(200);
+  await scrollDownToIndex(80);
+  await act(() =>
+    services.recordStore.write(transaction =>
+      updateInstrument(transaction, 'unit-0', { year: 1999 }),
+    ),
+  );
+
+  jumpToIndex(0);
+
+  expect(await screen.findByLabelText('Unit 000, 1999')).toBeOnTheScreen();
+});

@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { searchInstrumentIds } from '@/services/repositories/instrumentSearch';
+import { INSTRUMENT_SUMMARY_TABLES } from '@/services/repositories/instrumentSummaries';
+import type { InstrumentFilter } from '@/types/instruments';
+import { DEFAULT_SORT } from '@/utils/instruments';
+
+/** The ids of every match, including those that the list has not loaded. */
+export const useMatchingIds = (
+  filter: InstrumentFilter,
+): UseQueryResult<string[]> =>
+  useRecordQuery({
+    queryKey: ['matchingIds', filter],
+    tables: INSTRUMENT_SUMMARY_TABLES,
+    read: reader => searchInstrumentIds(reader, { filter, sort: DEFAULT_SORT }),
+  });

@@ -1,0 +1,80 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+
+import { hashKey } from '@tanstack/react-query';
+
+import { ErrorState } from '@/components/states/ErrorState';
+import type { CollectionCriteria } from '@/hooks/collection/useCollectionCriteria';
+import { useFacets } from '@/hooks/collection/useFacets';
+import { useMatchTotals } from '@/hooks/collection/useMatchTotals';
+import type { Selection } from '@/hooks/collection/useSelection';
+import { useInstrumentSearch } from '@/hooks/records/useInstrumentSearch';
+import type { CollectionOverview } from '@/types/collection';
+import { countMatches } from '@/utils/collection/filters';
+
+import { CollectionSkeleton } from './CollectionSkeleton';
+import { FilterBar } from './filter/FilterBar';
+import { FilterSheet } from './filter/FilterSheet';
+import { InstrumentList } from './list/InstrumentList';
+import { NoMatches } from './NoMatches';
+import { TotalsHeader } from './summary/TotalsHeader';
+
+type CollectionBrowserProps = {
+  overview: CollectionOverview;
+  criteria: CollectionCriteria;
+  selection: Selection;
+};
+
+export const CollectionBrowser = ({
+  overview,
+  criteria,
+  selection,
+}: CollectionBrowserProps): ReactNode => {
+  // Deferring lets a keystroke paint before its search starts.
+  const filter = useDeferredValue(criteria.filter);
+  const search = useInstrumentSearch(filter, criteria.sort);
+  const totalsQuery = useMatchTotals(filter);
+  const facets = useFacets(overview);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const totals = totalsQuery.data;
+
+  if (search.isError || totalsQuery.isError) {
+    return (
+      <ErrorState
+        onRetry={() => {
+          search.refetch();
+          totalsQuery.refetch();
+        }}
+      />
+    );
+  }
+  if (search.data === undefined || totals === undefined) {
+    return <CollectionSkeleton />;
+  }
+
+  const filterProps = { criteria, overview, facets };
+  return (
+    <>
+      <InstrumentList
+        search={search}
+        scrollResetKey={hashKey([filter, criteria.sort])}
+        selection={selection}
+        header={
+          <>
+            <TotalsHeader totals={totals} overview={overview} />
+            <FilterBar
+              {...filterProps}
+              onOpenSheet={() => setIsSheetVisible(true)}
+            />
+          </>
+        }
+        emptyState={<NoMatches totals={totals} criteria={criteria} />}
+      />
+      <FilterSheet
+        {...filterProps}
+        visible={isSheetVisible}
+        matchCount={countMatches(totals)}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+};

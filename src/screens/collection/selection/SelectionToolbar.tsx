@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { useBulkDelete } from '@/hooks/collection/useBulkDelete';
+import { useBulkEdit } from '@/hooks/collection/useBulkEdit';
+import { useSelectionSummary } from '@/hooks/collection/useSelectionSummary';
+import { useRunAction } from '@/hooks/useRunAction';
+import type { BulkEdit } from '@/types/collection';
+import type { InstrumentFilter } from '@/types/instruments';
+
+import { BulkEditSheets, type BulkEditSheetName } from './BulkEditSheets';
+import { SelectionCount } from './SelectionCount';
+import { ToolbarButton, type ToolbarAction } from './ToolbarButton';
+import { ToolbarFrame } from './ToolbarFrame';
+
+type SelectionToolbarProps = {
+  ids: string[];
+  filter: InstrumentFilter;
+  /** Called after an action succeeds. A failed or cancelled one keeps the selection. */
+  onDone: () => void;
+};
+
+export const SelectionToolbar = ({
+  ids,
+  filter,
+  onDone,
+}: SelectionToolbarProps): ReactNode => {
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const [isWriting, setIsWriting] = useState(false);
+  const editSelection = useBulkEdit(ids);
+  const deleteSelection = useBulkDelete(ids);
+  const { areAllFavorites = false, tagNames = [] } =
+    useSelectionSummary(ids).data ?? {};
+  const [sheet, setSheet] = useState<BulkEditSheetName | null>(null);
+
+  const runWrite = (write: () => Promise<void>) => {
+    setIsWriting(true);
+    runAction(() =>
+      write()
+        .then(onDone)
+        .finally(() => setIsWriting(false)),
+    );
+  };
+  const runEdit = (edit: BulkEdit) => runWrite(() => editSelection(edit));
+
+  const actions: ToolbarAction[] = [
+    {
+      label: 'Move',
+      icon: 'map-marker-outline',
+      onPress: () => setSheet('move'),
+    },
+    {
+      label: 'Tag',
+      icon: 'tag-multiple-outline',
+      onPress: () => setSheet(tagNames.length > 0 ? 'tags' : 'addTag'),
+    },
+    {
+      label: areAllFavorites ? 'Unfavorite' : 'Favorite',
+      icon: areAllFavorites ? 'heart-off-outline' : 'heart-outline',
+      onPress: () =>
+        runEdit({ kind: 'setFavorite', favorite: !areAllFavorites }),
+    },
+    {
+      label: 'Report',
+      icon: 'file-document-outline',
+      onPress: () => navigation.navigate('Report', { instrumentIds: ids }),
+    },
+    {
+      label: 'Delete',
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: () => runWrite(deleteSelection),
+    },
+  ];
+
+  return (
+    <ToolbarFrame>
+      <SelectionCount ids={ids} filter={filter} />
+      <View role="toolbar" aria-label="Selected items" style={styles.buttons}>
+        {actions.map(action => (
+          <ToolbarButton
+            key={action.label}
+            {...action}
+            disabled={ids.length === 0 || isWriting}
+          />
+        ))}
+      </View>
+      <BulkEditSheets
+        visibleSheet={sheet}
+        removableTagNames={tagNames}
+        onChangeSheet={setSheet}
+        onEdit={runEdit}
+      />
+    </ToolbarFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    width: '100%',
+    maxWidth: 440,
+  },
+});
