@@ -11,6 +11,8 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 
+import { createId } from '@/utils/ids';
+
 import type { DragProps } from './DragHandle';
 import { usePendingOrder } from './usePendingOrder';
 
@@ -60,9 +62,16 @@ export const ReorderableList = <Item,>({
   contentContainerStyle,
 }: ReorderableListProps<Item>): ReactNode => {
   const { orderedItems, saveOrder } = usePendingOrder(items, getKey, onReorder);
-  // Part of each key: a cell that is not remounted keeps its drag offset for one more frame.
-  const [dropCount, setDropCount] = useState(0);
+  const [cellKeys, setCellKeys] = useState<Record<string, string>>({});
   const lastIndex = orderedItems.length - 1;
+
+  const getCellKey = (item: Item) => cellKeys[getKey(item)] ?? getKey(item);
+
+  // A moved cell that stays mounted keeps its drag offset for one frame after the drop.
+  const remountCells = (movedItems: Item[]) => {
+    const newKeys = movedItems.map(item => [getKey(item), createId()] as const);
+    setCellKeys({ ...cellKeys, ...Object.fromEntries(newKeys) });
+  };
 
   const moveItem = (item: Item, targetIndex: number) => {
     const reorderedItems: Item[] = orderedItems.filter(other => other !== item);
@@ -101,15 +110,16 @@ export const ReorderableList = <Item,>({
   return (
     <DraggableFlatList
       data={orderedItems}
-      keyExtractor={item => `${getKey(item)}:${dropCount}`}
+      keyExtractor={getCellKey}
       renderItem={renderCell}
       onDragEnd={({ data, from, to }) => {
         if (from !== to) {
-          setDropCount(dropCount + 1);
+          remountCells(data.slice(Math.min(from, to), Math.max(from, to) + 1));
           void saveOrder(data);
         }
       }}
       horizontal={horizontal}
+      testID={horizontal ? 'reorderable-row' : 'reorderable-column'}
       scrollEnabled={scrollEnabled}
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_ANIMATION}
