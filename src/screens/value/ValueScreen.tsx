@@ -1,10 +1,44 @@
 import type { ReactNode } from 'react';
 
+import { IconButton } from '@/components/base/IconButton';
 import { TabScreen } from '@/components/screen/TabScreen';
-import { EmptyState } from '@/components/states/EmptyState';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useValueOverview } from '@/hooks/value/useValueOverview';
+import type { TabRouteProps } from '@/types/navigation';
 
-export const ValueScreen = (): ReactNode => (
-  <TabScreen title="Value">
-    <EmptyState icon="chart-line" title="Add values to see totals" />
-  </TabScreen>
-);
+import { NoValues } from './NoValues';
+import { ValueDashboard } from './ValueDashboard';
+import { ValueSkeleton } from './ValueSkeleton';
+
+export const ValueScreen = ({
+  navigation,
+}: TabRouteProps<'Value'>): ReactNode => {
+  const overviewQuery = useValueOverview();
+  const hasItems = (overviewQuery.data?.totals.itemCount ?? 0) > 0;
+
+  return (
+    <TabScreen
+      fullWidth
+      title="Value"
+      actions={
+        hasItems && (
+          <IconButton
+            icon="file-document-outline"
+            label="Insurance report"
+            onPress={() => navigation.navigate('Report')}
+          />
+        )
+      }
+    >
+      <QueryContent query={overviewQuery} skeleton={<ValueSkeleton />}>
+        {overview =>
+          overview.totals.valuedItemCount > 0 ? (
+            <ValueDashboard overview={overview} />
+          ) : (
+            <NoValues overview={overview} />
+          )
+        }
+      </QueryContent>
+    </TabScreen>
+  );
+};

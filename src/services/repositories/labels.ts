@@ -1,3 +1,4 @@
+import { DuplicateNameError } from '@/types/errors';
 import type { Label, LabelEntity } from '@/types/instruments';
 import type { SqlReader } from '@/types/sql';
 import { groupByKey } from '@/utils/collections';
@@ -8,20 +9,49 @@ import { listRecords } from '../database/recordQueries';
 import { saveRecords } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
 
+/** Returns one label per name, in the order of `records`. */
+export const mergeEqualNames = (
+  records: Pick<Label, 'id' | 'name'>[],
+): Label[] =>
+  [...groupByKey(records, record => getNameKey(record.name)).values()].map(
+    group => ({
+      id: group[0].id,
+      ids: group.map(record => record.id),
+      name: group[0].name,
+    }),
+  );
+
 /** Returns one label per name, in alphabetical order. */
 export const listLabels = async (
   reader: SqlReader,
   entity: LabelEntity,
-): Promise<Label[]> => {
-  const records = await listRecords(reader, entity, {
-    orderBy: 'search_text, id',
-  });
-  const groups = groupByKey(records, record => getNameKey(record.name));
-  return [...groups.values()].map(group => ({
-    id: group[0].id,
-    ids: group.map(record => record.id),
-    name: group[0].name,
-  }));
+): Promise<Label[]> =>
+  mergeEqualNames(
+    await listRecords(reader, entity, { orderBy: 'search_text, id' }),
+  );
+
+/**
+ * Creates, renames or undeletes every record in `ids`.
+ * Throws `DuplicateNameError` when another label has `name`.
+ */
+export const saveLabel = async (
+  transaction: Transaction,
+  entity: LabelEntity,
+  { ids, name }: Pick<Label, 'ids' | 'name'>,
+): Promise<void> => {
+  const labels = await listLabels(transaction, entity);
+  const nameKey = getNameKey(name);
+  const existingLabel = labels.find(
+    label => getNameKey(label.name) === nameKey,
+  );
+  if (existingLabel && !existingLabel.ids.some(id => ids.includes(id))) {
+    throw new DuplicateNameError(entity, name);
+  }
+  await saveRecords(
+    transaction,
+    entity,
+    ids.map(id => ({ id, name })),
+  );
 };
 
 /** Creates the labels in `names` that do not exist, and returns a lookup from name to id. */

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { screenStyles } from '@/components/screen/screenStyles';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useOpenCollection } from '@/hooks/useOpenCollection';
+import type { Artwork } from '@/types/illustrations';
+import type { ValueOverview } from '@/types/value';
+
+import { SalesSection } from './SalesSection';
+
+const ARTWORK: Artwork = {
+  illustration: 'electric-guitar-single-cut',
+  tint: '#D8962F',
+};
+
+type NoValuesProps = { overview: ValueOverview };
+
+export const NoValues = ({
+  overview: { totals, sales },
+}: NoValuesProps): ReactNode => {
+  const navigation = useNavigation();
+  const openCollection = useOpenCollection();
+  const action =
+    totals.itemCount > 0
+      ? { label: 'Open your collection', onPress: () => openCollection({}) }
+      : {
+          label: 'Add an instrument',
+          onPress: () =>
+            navigation.navigate('InstrumentEditor', { mode: 'create' }),
+        };
+
+  return (
+    <>
+      <EmptyState
+        artwork={ARTWORK}
+        title="Add values to see totals"
+        message="Enter what you paid or what it’s worth, and follow your gear month by month."
+        action={action}
+      />
+      <View style={screenStyles.capped}>
+        <SalesSection sales={sales} />
+      </View>
+    </>
+  );
+};

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { Touchable } from '@/components/base/Touchable';
+import { Typography } from '@/components/base/Typography';
+import { GainText } from '@/components/display/GainText';
+import { RowGroup } from '@/components/layout/RowGroup';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
+import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme/theme';
+import type { InstrumentSummary } from '@/types/instruments';
+import { calculateInstrumentGain } from '@/utils/gain';
+import { joinWithDots } from '@/utils/text';
+
+type RankingRowProps = { instrument: InstrumentSummary };
+
+const RankingRow = ({ instrument }: RankingRowProps): ReactNode => {
+  const navigation = useNavigation();
+  const { formatSignedMoney } = useFormatters();
+  const gain = calculateInstrumentGain(instrument);
+  if (gain === null) {
+    return null;
+  }
+
+  return (
+    <Touchable
+      aria-label={`${instrument.name}, ${formatSignedMoney(gain.amountCents)}`}
+      onPress={() =>
+        navigation.navigate('InstrumentDetail', { instrumentId: instrument.id })
+      }
+      style={styles.row}
+    >
+      <InstrumentThumbnail instrument={instrument} width={44} />
+      <View style={styles.names}>
+        <Typography variant="caption" color="textMuted" numberOfLines={1}>
+          {joinWithDots([
+            instrument.brandName ?? instrument.type.name,
+            instrument.year,
+          ])}
+        </Typography>
+        <Typography variant="bodyStrong" numberOfLines={2}>
+          {instrument.model}
+        </Typography>
+      </View>
+      <View style={styles.amounts}>
+        <GainText cents={gain.amountCents} align="right" />
+        <GainText percent={gain.percent} variant="caption" align="right" />
+      </View>
+    </Touchable>
+  );
+};
+
+type RankingSectionProps = { title: string; instruments: InstrumentSummary[] };
+
+export const RankingSection = ({
+  title,
+  instruments,
+}: RankingSectionProps): ReactNode =>
+  instruments.length > 0 && (
+    <>
+      <SectionHeader title={title} />
+      <RowGroup>
+        {instruments.map(instrument => (
+          <RankingRow key={instrument.id} instrument={instrument} />
+        ))}
+      </RowGroup>
+    </>
+  );
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  names: { flex: 1 },
+  amounts: { maxWidth: '50%' },
+});
