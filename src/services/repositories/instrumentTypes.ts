@@ -1,13 +1,22 @@
 import { DuplicateNameError } from '@/types/errors';
 import type { InstrumentType } from '@/types/instruments';
 import type { LiveRecord } from '@/types/records';
+import type { WithUsage } from '@/types/settings';
 import type { SqlReader } from '@/types/sql';
 import { BUILT_IN_TYPES, defineType } from '@/utils/builtInTypes';
 import { getNameKey } from '@/utils/searchText';
+import { isInUse } from '@/utils/settings/usage';
 
 import { listRecords } from '../database/recordQueries';
-import { saveRecord } from '../database/recordWrites';
+import {
+  deleteRecords,
+  saveRecord,
+  updateRecords,
+} from '../database/recordWrites';
+import { queryIds } from '../database/sql';
 import type { Transaction } from '../database/transaction';
+
+import { addUsageCounts } from './usageCounts';
 
 type CustomType = LiveRecord<'instrument_type'>;
 
@@ -53,4 +62,49 @@ export const saveCustomType = async (
   }
   await saveRecord(transaction, 'instrument_type', record);
   return toInstrumentType(record);
+};
+
+export const listCustomTypesWithUsage = async (
+  reader: SqlReader,
+): Promise<WithUsage<InstrumentType>[]> => {
+  const types = await listInstrumentTypes(reader);
+  return addUsageCounts(
+    reader,
+    'instrument_type',
+    types.filter(type => type.isCustom),
+  );
+};
+
+/** Throws while an instrument or a wishlist item has the type. */
+export const deleteCustomType = async (
+  transaction: Transaction,
+  typeId: string,
+): Promise<void> => {
+  const usages = await addUsageCounts(transaction, 'instrument_type', [
+    { id: typeId },
+  ]);
+  if (usages.some(isInUse)) {
+    throw new Error(`typeId "${typeId}" is still referenced`);
+  }
+  await deleteRecords(transaction, 'instrument_type', [typeId]);
+};
+
+export type TypeReplacement = { typeId: string; replacementTypeId: string };
+
+/** Reassigns the instruments and wishlist items of a custom type, then deletes it. */
+export const replaceCustomType = async (
+  transaction: Transaction,
+  { typeId, replacementTypeId }: TypeReplacement,
+): Promise<void> => {
+  for (const entity of ['instrument', 'wishlist_item'] as const) {
+    const ids = await queryIds(
+      transaction,
+      `SELECT id FROM ${entity} WHERE type_id = ?`,
+      [typeId],
+    );
+    await updateRecords(transaction, entity, ids, () => ({
+      typeId: replacementTypeId,
+    }));
+  }
+  await deleteCustomType(transaction, typeId);
 };

@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  useRecordMutation,
+  type RecordMutation,
+} from '@/hooks/useRecordMutation';
+import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { deleteRecords } from '@/services/database/recordWrites';
+import { listLabels, saveLabel } from '@/services/repositories/labels';
+import { addUsageCounts } from '@/services/repositories/usageCounts';
+import type { Label, LabelEntity } from '@/types/instruments';
+import type { WithUsage } from '@/types/settings';
+
+type LabelManager = {
+  labelsQuery: UseQueryResult<WithUsage<Label>[]>;
+  saveLabel: RecordMutation<Pick<Label, 'ids' | 'name'>>;
+  /** References to a deleted label read as empty, so saving it again restores them. */
+  deleteLabel: RecordMutation<Label>;
+};
+
+export const useLabelManager = (entity: LabelEntity): LabelManager => ({
+  labelsQuery: useRecordQuery({
+    queryKey: ['labelUsage', entity],
+    tables: [entity, 'instrument', 'wishlist_item'],
+    read: async reader =>
+      addUsageCounts(reader, entity, await listLabels(reader, entity)),
+  }),
+  saveLabel: useRecordMutation((transaction, label) =>
+    saveLabel(transaction, entity, label),
+  ),
+  deleteLabel: useRecordMutation((transaction, label) =>
+    deleteRecords(transaction, entity, label.ids),
+  ),
+});

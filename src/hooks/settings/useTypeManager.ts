@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  useRecordMutation,
+  type RecordMutation,
+} from '@/hooks/useRecordMutation';
+import { useRecordQuery } from '@/hooks/useRecordQuery';
+import {
+  deleteCustomType,
+  listCustomTypesWithUsage,
+  replaceCustomType,
+  type TypeReplacement,
+} from '@/services/repositories/instrumentTypes';
+import type { InstrumentType } from '@/types/instruments';
+import type { WithUsage } from '@/types/settings';
+
+type TypeManager = {
+  typesQuery: UseQueryResult<WithUsage<InstrumentType>[]>;
+  deleteType: RecordMutation<string>;
+  replaceType: RecordMutation<TypeReplacement>;
+};
+
+export const useTypeManager = (): TypeManager => ({
+  typesQuery: useRecordQuery({
+    queryKey: ['customTypeUsage'],
+    tables: ['instrument_type', 'instrument', 'wishlist_item'],
+    read: listCustomTypesWithUsage,
+  }),
+  deleteType: useRecordMutation(deleteCustomType),
+  replaceType: useRecordMutation(replaceCustomType),
+});

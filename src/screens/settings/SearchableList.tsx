@@ -1,0 +1,108 @@
+import { useRef, useState, type ReactNode } from 'react';
+
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SearchField } from '@/components/controls/SearchField';
+import { Divider } from '@/components/layout/Divider';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import type { Theme } from '@/theme/theme';
+import { matchesSearchText } from '@/utils/searchText';
+
+const MAX_ITEM_COUNT_WITHOUT_SEARCH = 8;
+
+type SearchableListProps<Item> = {
+  items: Item[];
+  searchPlaceholder: string;
+  getKey: (item: Item) => string;
+  getSearchText: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+};
+
+/** A virtualized list that looks like a `RowGroup`. */
+export const SearchableList = <Item,>({
+  items,
+  searchPlaceholder,
+  getKey,
+  getSearchText,
+  renderRow,
+}: SearchableListProps<Item>): ReactNode => {
+  const styles = useThemedStyles(createStyles);
+  const listRef = useRef<FlatList<Item>>(null);
+  const [searchText, setSearchText] = useState('');
+  const matches =
+    searchText === ''
+      ? items
+      : items.filter(item =>
+          matchesSearchText(getSearchText(item), searchText),
+        );
+
+  const changeSearchText = (text: string) => {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  return (
+    <>
+      {(items.length > MAX_ITEM_COUNT_WITHOUT_SEARCH || searchText !== '') && (
+        <SearchField
+          value={searchText}
+          onChangeText={changeSearchText}
+          placeholder={searchPlaceholder}
+          style={styles.searchField}
+        />
+      )}
+      <FlatList
+        ref={listRef}
+        data={matches}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.row,
+              index === 0 && styles.firstRow,
+              index === matches.length - 1 && styles.lastRow,
+            ]}
+          >
+            {index > 0 && <Divider />}
+            {renderRow(item)}
+          </View>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="No matches"
+            message="Check the spelling, or try fewer words."
+          />
+        }
+        initialNumToRender={16}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+};
+
+const createStyles = ({ colors, radius, spacing }: Theme) =>
+  StyleSheet.create({
+    searchField: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+    content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+    row: {
+      paddingHorizontal: spacing.lg,
+      borderLeftWidth: 1,
+      borderRightWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.surface,
+    },
+    firstRow: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    },
+    lastRow: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
+  });
