@@ -20,7 +20,7 @@ type LabelSheetProps = SheetProps & {
   multiple?: boolean;
   /** Receives a stored name or a new one. The sheet writes nothing. */
   onSelect: (name: string) => void;
-  onClear: () => void;
+  onClear?: () => void;
 };
 
 export const LabelSheet = ({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/base/Button';
 import { Banner } from '@/components/feedback/Banner';
 import type { PhotoNotice } from '@/hooks/editor/usePhotoDrafts';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -56,12 +57,19 @@ export const PhotoNoticeBanner = ({
       );
     case 'denied':
       return (
-        <Banner
-          variant="warning"
-          title={SOURCE_MESSAGES[notice.source].deniedTitle}
-          message={SOURCE_MESSAGES[notice.source].denied}
-          action={{ label: 'Open settings', onPress: openSettings }}
-        />
+        <>
+          <Banner
+            variant="warning"
+            title={SOURCE_MESSAGES[notice.source].deniedTitle}
+            message={SOURCE_MESSAGES[notice.source].denied}
+          />
+          <Button
+            label="Open settings"
+            icon="cog-outline"
+            variant="secondary"
+            onPress={openSettings}
+          />
+        </>
       );
     case 'unavailable':
     case 'pickFailed':

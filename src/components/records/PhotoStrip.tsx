@@ -106,8 +106,12 @@ export const PhotoStrip = ({
 const createStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
     strip: { flexDirection: 'row' },
-    list: { flexShrink: 1, marginLeft: -spacing.gutter },
-    listContent: { paddingLeft: spacing.gutter },
+    list: {
+      flexShrink: 1,
+      marginLeft: -spacing.gutter,
+      marginRight: spacing.sm,
+    },
+    listContent: { paddingLeft: spacing.gutter - spacing.sm },
     tile: {
       width: 80,
       height: 100,
@@ -116,7 +120,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       borderRadius: radius.control,
     },
     photo: {
-      marginRight: spacing.sm,
+      marginLeft: spacing.sm,
       overflow: 'hidden',
       backgroundColor: colors.surfaceVariant,
     },

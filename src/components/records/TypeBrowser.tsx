@@ -36,8 +36,8 @@ export const TypeBrowser = ({
   const [isCreating, setIsCreating] = useState(false);
   const [createdType, setCreatedType] = useState<InstrumentType | null>(null);
 
-  const clearFilters = () => {
-    setSearchText('');
+  const searchAllCategories = (text: string) => {
+    setSearchText(text);
     setCategory(null);
   };
 
@@ -53,7 +53,7 @@ export const TypeBrowser = ({
       <View style={styles.filters}>
         <SearchField
           value={searchText}
-          onChangeText={setSearchText}
+          onChangeText={searchAllCategories}
           placeholder="Search types"
         />
         <View role="radiogroup" aria-label="Categories">
@@ -90,7 +90,7 @@ export const TypeBrowser = ({
                   message="Try another word, or create it as a custom type."
                   secondaryAction={{
                     label: 'Show all types',
-                    onPress: clearFilters,
+                    onPress: () => searchAllCategories(''),
                   }}
                 />
               }

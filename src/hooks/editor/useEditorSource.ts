@@ -3,18 +3,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { useToday } from '@/hooks/useToday';
 import { getEditorSource } from '@/services/repositories/editorSource';
+import { INSTRUMENT_SUMMARY_TABLES } from '@/services/repositories/instrumentSummaries';
 import type { EditorSource } from '@/types/editor';
-import type { StackRouteProps } from '@/types/navigation';
+import type { EditorParams } from '@/types/navigation/editorParams';
 
-/** Reads once per visit and depends on no table, so that a pull cannot replace the open form. */
-export const useEditorSource = ({
-  key,
-  params,
-}: StackRouteProps<'InstrumentEditor'>['route']): UseQueryResult<EditorSource | null> => {
+/** The data is null when the record that `params` names no longer exists. */
+export const useEditorSource = (
+  params: EditorParams['InstrumentEditor'],
+): UseQueryResult<EditorSource | null> => {
   const today = useToday();
   return useRecordQuery({
-    queryKey: ['editorSource', key, params],
-    tables: [],
+    queryKey: ['editorSource', params, today],
+    tables: [...INSTRUMENT_SUMMARY_TABLES, 'wishlist_item'],
     read: reader => getEditorSource(reader, params, today),
   });
 };

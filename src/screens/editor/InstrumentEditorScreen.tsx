@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { QueryContent } from '@/components/states/QueryContent';
+import { EditorContent } from '@/components/form/EditorContent';
 import { useEditorSource } from '@/hooks/editor/useEditorSource';
 import { useInstrumentTypes } from '@/hooks/records/useInstrumentTypes';
 import { useToast } from '@/hooks/useToast';
@@ -31,7 +31,7 @@ export const InstrumentEditorScreen = ({
 }: StackRouteProps<'InstrumentEditor'>): ReactNode => {
   const { mode } = route.params;
   const showToast = useToast();
-  const sourceQuery = useEditorSource(route);
+  const sourceQuery = useEditorSource(route.params);
   const { data: types = [] } = useInstrumentTypes();
   const [nextForm, setNextForm] = useState<NextForm | null>(null);
 
@@ -59,9 +59,8 @@ export const InstrumentEditorScreen = ({
   };
 
   return (
-    <QueryContent
+    <EditorContent
       query={sourceQuery}
-      screenTitle={TITLES[mode]}
       recordName={mode === 'buy' ? 'wishlist item' : 'instrument'}
     >
       {({ target, draft }) => (
@@ -73,6 +72,6 @@ export const InstrumentEditorScreen = ({
           onAddAnother={mode === 'create' ? startNextForm : undefined}
         />
       )}
-    </QueryContent>
+    </EditorContent>
   );
 };
