@@ -20,7 +20,7 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { spacing, type Theme } from '@/theme/theme';
 
 const HEADER_HEIGHT = screenStyles.header.minHeight;
-const GALLERY_WINDOW_FRACTION = 0.38;
+const GALLERY_WINDOW_FRACTION = 0.46;
 
 type DetailLayoutProps = {
   title: string;
@@ -42,9 +42,12 @@ export const DetailLayout = ({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
-  const galleryHeight = Math.round(
-    useWindowDimensions().height * GALLERY_WINDOW_FRACTION,
+  const { width, height } = useWindowDimensions();
+  const galleryHeight = Math.min(
+    width,
+    Math.round(height * GALLERY_WINDOW_FRACTION),
   );
+  const opaqueHeaderOffset = galleryHeight - insets.top - HEADER_HEIGHT;
   const [isPastGallery, setIsPastGallery] = useState(false);
   const isHeaderOpaque = isPastGallery && !isWide;
   const headerFadeStyle = useAnimatedStyle(() => ({
@@ -92,18 +95,12 @@ export const DetailLayout = ({
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) =>
-            setIsPastGallery(
-              nativeEvent.contentOffset.y > galleryHeight - HEADER_HEIGHT,
-            )
+            setIsPastGallery(nativeEvent.contentOffset.y > opaqueHeaderOffset)
           }
           style={screenStyles.fill}
           contentContainerStyle={bottomInset}
         >
-          {!isWide && (
-            <View style={{ height: insets.top + galleryHeight }}>
-              {gallery}
-            </View>
-          )}
+          {!isWide && <View style={{ height: galleryHeight }}>{gallery}</View>}
           <View style={[styles.content, !isWide && styles.belowGallery]}>
             {!isWide && overview}
             {children}

@@ -68,7 +68,7 @@ export const DetailOverview = ({
           icon="store-search-outline"
           variant="secondary"
           onPress={() => navigation.navigate('FindSimilar', { instrumentId })}
-          style={styles.button}
+          style={[styles.button, styles.longLabelButton]}
         />
       </View>
     </>
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   caption: { flex: 1 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '42%' },
+  button: { flex: 1 },
+  longLabelButton: { minWidth: 156 },
 });

@@ -5,17 +5,14 @@ import { Image, StyleSheet, View } from 'react-native';
 import { PhotoImage } from '@/components/records/PhotoImage';
 import { usePhotoUri } from '@/hooks/records/usePhotoUri';
 
-type FramedPhotoProps = { mediaKey: string; topInset: number };
+type FramedPhotoProps = { mediaKey: string };
 
 /** Shows the whole photo over a blurred copy, because a crop would cut off a headstock. */
-export const FramedPhoto = ({
-  mediaKey,
-  topInset,
-}: FramedPhotoProps): ReactNode => {
+export const FramedPhoto = ({ mediaKey }: FramedPhotoProps): ReactNode => {
   const { data: thumbnailUri } = usePhotoUri(mediaKey, 'thumbnail');
 
   return (
-    <View style={[styles.frame, { paddingTop: topInset }]}>
+    <View style={styles.frame}>
       {thumbnailUri ? (
         <Image
           aria-hidden
@@ -24,14 +21,12 @@ export const FramedPhoto = ({
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       ) : null}
-      <View style={styles.frame}>
-        <PhotoImage mediaKey={mediaKey} size="full" resizeMode="contain" />
-      </View>
+      <PhotoImage mediaKey={mediaKey} size="full" resizeMode="contain" />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  backdrop: { opacity: 0.5, transform: [{ scale: 1.2 }] },
+  backdrop: { transform: [{ scale: 1.3 }] },
 });

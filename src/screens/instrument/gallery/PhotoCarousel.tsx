@@ -19,6 +19,9 @@ import { isPageNearby } from '@/utils/instrument/gallery';
 import { FramedPhoto } from './FramedPhoto';
 import { PageDots } from './PageDots';
 
+// Keeps a drawing's headstock clear of the floating header's buttons.
+const DRAWING_TOP_MARGIN = 48;
+
 type PhotoCarouselProps = {
   instrument: InstrumentSummary;
   photoIndex: number;
@@ -35,13 +38,19 @@ export const PhotoCarousel = ({
   const navigation = useNavigation();
   const { Pager } = useServices();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideWindow();
   // In one column the carousel extends under the status bar.
-  const topInset = useIsWideWindow() ? 0 : insets.top;
+  const topInset = isWide ? 0 : insets.top;
   const { data: photos = [] } = useInstrumentPhotos(instrument.id);
 
   if (instrument.coverMediaKey === null) {
     return (
-      <View style={[styles.carousel, { paddingTop: topInset }]}>
+      <View
+        style={[
+          styles.carousel,
+          { paddingTop: Math.max(topInset, isWide ? 0 : DRAWING_TOP_MARGIN) },
+        ]}
+      >
         <View style={styles.fill}>
           <Illustration artwork={getArtwork(instrument)} />
         </View>
@@ -80,12 +89,13 @@ export const PhotoCarousel = ({
               style={styles.fill}
             >
               {isPageNearby(index, pageIndex) && (
-                <FramedPhoto mediaKey={mediaKey} topInset={topInset} />
+                <FramedPhoto mediaKey={mediaKey} />
               )}
             </Touchable>
           </View>
         ))}
       </Pager>
+      <View style={[styles.statusBarScrim, { height: topInset }]} />
       <View style={styles.overlay}>
         {mediaKeys.length > 1 && (
           <PageDots pageCount={mediaKeys.length} pageIndex={pageIndex} />
@@ -99,6 +109,15 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     carousel: { flex: 1, backgroundColor: colors.surfaceVariant },
     fill: { flex: 1 },
+    statusBarScrim: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      right: 0,
+      opacity: 0.55,
+      backgroundColor: colors.background,
+      pointerEvents: 'none',
+    },
     overlay: {
       position: 'absolute',
       left: spacing.gutter,

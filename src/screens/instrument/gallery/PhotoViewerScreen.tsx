@@ -42,7 +42,13 @@ export const PhotoViewerScreen = ({
           style={styles.pager}
         >
           {mediaKeys.map((mediaKey, index) => (
-            <View key={index} collapsable={false}>
+            <View
+              key={index}
+              collapsable={false}
+              accessible
+              role="img"
+              aria-label={`Photo ${index + 1} of ${mediaKeys.length}`}
+            >
               {isPageNearby(index, pageIndex) && (
                 <ZoomablePhoto
                   mediaKey={mediaKey}
