@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { insertValuation } from '../../support/insertHistory';
+import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+
+const openValuedGuitar = async () => {
+  const services = await createServicesWithGuitar({
+    estimatedValueCents: 95_000,
+  });
+  await insertValuation(services, '2026-03-01', 80_000);
+  return { services, ...(await openDetail(services)) };
+};
+
+describe('value history', () => {
+  it('keeps a dated valuation for a quick update', async () => {
+    const { pressButton, fillField } = await openValuedGuitar();
+
+    await pressButton('Update value');
+    await fillField('Estimated value', '1,100');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Value, $1,100')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('$1,100, Jan 15, 2027'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the typed value when a quick update fails', async () => {
+    const { services, pressButton, fillField } = await openValuedGuitar();
+    await pressButton('Update value');
+    await fillField('Estimated value', '1100');
+    services.database.failNextWrite();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Estimated value')).toHaveDisplayValue('1100');
+  });
+
+  it('moves the estimate with an edit of the latest valuation', async () => {
+    const { pressButton, fillField } = await openValuedGuitar();
+
+    await pressButton('$950, Jan 15, 2027');
+    await fillField('Estimated value', '975');
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Value, $975')).toBeOnTheScreen();
+  });
+
+  it('falls back to the previous valuation when the latest is deleted', async () => {
+    const { pressButton } = await openValuedGuitar();
+
+    await pressButton('$950, Jan 15, 2027');
+    await pressButton('Delete valuation');
+    await pressButton('Delete');
+
+    expect(await screen.findByLabelText('Value, $800')).toBeOnTheScreen();
+  });
+});

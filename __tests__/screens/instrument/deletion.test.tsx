@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { saveRecords } from '@/services/database/recordWrites';
+
+import type { TestServices } from '../../support/createTestServices';
+import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+
+const openConfirmation = async (services: TestServices) => {
+  const driver = await openDetail(services);
+  await driver.pressButton('More actions');
+  await driver.pressButton('Delete');
+  await screen.findByText('Delete Stratocaster?');
+  return driver;
+};
+
+describe('deleting an instrument', () => {
+  it('gives the count of song presets that use it', async () => {
+    const services = await createServicesWithGuitar();
+    const presets = ['guitar', 'guitar', 'bass'].map((instrumentId, index) => ({
+      id: `preset-${index}`,
+      showId: null,
+      songTitle: 'Low Tide',
+      instrumentId,
+      tuningId: null,
+      capo: 0,
+      ampSettings: [],
+      effects: [],
+      createdAt: 1,
+    }));
+    await services.recordStore.write(transaction =>
+      saveRecords(transaction, 'song_preset', presets),
+    );
+
+    await openConfirmation(services);
+
+    expect(screen.getByText(/2 song presets/)).toBeOnTheScreen();
+  });
+
+  it('returns to the collection without it', async () => {
+    const { pressButton } = await openConfirmation(
+      await createServicesWithGuitar(),
+    );
+
+    await pressButton('Delete');
+
+    expect(
+      await screen.findByRole('button', { name: 'Add your first instrument' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('restores it on Undo', async () => {
+    const { pressButton } = await openConfirmation(
+      await createServicesWithGuitar(),
+    );
+    await pressButton('Delete');
+    await screen.findByRole('button', { name: 'Add your first instrument' });
+
+    await pressButton('Undo');
+
+    expect(
+      await screen.findByRole('button', { name: /^Stratocaster/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a failed write', async () => {
+    const services = await createServicesWithGuitar();
+    const { pressButton } = await openConfirmation(services);
+    services.database.failNextWrite();
+
+    await pressButton('Delete');
+
+    expect(
+      await screen.findByText('Couldn’t delete. Try again.'),
+    ).toBeOnTheScreen();
+  });
+});

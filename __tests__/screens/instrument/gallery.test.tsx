@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { saveRecords } from '@/services/database/recordWrites';
+
+import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { swipeToPage } from '../../support/TestPager';
+
+const openViewerAtSecondPhoto = async () => {
+  const services = await createServicesWithGuitar();
+  const photos = ['a', 'b', 'c'].map((id, createdAt) => ({
+    id,
+    instrumentId: 'guitar',
+    customizationId: null,
+    mediaKey: id.repeat(64),
+    createdAt,
+  }));
+  await services.recordStore.write(transaction =>
+    saveRecords(transaction, 'photo', photos),
+  );
+  const driver = await openDetail(services);
+  await screen.findByRole('button', { name: 'View photo 1 of 3' });
+  await swipeToPage(1);
+  await driver.pressButton('View photo 2 of 3');
+  return driver;
+};
+
+describe('the full-screen photo view', () => {
+  it('opens at the photo that the carousel shows', async () => {
+    await openViewerAtSecondPhoto();
+
+    expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+  });
+
+  it('stops at the last photo', async () => {
+    const { pressButton } = await openViewerAtSecondPhoto();
+
+    await pressButton('Next photo');
+
+    expect(await screen.findByText('3 of 3')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
+  });
+
+  it('resets the zoom on another photo', async () => {
+    const { pressButton } = await openViewerAtSecondPhoto();
+    await pressButton('Zoom in');
+    await screen.findByRole('button', { name: 'Zoom out' });
+
+    await pressButton('Previous photo');
+
+    expect(
+      await screen.findByRole('button', { name: 'Zoom in' }),
+    ).toBeOnTheScreen();
+  });
+});
