@@ -60,7 +60,7 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
   const confirm = useConfirm();
   const { isDirty, submitCount } = useFormState({ control: form.control });
   const { runUnguarded } = useDiscardGuard(isDirty);
-  const { registry, scrollRef, contentRef, revealFirstError } =
+  const { registry, scrollRef, contentRef, revealFirstError, waitForTasks } =
     useFieldRegistry();
   const { isRunning, runTask } = useExclusiveTask();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -76,6 +76,10 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
   const saveForm = async (onSuccess: (result: Result) => void) => {
     setErrorMessage(null);
     Keyboard.dismiss();
+    // The user can close the form during the wait.
+    if (!(await waitForTasks()) || !navigation.isFocused()) {
+      return;
+    }
     await form.handleSubmit(async values => {
       try {
         const result = await onSave(values);

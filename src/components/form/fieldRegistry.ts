@@ -27,6 +27,8 @@ type MeasuredField = RegisteredField & { x: number; y: number };
 type FieldRegistry = {
   /** Returns a function that unregisters `field`. */
   registerField: (field: RegisteredField) => () => void;
+  /** Save waits for `task`, and stops if it resolves to false. `task` must not reject. */
+  registerTask: (task: Promise<boolean>) => void;
   focusNextInput: (inputRef: RefObject<TextInput | null>) => Promise<void>;
 };
 
@@ -64,6 +66,8 @@ type FieldRegistryOwner = {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   contentRef: RefObject<View | null>;
   revealFirstError: () => Promise<void>;
+  /** Resolves to false if a pending task fails. */
+  waitForTasks: () => Promise<boolean>;
 };
 
 /** Tracks the fields inside `contentRef`, which is the content of `scrollRef`. */
@@ -71,12 +75,17 @@ export const useFieldRegistry = (): FieldRegistryOwner => {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [fields] = useState(() => new Set<RegisteredField>());
+  const [pendingTasks] = useState(() => new Set<Promise<boolean>>());
 
   const registry = useMemo<FieldRegistry>(
     () => ({
       registerField: field => {
         fields.add(field);
         return () => fields.delete(field);
+      },
+      registerTask: task => {
+        pendingTasks.add(task);
+        void task.then(() => pendingTasks.delete(task));
       },
       focusNextInput: async inputRef => {
         const sortedFields = await sortByPosition(fields, contentRef.current);
@@ -89,7 +98,7 @@ export const useFieldRegistry = (): FieldRegistryOwner => {
         }
       },
     }),
-    [fields],
+    [fields, pendingTasks],
   );
 
   const revealFirstError = useCallback(async () => {
@@ -101,5 +110,10 @@ export const useFieldRegistry = (): FieldRegistryOwner => {
     }
   }, [fields]);
 
-  return { registry, scrollRef, contentRef, revealFirstError };
+  const waitForTasks = async () => {
+    const outcomes = await Promise.all([...pendingTasks]);
+    return outcomes.every(Boolean);
+  };
+
+  return { registry, scrollRef, contentRef, revealFirstError, waitForTasks };
 };

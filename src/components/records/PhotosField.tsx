@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 
 import { Keyboard } from 'react-native';
 
@@ -6,6 +6,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { FieldFrame } from '@/components/form/FieldFrame';
+import { FieldRegistryContext } from '@/components/form/fieldRegistry';
 import type { BoundFieldProps } from '@/components/form/fieldTypes';
 import { useBoundField } from '@/components/form/useBoundField';
 import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
@@ -36,6 +37,7 @@ type PhotosFieldProps<Input extends FieldValues, Output> = Pick<
 
 type MenuTarget = { draft: PhotoDraft; index: number };
 
+/** The enclosing FormScreen's Save waits for photos that are still being prepared. */
 export const PhotosField = <Input extends FieldValues, Output>({
   control,
   name,
@@ -49,18 +51,21 @@ export const PhotosField = <Input extends FieldValues, Output>({
   } = useBoundField<Input, Output, PhotoDraft[]>({ control, name });
   const { notice, progress, addPhotos, cropPhoto, makeCover, removePhoto } =
     usePhotoDrafts(drafts, onChange);
+  const registry = useContext(FieldRegistryContext);
   const { isRunning, runTask } = useExclusiveTask();
   const [openSheet, setOpenSheet] = useState<'source' | 'menu' | null>(null);
   const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
 
-  const runPhotoTask = (startTask: () => Promise<boolean>) =>
+  const runBeforeSave = (startTask: () => Promise<boolean>) =>
     runTask(async () => {
-      await startTask();
+      const task = startTask();
+      registry?.registerTask(task);
+      await task;
     });
   const startAdding = (source: PhotoSource) =>
-    runPhotoTask(() => addPhotos(source, limit - drafts.length));
+    runBeforeSave(() => addPhotos(source, limit - drafts.length));
   const startCropping = (draft: PhotoDraft) =>
-    runPhotoTask(() => cropPhoto(draft));
+    runBeforeSave(() => cropPhoto(draft));
 
   const showSheet = (sheet: 'source' | 'menu') => {
     Keyboard.dismiss();
