@@ -1,0 +1,132 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createPhotoDraft } from '@/services/files/photoFiles';
+import {
+  listPhotosByInstrument,
+  savePhotos,
+} from '@/services/repositories/photos';
+
+import { writeTemporaryFile } from '../../../dev/fakes/writeTemporaryFile';
+import { createTestServices } from '../../support/createTestServices';
+import {
+  addPhoto,
+  openExistingEditor,
+  openNewEditor,
+  pressButton,
+  pressSheetButton,
+  saveEditor,
+} from '../../support/editorActions';
+import { insertInstrument } from '../../support/insertInstrument';
+
+const openEditorWithThreePhotos = async () => {
+  const services = await createTestServices();
+  const { fileStorage, recordStore } = services;
+  const instrumentId = await insertInstrument(services);
+  const drafts = await Promise.all(
+    [1, 2, 3].map(async byte =>
+      createPhotoDraft(
+        services,
+        await writeTemporaryFile(fileStorage, 'photo.jpg', Uint8Array.of(byte)),
+      ),
+    ),
+  );
+  await recordStore.write(transaction =>
+    savePhotos(transaction, fileStorage, {
+      instrumentId,
+      customizationId: null,
+      initialIds: [],
+      drafts,
+    }),
+  );
+  const user = await openExistingEditor(services);
+
+  /** Names each saved photo by its initial position, or "new". */
+  const saveAndListPhotos = async () => {
+    await saveEditor(user);
+    const photos = await listPhotosByInstrument(recordStore, [instrumentId]);
+    const mediaKeys = drafts.map(draft => draft.mediaKey);
+    return photos
+      .get(instrumentId)
+      ?.map(
+        photo =>
+          ['first', 'second', 'third'][mediaKeys.indexOf(photo.mediaKey)] ??
+          'new',
+      );
+  };
+  return { services, user, saveAndListPhotos };
+};
+
+it('moves a photo to the front with "Make cover"', async () => {
+  const { user, saveAndListPhotos } = await openEditorWithThreePhotos();
+
+  await pressButton(user, 'Photo 3 of 3');
+  await pressSheetButton(user, 'Make cover');
+
+  expect(await saveAndListPhotos()).toEqual(['third', 'first', 'second']);
+});
+
+it('reorders photos through the screen reader action', async () => {
+  const { saveAndListPhotos } = await openEditorWithThreePhotos();
+
+  await fireEventAsync(
+    screen.getByLabelText('Photo 3 of 3'),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'moveUp' } },
+  );
+
+  expect(await saveAndListPhotos()).toEqual(['first', 'third', 'second']);
+});
+
+it('removes a photo', async () => {
+  const { user, saveAndListPhotos } = await openEditorWithThreePhotos();
+
+  await pressButton(user, 'Photo 2 of 3');
+  await pressSheetButton(user, 'Remove photo');
+
+  expect(await saveAndListPhotos()).toEqual(['first', 'third']);
+});
+
+describe('cropping', () => {
+  it('replaces the photo at the same index', async () => {
+    const { user, saveAndListPhotos } = await openEditorWithThreePhotos();
+
+    await pressButton(user, 'Photo 2 of 3');
+    await pressSheetButton(user, 'Crop');
+
+    expect(await saveAndListPhotos()).toEqual(['first', 'new', 'third']);
+  });
+
+  it('keeps the photo when it is cancelled', async () => {
+    const { services, user, saveAndListPhotos } =
+      await openEditorWithThreePhotos();
+    services.photoPicker.isCropCancelled = true;
+
+    await pressButton(user, 'Photo 2 of 3');
+    await pressSheetButton(user, 'Crop');
+
+    expect(await saveAndListPhotos()).toEqual(['first', 'second', 'third']);
+  });
+
+  it('explains that a photo has not been downloaded', async () => {
+    const { services, user } = await openEditorWithThreePhotos();
+    await services.fileStorage.deletePath('/documents/photos');
+
+    await pressButton(user, 'Photo 2 of 3');
+    await pressSheetButton(user, 'Crop');
+
+    expect(
+      await screen.findByText(/Crop it once it has synced/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is offered after a camera shot', async () => {
+    const services = await createTestServices();
+    const cropPhoto = jest.spyOn(services.photoPicker, 'cropPhoto');
+    const user = await openNewEditor(services);
+    await addPhoto(user, 'Take photo');
+
+    await pressButton(user, 'Crop new photo');
+
+    expect(cropPhoto).toHaveBeenCalledTimes(1);
+  });
+});
