@@ -1,0 +1,52 @@
+import type { ShareOutcome } from '@/types/files';
+import { toCalendarDate } from '@/utils/dates';
+import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
+import {
+  buildExportHeader,
+  buildExportRow,
+} from '@/utils/spreadsheet/exportRows';
+
+import type { AppServices } from '../appServices';
+import { createTemporaryDirectory } from '../files/temporaryFiles';
+import { getCurrencyCode } from '../repositories/currency';
+import { searchInstrumentIds } from '../repositories/instrumentSearch';
+import { listInstrumentSummaries } from '../repositories/instrumentSummaries';
+
+import { forEachChunk, type Progress } from './chunkedWork';
+
+// Without it, Excel decodes the file in the system's legacy encoding.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Writes every instrument, owned or sold, to a CSV file and opens the share sheet. */
+export const exportSpreadsheet = async (
+  { recordStore, fileStorage, shareSheet, locale, clock }: AppServices,
+  progress: Progress = {},
+): Promise<ShareOutcome> => {
+  const { default: Papa } = await import('papaparse');
+  // Where the comma is the decimal separator, Excel splits a CSV file at semicolons.
+  const [decimalSeparator, delimiter] =
+    locale.decimalSeparator === ',' ? [',', ';'] : ['.', ','];
+  const formatRows = (rows: string[][]) =>
+    `${Papa.unparse(rows, { delimiter, quotes: cell => /[,;\t]/.test(cell) })}\r\n`;
+
+  const currencyCode = await getCurrencyCode(recordStore);
+  const header = buildExportHeader(currencyCode ?? locale.currencyCode);
+  const directory = await createTemporaryDirectory(fileStorage);
+  const path = `${directory}/tonecase-${toCalendarDate(clock.now())}.csv`;
+  await fileStorage.appendText(path, BYTE_ORDER_MARK + formatRows([header]));
+
+  const appendInstruments = async (ids: string[]) => {
+    const instruments = await listInstrumentSummaries(recordStore, ids);
+    const rows = instruments.map(instrument =>
+      buildExportRow(instrument, decimalSeparator),
+    );
+    await fileStorage.appendText(path, formatRows(rows));
+  };
+  const instrumentIds = await searchInstrumentIds(recordStore, {
+    filter: { ...DEFAULT_FILTER, status: 'all' },
+    sort: DEFAULT_SORT,
+  });
+  await forEachChunk(instrumentIds, appendInstruments, progress);
+
+  return shareSheet.shareFile(path, 'text/csv');
+};
