@@ -4,8 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '@/components/base/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
-import { useDeleteInstrument } from '@/hooks/instrument/useDeleteInstrument';
+import { useToggleFavorite } from '@/hooks/collection/useToggleFavorite';
 import { useUpdateInstrument } from '@/hooks/instrument/useUpdateInstrument';
+import { useDeleteInstruments } from '@/hooks/records/useDeleteInstruments';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
 import type { InstrumentSummary } from '@/types/instruments';
@@ -26,7 +27,8 @@ export const DetailActions = ({
   const runAction = useRunAction();
   const showToast = useToast();
   const updateInstrument = useUpdateInstrument(instrumentId);
-  const deleteInstrument = useDeleteInstrument(instrument);
+  const toggleFavorite = useToggleFavorite();
+  const deleteInstruments = useDeleteInstruments();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const openSaleEditor = () =>
@@ -39,6 +41,14 @@ export const DetailActions = ({
       onUndo: () => updateInstrument(pickSaleFields(instrument)),
     });
   };
+
+  const deleteInstrument = () =>
+    deleteInstruments({
+      ids: [instrumentId],
+      name: instrument.name,
+      // Leaving before the write keeps the "no longer exists" state from rendering.
+      onConfirmed: () => navigation.goBack(),
+    });
 
   const ownedActions: SheetAction[] = [
     { label: 'Update value', icon: 'chart-line', onPress: onUpdateValue },
@@ -73,9 +83,7 @@ export const DetailActions = ({
         icon={favorite ? 'heart' : 'heart-outline'}
         label={favorite ? 'Remove from favorites' : 'Add to favorites'}
         color={favorite ? 'accent' : 'text'}
-        onPress={() =>
-          runAction(() => updateInstrument({ favorite: !favorite }))
-        }
+        onPress={() => toggleFavorite(instrument)}
       />
       <IconButton
         icon="dots-horizontal"
