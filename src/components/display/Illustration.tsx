@@ -10,11 +10,16 @@ import type { Artwork } from '@/types/illustrations';
 
 import { createDrawing } from './drawing';
 
-type IllustrationProps = { artwork: Artwork };
+type IllustrationProps = {
+  artwork: Artwork;
+  /** Moves the drawing down; the glow still fills the parent. */
+  topMargin?: number;
+};
 
 /** Fills its parent, which sets the size and clips the corners. */
 export const Illustration = ({
   artwork: { illustration, tint },
+  topMargin = 0,
 }: IllustrationProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const idPrefix = useId();
@@ -40,7 +45,7 @@ export const Illustration = ({
         </Defs>
         <Rect width={100} height={100} fill={`url(#${glowId})`} />
       </Svg>
-      <View style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, { top: topMargin }]}>
         {/* Native shapes cache their clip paths, so another drawing needs new views. */}
         <Svg
           key={illustration}

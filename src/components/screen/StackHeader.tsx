@@ -41,7 +41,7 @@ export const StackHeader = ({
           align="center"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          style={screenStyles.fill}
+          style={styles.title}
         >
           {title}
         </Typography>
@@ -58,5 +58,6 @@ export const StackHeader = ({
 
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  title: { flex: 1, minWidth: 0 },
   actions: { minWidth: 44 },
 });

@@ -45,16 +45,10 @@ export const PhotoCarousel = ({
 
   if (instrument.coverMediaKey === null) {
     return (
-      <View
-        style={[
-          styles.carousel,
-          { paddingTop: Math.max(topInset, isWide ? 0 : DRAWING_TOP_MARGIN) },
-        ]}
-      >
-        <View style={styles.fill}>
-          <Illustration artwork={getArtwork(instrument)} />
-        </View>
-      </View>
+      <Illustration
+        artwork={getArtwork(instrument)}
+        topMargin={isWide ? 0 : Math.max(topInset, DRAWING_TOP_MARGIN)}
+      />
     );
   }
 
