@@ -23,15 +23,11 @@ async def delete_unreferenced_files(
     await _register_untracked_files(session, storage, account)
 
     key_query = select(func.unnest(Record.media_keys)).where(Record.account_id == account_id)
-    media_files = await session.scalars(
-        select(MediaFile).where(
-            MediaFile.account_id == account_id,
-            MediaFile.key.in_(
-                select(MediaFile.key).where(MediaFile.account_id == account_id).except_(key_query)
-            ),
-        )
-    )
+    referenced_keys = set(await session.scalars(key_query))
+    media_files = await session.scalars(select(MediaFile).where(MediaFile.account_id == account_id))
     for media_file in media_files:
+        if media_file.key in referenced_keys:
+            continue
         if media_file.unreferenced_since is None:
             media_file.unreferenced_since = now
         elif now - media_file.unreferenced_since >= RETENTION_PERIOD:

@@ -18,7 +18,9 @@ from tonecase.media.storage import MediaStorage
 from tonecase.sync.events import publish_change
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
-CHUNK_BYTES = 256 * 1024
+HASH_CHUNK_BYTES = 256 * 1024
+# Larger, because a write holds a database connection; the pool also bounds how many run at once.
+WRITE_CHUNK_BYTES = 2 * 1024 * 1024
 JPEG_MAGIC_BYTES = b"\xff\xd8\xff"
 
 
@@ -44,7 +46,7 @@ async def store_upload(
         session.add(MediaFile(account_id=account_id, key=key, byte_count=byte_count))
         account.media_byte_count += byte_count
 
-    await storage.write_file(account_id, key, _read_chunks(file))
+    await storage.write_file(account_id, key, _read_chunks(file, WRITE_CHUNK_BYTES))
     await publish_change(session, account_id)
     await session.commit()
 
@@ -73,14 +75,14 @@ async def _validate_file(file: UploadFile, key: str) -> int:
         raise UnsupportedMediaTypeError("file is not a JPEG")
 
     digest = hashlib.sha256()
-    async for chunk in _read_chunks(file):
+    async for chunk in _read_chunks(file, HASH_CHUNK_BYTES):
         digest.update(chunk)
     if digest.hexdigest() != key:
         raise InvalidRequestError(f"key {key} is not the SHA-256 of file, {digest.hexdigest()}")
     return byte_count
 
 
-async def _read_chunks(file: UploadFile) -> AsyncIterator[bytes]:
+async def _read_chunks(file: UploadFile, chunk_bytes: int) -> AsyncIterator[bytes]:
     await file.seek(0)
-    while chunk := await file.read(CHUNK_BYTES):
+    while chunk := await file.read(chunk_bytes):
         yield chunk

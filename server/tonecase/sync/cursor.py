@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tonecase.auth.models import Account
 from tonecase.errors import UnknownCursorError
 from tonecase.sync.models import Push
 
@@ -47,8 +46,9 @@ async def resolve_cursor(session: AsyncSession, account_id: UUID, since: str | N
 async def create_cursor(session: AsyncSession, account_id: UUID, record_sequence: int) -> Cursor:
     latest_push = await session.scalar(
         select(Push)
-        .join(Account)
-        .where(Account.id == account_id, Push.last_sequence == Account.last_sequence)
+        .where(Push.account_id == account_id)
+        .order_by(Push.last_sequence.desc())
+        .limit(1)
     )
     if latest_push is None:
         return INITIAL_CURSOR

@@ -1,8 +1,7 @@
-from fastapi import APIRouter, HTTPException, Request, Response
-from starlette.requests import ClientDisconnect
+from fastapi import APIRouter, Response
 
 from tonecase.auth.dependencies import AccountIdDep, AuthenticatedRoute
-from tonecase.dependencies import ContextDep, SessionDep, get_context
+from tonecase.dependencies import ContextDep, SessionDep
 from tonecase.errors import (
     InvalidRequestError,
     PayloadTooLargeError,
@@ -11,31 +10,10 @@ from tonecase.errors import (
     UnknownCursorError,
     describe_errors,
 )
-from tonecase.routing import RouteHandler
-from tonecase.sync.limits import MAX_PUSH_BYTES
 from tonecase.sync.pull import read_page
 from tonecase.sync.push import apply_push
+from tonecase.sync.routing import PushRoute
 from tonecase.sync.schemas import PullResponse, PushRequest, PushResponse
-
-
-class PushRoute(AuthenticatedRoute):
-    """Queues pushes as bytes, because parsed JSON takes about ten times the memory."""
-
-    max_body_bytes = MAX_PUSH_BYTES
-
-    async def handle_request(self, handler: RouteHandler, request: Request) -> Response:
-        async def handle_with_semaphore(limited_request: Request) -> Response:
-            # The body is buffered first, so that a slow client does not hold the semaphore.
-            try:
-                await limited_request.body()
-            except ClientDisconnect as error:
-                raise HTTPException(400, "The request body is incomplete") from error
-            context = await get_context(limited_request)
-            async with context.push_semaphore:
-                return await handler(limited_request)
-
-        return await super().handle_request(handle_with_semaphore, request)
-
 
 push_router = APIRouter(tags=["sync"], route_class=PushRoute)
 pull_router = APIRouter(tags=["sync"], route_class=AuthenticatedRoute)
