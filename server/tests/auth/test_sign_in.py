@@ -42,6 +42,7 @@ def test_request_code_creates_no_account(client, database):
         "owner@example.com, other@example.com",
         "owner@example.com\r\nBcc: other@example.com",
         "owner\x00@example.com",
+        "=?utf-8?q?other?=@example.com",
         "x" * 250 + "@example.com",
     ],
 )

@@ -5,7 +5,15 @@ from pydantic import AfterValidator, EmailStr, Field
 
 from tonecase.schemas import ApiModel
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def _normalize_address(address: str) -> str:
+    # The email package would decode it, and so send the code to a different address.
+    if "=?" in address:
+        raise ValueError("address contains a MIME encoded word")
+    return address.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_address)]
 Token = Annotated[str, Field(max_length=1024)]
 
 
