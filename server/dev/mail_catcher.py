@@ -28,7 +28,10 @@ def run_mail_catcher(host: str, port: int, mail_directory: Path | None) -> Itera
     if mail_directory is not None:
         mail_directory.mkdir(parents=True, exist_ok=True)
     controller = Controller(MessageHandler(mail_directory), host, port, server_hostname="localhost")
-    controller.start()
+    try:
+        controller.start()
+    except OSError as error:
+        raise SystemExit(f"The mail catcher cannot use SMTP_PORT {port}: {error}") from error
     try:
         yield
     finally:

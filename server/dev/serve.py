@@ -2,8 +2,8 @@
 
 import secrets
 import signal
-from contextlib import suppress
 from pathlib import Path
+from types import FrameType
 
 import psycopg
 import uvicorn
@@ -47,6 +47,12 @@ class DevSettings(BaseSettings):
     mail_directory: Path | None = None
 
 
+class GracefulServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # Under `npm run dev` Ctrl-C arrives twice, and uvicorn aborts on a second SIGINT.
+        super().handle_exit(signal.SIGTERM, frame)
+
+
 def create_dev_app(dev_settings: DevSettings) -> ASGIApp:
     settings = Settings(
         database_url=dev_settings.database_url,
@@ -79,19 +85,20 @@ def main() -> None:
         return
     migrate_database(settings.database_url)
 
-    # uvicorn re-raises the signal after its shutdown; SIGTERM must then unwind as Ctrl-C does.
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
-    with (
-        suppress(KeyboardInterrupt),
-        run_mail_catcher(LOOPBACK_HOST, settings.smtp_port, settings.mail_directory),
-    ):
-        uvicorn.run(
+    server = GracefulServer(
+        uvicorn.Config(
             create_dev_app(settings),
             host=LOOPBACK_HOST,
             port=settings.port,
             access_log=False,
             timeout_graceful_shutdown=3,
         )
+    )
+    # uvicorn re-raises the signal after its shutdown, which the default handlers treat as fatal.
+    for stop_signal in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(stop_signal, server.handle_exit)
+    with run_mail_catcher(LOOPBACK_HOST, settings.smtp_port, settings.mail_directory):
+        server.run()
 
 
 if __name__ == "__main__":
