@@ -7,15 +7,10 @@ import { useNavigation } from '@react-navigation/native';
 import { screenStyles } from '@/components/screen/screenStyles';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useOpenCollection } from '@/hooks/useOpenCollection';
-import type { Artwork } from '@/types/illustrations';
 import type { ValueOverview } from '@/types/value';
+import { TINTS } from '@/utils/finishes';
 
 import { SalesSection } from './SalesSection';
-
-const ARTWORK: Artwork = {
-  illustration: 'electric-guitar-single-cut',
-  tint: '#D8962F',
-};
 
 type NoValuesProps = { overview: ValueOverview };
 
@@ -36,7 +31,7 @@ export const NoValues = ({
   return (
     <>
       <EmptyState
-        artwork={ARTWORK}
+        artwork={{ illustration: 'acoustic-guitar', tint: TINTS.natural }}
         title="Add values to see totals"
         message="Enter what you paid or what it’s worth, and follow your gear month by month."
         action={action}

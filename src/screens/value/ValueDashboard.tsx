@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xl },
   mainColumn: { flex: 5 },
-  sideColumn: { flex: 3, minWidth: 290 },
+  sideColumn: { flex: 3, minWidth: 276 },
 });

@@ -5,22 +5,11 @@ const CENTS_PER_UNIT = 100;
 /** The margin above and below a flat line, as a fraction of its value. */
 const FLAT_LINE_MARGIN = 0.1;
 
+/** `resolutionCents` is the value of the last digit that a label may show. */
 const MAGNITUDES = [
-  {
-    suffix: 'B',
-    cents: 1e9 * CENTS_PER_UNIT,
-    resolutionCents: 1e7 * CENTS_PER_UNIT,
-  },
-  {
-    suffix: 'M',
-    cents: 1e6 * CENTS_PER_UNIT,
-    resolutionCents: 1e4 * CENTS_PER_UNIT,
-  },
-  {
-    suffix: 'k',
-    cents: 1e3 * CENTS_PER_UNIT,
-    resolutionCents: 1e2 * CENTS_PER_UNIT,
-  },
+  { suffix: 'B', cents: 1e11, resolutionCents: 1e9 },
+  { suffix: 'M', cents: 1e8, resolutionCents: 1e6 },
+  { suffix: 'k', cents: 1e5, resolutionCents: 1e4 },
 ];
 
 export type AxisTicks = [
@@ -54,11 +43,11 @@ export const formatAxisTicks = (
   ticks: AxisTicks,
   { formatMoney, formatNumber }: Formatters,
 ): string[] => {
-  const magnitude = MAGNITUDES.find(({ cents }) => ticks[0] >= cents);
-  if (
-    !magnitude ||
-    ticks.some(tick => tick % magnitude.resolutionCents !== 0)
-  ) {
+  const magnitude = MAGNITUDES.find(
+    ({ cents, resolutionCents }) =>
+      ticks[0] >= cents && ticks.every(tick => tick % resolutionCents === 0),
+  );
+  if (!magnitude) {
     return ticks.map(tick => formatMoney(tick));
   }
   // Replacing the digit in "$1" or "1 €" keeps the symbol where the locale puts it.
@@ -71,14 +60,18 @@ export const formatAxisTicks = (
   );
 };
 
-/** Returns at most `maxLabelCount` evenly spaced indexes, the last point's among them. */
+/** Returns at most `maxLabelCount` evenly spread indexes, from the first point to the last. */
 export const selectLabelIndexes = (
   pointCount: number,
   maxLabelCount: number,
 ): number[] => {
   const lastIndex = pointCount - 1;
-  const interval = Math.max(Math.ceil(lastIndex / (maxLabelCount - 1)), 1);
-  return Array.from({ length: pointCount }, (_, index) => index).filter(
-    index => (lastIndex - index) % interval === 0,
+  if (lastIndex === 0) {
+    return [0];
+  }
+  const intervalLength = Math.ceil(lastIndex / (maxLabelCount - 1));
+  const intervalCount = Math.ceil(lastIndex / intervalLength);
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    Math.round((index * lastIndex) / intervalCount),
   );
 };

@@ -29,7 +29,7 @@ type BreakdownSectionProps = { totalValueCents: number };
 export const BreakdownSection = ({
   totalValueCents,
 }: BreakdownSectionProps): ReactNode => {
-  const { formatCount } = useFormatters();
+  const { formatNumber } = useFormatters();
   const openCollection = useOpenCollection();
   const [dimension, setDimension] = useState<BreakdownDimension>('type');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -63,7 +63,7 @@ export const BreakdownSection = ({
             {entries.slice(0, INLINE_ROW_COUNT).map(renderRow)}
             {entries.length > INLINE_ROW_COUNT && (
               <ListRow
-                title={`Show all ${formatCount(entries.length, dimension)}`}
+                title={`Show all ${formatNumber(entries.length)}`}
                 onPress={() => setIsSheetVisible(true)}
               />
             )}

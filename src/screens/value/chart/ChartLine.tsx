@@ -28,7 +28,8 @@ export const ChartLine = ({ plot }: ChartLineProps): ReactNode => {
             x2={getPlotX(plot, 1)}
             y1={getPlotY(plot, fraction)}
             y2={getPlotY(plot, fraction)}
-            stroke={colors.divider}
+            stroke={colors.outline}
+            strokeOpacity={0.4}
             strokeDasharray="3 4"
           />
         ))}
