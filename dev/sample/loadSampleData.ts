@@ -2,6 +2,7 @@ import { createAppServices } from '@/services/appServices';
 import type { PlatformServices } from '@/types/platform';
 
 import { loadSampleCustody } from './sampleCustody';
+import { loadSampleCustomTypes } from './sampleCustomTypes';
 import { loadSampleHistory } from './sampleHistory';
 import { loadSampleInstruments } from './sampleInstruments';
 import { loadSamplePhotos } from './samplePhotos';
@@ -21,6 +22,7 @@ export const loadSampleData = async (
   const services = await createAppServices(platformServices);
 
   await loadSampleInstruments(services);
+  await loadSampleCustomTypes(services);
   await loadSamplePhotos(services);
   await loadSampleHistory(services);
   await loadSampleValues(services);
