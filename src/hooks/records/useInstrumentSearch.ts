@@ -56,21 +56,26 @@ export const useInstrumentSearch = (
   const { recordStore } = useServices();
   const [summaryCache] = useState(() => new Map<string, InstrumentSummary>());
   const [pageIndex, setPageIndex] = useState(0);
+const [furthestPageIndex, setFurthestPageIndex] = useState(0);
 
   const searchKey = hashKey([filter, sort]);
   const [previousSearchKey, setPreviousSearchKey] = useState(searchKey);
   if (searchKey !== previousSearchKey) {
     setPreviousSearchKey(searchKey);
     setPageIndex(0);
+setFurthestPageIndex(0);
+} else if (pageIndex > furthestPageIndex) {
+setFurthestPageIndex(pageIndex);
   }
 
   const readPages = async () => {
-    const startIndex = (pageIndex - PAGE_RADIUS) * PAGE_SIZE;
-    const page = { offset: 0, limit: (pageIndex + PAGE_RADIUS) * PAGE_SIZE };
+    const isNearViewport = (index: number) => index >= (pageIndex - PAGE_RADIUS) * PAGE_SIZE && index < (pageIndex + PAGE_RADIUS) * PAGE_SIZE;
+    const limit = (furthestPageIndex + PAGE_RADIUS) * PAGE_SIZE;
+const page = { offset: 0, limit };
     const ids = await searchInstrumentIds(recordStore, { filter, sort, page });
     const summaries = await listInstrumentSummaries(
       recordStore,
-      ids.filter((id, index) => index >= startIndex || !summaryCache.has(id)),
+      ids.filter((id, index) => isNearViewport(index) || !summaryCache.has(id)),
     );
     for (const summary of summaries) {
       // An unchanged summary keeps its identity, so that its memoized row does not render.

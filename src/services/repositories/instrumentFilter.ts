@@ -22,6 +22,19 @@ const createCondition = (
 const matchIds = (column: string, ids: (string | null)[]): SqlFragment =>
   createCondition(`instrument.${column} ${IN_JSON_ARRAY}`, JSON.stringify(ids));
 
+const matchStatus = (
+  status: InstrumentFilter['status'],
+  hasOtherConditions: boolean,
+): SqlFragment => {
+  if (status === 'all') {
+    return createCondition('instrument.deleted = 0');
+  }
+  // Nearly all rows are owned, and a table scan reads them faster than the index, which `+` disables.
+  return status === 'owned' && hasOtherConditions
+    ? createCondition('+instrument.status = ?', status)
+    : createCondition('instrument.status = ?', status);
+};
+
 const matchTags = (tagIds: string[]): SqlFragment =>
   createCondition(
     `EXISTS (SELECT 1 FROM json_each(instrument.tag_ids) AS tag_id
@@ -100,9 +113,6 @@ export const buildFilterCondition = async (
   );
 
   const conditions = [
-    filter.status === 'all'
-      ? createCondition('instrument.deleted = 0')
-      : createCondition('instrument.status = ?', filter.status),
     filter.favoritesOnly && createCondition('instrument.favorite = 1'),
     filter.minimumRating > 0 &&
       createCondition('instrument.rating >= ?', filter.minimumRating),
@@ -123,9 +133,7 @@ export const buildFilterCondition = async (
         'instrument.id IN (SELECT instrument_id FROM active_missing_report)',
       ),
     ...wordConditions,
-  ];
-  return joinConditions(
-    conditions.filter(condition => condition !== false),
-    'AND',
-  );
+  ].filter(condition => condition !== false);
+  const statusCondition = matchStatus(filter.status, conditions.length > 0);
+  return joinConditions([statusCondition, ...conditions], 'AND');
 };

@@ -33,9 +33,13 @@ export const searchInstrumentIds = async (
 ): Promise<string[]> => {
   const condition = await buildFilterCondition(reader, filter);
   const direction = sort.direction === 'ascending' ? 'ASC' : 'DESC';
+  // No index has these orders, so they read every row, which a table scan does fastest.
+  const indexClause = ['name', 'rating'].includes(sort.field)
+    ? 'NOT INDEXED'
+    : '';
   return queryIds(
     reader,
-    `SELECT instrument.id FROM instrument
+    `SELECT instrument.id FROM instrument ${indexClause}
      LEFT JOIN brand ON brand.id = instrument.brand_id AND brand.deleted = 0
      WHERE ${condition.sql}
      ORDER BY ${SORT_EXPRESSIONS[sort.field]} ${direction} NULLS LAST,

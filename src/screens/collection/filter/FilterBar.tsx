@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/base/IconButton';
 import { Chip } from '@/components/controls/Chip';
@@ -13,6 +13,8 @@ import { DEFAULT_FILTER } from '@/utils/instruments';
 
 import { listActiveFilters } from './activeFilters';
 import { QuickChips } from './QuickChips';
+
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 350;
 
 type FilterBarProps = {
   criteria: CollectionCriteria;
@@ -28,7 +30,9 @@ export const FilterBar = ({
   onOpenSheet,
 }: FilterBarProps): ReactNode => {
   const { filter, updateFilter } = criteria;
-  const activeFilters = listActiveFilters(filter, facets);
+  const { width, fontScale } = useWindowDimensions();
+const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
+const activeFilters = listActiveFilters(filter, facets);
 
   return (
     <>
@@ -36,7 +40,7 @@ export const FilterBar = ({
         <SearchField
           value={filter.searchText}
           onChangeText={searchText => updateFilter({ searchText })}
-          placeholder="Search brand, model, serial"
+          placeholder={isNarrow ? 'Search gear' : 'Search brand, model, serial'}
           style={styles.searchField}
         />
         <IconButton

@@ -23,6 +23,7 @@ import { spacing } from '@/theme/theme';
 import type { InstrumentSummary } from '@/types/instruments';
 
 import { CELL_MARGIN, LIST_PADDING } from './listMetrics';
+import { useScrollAnchor } from './useScrollAnchor';
 import { InstrumentCard } from './InstrumentCard';
 import { InstrumentRow } from './InstrumentRow';
 
@@ -46,7 +47,8 @@ export const InstrumentList = ({
   const { layout, columnCount } = useCollectionLayout();
   const toggleFavorite = useToggleFavorite();
   const listRef = useRef<FlashListRef<InstrumentSummary>>(null);
-  useScrollToTop(listRef);
+  const updateScrollAnchor = useScrollAnchor(listRef);
+useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -87,6 +89,7 @@ export const InstrumentList = ({
       keyExtractor={instrument => instrument.id}
       numColumns={columnCount}
       {...pagingProps}
+onScroll={updateScrollAnchor}
       // By default, a new first item would be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
