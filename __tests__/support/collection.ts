@@ -22,10 +22,16 @@ export const renderCollection = async (
 export const pressButton = async (user: User, name: string | RegExp) =>
   user.press(await screen.findByRole('button', { name, disabled: false }));
 
-/** Waits until the list shows exactly `expectedModels`, in order, among those that match `pattern`. */
+/** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+const getCellIndex = (element: ReturnType<typeof screen.getByText>): number =>
+  element.props.index ?? (element.parent ? getCellIndex(element.parent) : -1);
+
+/** Waits until the texts that match `pattern` are exactly `expectedModels`, in order. */
 export const expectModels = (pattern: RegExp, expectedModels: string[]) =>
-  waitFor(() =>
-    expect(
-      screen.queryAllByText(pattern).map(text => text.props.children),
-    ).toEqual(expectedModels),
-  );
+  waitFor(() => {
+    const models = screen
+      .queryAllByText(pattern)
+      .sort((first, second) => getCellIndex(first) - getCellIndex(second))
+      .map(text => text.props.children);
+    expect(models).toEqual(expectedModels);
+  });

@@ -192,3 +192,26 @@ it('keeps the sort after a restart', async () => {
 
   await expectModels(MODELS, ['Jaguar', 'AC15', 'Firebird']);
 });
+
+it('replaces the filter with the one that another screen requests', async () => {
+  const { user } = await renderThreeInstruments();
+  await user.paste(screen.getByRole('searchbox'), 'jaguar');
+  await user.press(screen.getByRole('tab', { name: 'Value' }));
+
+  await pressButton(user, /^Amp\b/);
+
+  await expectModels(MODELS, ['AC15']);
+  expect(screen.getByLabelText('Remove filter: Amp')).toBeOnTheScreen();
+});
+
+it('applies a requested filter again after its removal', async () => {
+  const { user } = await renderThreeInstruments();
+  await user.press(screen.getByRole('tab', { name: 'Value' }));
+  await pressButton(user, /^Amp\b/);
+  await pressButton(user, 'Remove filter: Amp');
+  await user.press(screen.getByRole('tab', { name: 'Value' }));
+
+  await pressButton(user, /^Amp\b/);
+
+  await expectModels(MODELS, ['AC15']);
+});

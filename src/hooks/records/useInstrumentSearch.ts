@@ -56,22 +56,24 @@ export const useInstrumentSearch = (
   const { recordStore } = useServices();
   const [summaryCache] = useState(() => new Map<string, InstrumentSummary>());
   const [pageIndex, setPageIndex] = useState(0);
-const [furthestPageIndex, setFurthestPageIndex] = useState(0);
+  const [furthestPageIndex, setFurthestPageIndex] = useState(0);
 
   const searchKey = hashKey([filter, sort]);
   const [previousSearchKey, setPreviousSearchKey] = useState(searchKey);
   if (searchKey !== previousSearchKey) {
     setPreviousSearchKey(searchKey);
     setPageIndex(0);
-setFurthestPageIndex(0);
-} else if (pageIndex > furthestPageIndex) {
-setFurthestPageIndex(pageIndex);
+    setFurthestPageIndex(0);
+  } else if (pageIndex > furthestPageIndex) {
+    setFurthestPageIndex(pageIndex);
   }
 
   const readPages = async () => {
-    const isNearViewport = (index: number) => index >= (pageIndex - PAGE_RADIUS) * PAGE_SIZE && index < (pageIndex + PAGE_RADIUS) * PAGE_SIZE;
+    const isNearViewport = (index: number) =>
+      index >= (pageIndex - PAGE_RADIUS) * PAGE_SIZE &&
+      index < (pageIndex + PAGE_RADIUS) * PAGE_SIZE;
     const limit = (furthestPageIndex + PAGE_RADIUS) * PAGE_SIZE;
-const page = { offset: 0, limit };
+    const page = { offset: 0, limit };
     const ids = await searchInstrumentIds(recordStore, { filter, sort, page });
     const summaries = await listInstrumentSummaries(
       recordStore,

@@ -31,8 +31,8 @@ export const FilterBar = ({
 }: FilterBarProps): ReactNode => {
   const { filter, updateFilter } = criteria;
   const { width, fontScale } = useWindowDimensions();
-const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
-const activeFilters = listActiveFilters(filter, facets);
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
+  const activeFilters = listActiveFilters(filter, facets);
 
   return (
     <>

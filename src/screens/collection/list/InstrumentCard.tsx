@@ -12,13 +12,13 @@ import type { Theme } from '@/theme/theme';
 import type { Instrument } from '@/types/instruments';
 import { getInstrumentValueCents } from '@/utils/gain';
 
-import { CELL_MARGIN } from './listMetrics';
 import { FavoriteToggle } from './FavoriteToggle';
 import { InstrumentTitle } from './InstrumentTitle';
 import {
   InstrumentTouchable,
   type InstrumentItemProps,
 } from './InstrumentTouchable';
+import { CELL_MARGIN } from './listMetrics';
 
 type InstrumentCardProps = InstrumentItemProps & {
   onToggleFavorite: (instrument: Instrument) => void;

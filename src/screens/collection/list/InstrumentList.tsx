@@ -22,10 +22,10 @@ import type { InstrumentSearchResult } from '@/hooks/records/useInstrumentSearch
 import { spacing } from '@/theme/theme';
 import type { InstrumentSummary } from '@/types/instruments';
 
-import { CELL_MARGIN, LIST_PADDING } from './listMetrics';
-import { useScrollAnchor } from './useScrollAnchor';
 import { InstrumentCard } from './InstrumentCard';
 import { InstrumentRow } from './InstrumentRow';
+import { CELL_MARGIN, LIST_PADDING } from './listMetrics';
+import { useScrollAnchor } from './useScrollAnchor';
 
 type InstrumentListProps = {
   search: InstrumentSearchResult;
@@ -47,8 +47,8 @@ export const InstrumentList = ({
   const { layout, columnCount } = useCollectionLayout();
   const toggleFavorite = useToggleFavorite();
   const listRef = useRef<FlashListRef<InstrumentSummary>>(null);
-  const updateScrollAnchor = useScrollAnchor(listRef);
-useScrollToTop(listRef);
+  const updateScrollAnchor = useScrollAnchor(listRef, layout);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -89,7 +89,7 @@ useScrollToTop(listRef);
       keyExtractor={instrument => instrument.id}
       numColumns={columnCount}
       {...pagingProps}
-onScroll={updateScrollAnchor}
+      onScroll={updateScrollAnchor}
       // By default, a new first item would be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

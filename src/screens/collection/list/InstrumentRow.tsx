@@ -15,12 +15,12 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
 import { calculateInstrumentGain, getInstrumentValueCents } from '@/utils/gain';
 
-import { CELL_MARGIN } from './listMetrics';
 import { InstrumentTitle } from './InstrumentTitle';
 import {
   InstrumentTouchable,
   type InstrumentItemProps,
 } from './InstrumentTouchable';
+import { CELL_MARGIN } from './listMetrics';
 
 /** Consecutive rows draw one card, from the row that starts it to the row that ends it. */
 type InstrumentRowProps = InstrumentItemProps & {
@@ -81,6 +81,9 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
     cell: {
       flexGrow: 1,
       marginHorizontal: CELL_MARGIN,
+      // FlashList rounds row positions, and this overlap covers the gap that it can leave.
+      marginBottom: -1,
+      paddingBottom: 1,
       paddingHorizontal: spacing.md,
       borderLeftWidth: 1,
       borderRightWidth: 1,
