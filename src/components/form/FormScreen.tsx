@@ -76,8 +76,14 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
   const saveForm = async (onSuccess: (result: Result) => void) => {
     setErrorMessage(null);
     Keyboard.dismiss();
+    if (!(await waitForTasks())) {
+      setErrorMessage(
+        'Not saved yet. Check the message above, then save again.',
+      );
+      return;
+    }
     // The user can close the form during the wait.
-    if (!(await waitForTasks()) || !navigation.isFocused()) {
+    if (!navigation.isFocused()) {
       return;
     }
     await form.handleSubmit(async values => {
