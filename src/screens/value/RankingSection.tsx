@@ -35,20 +35,22 @@ const RankingRow = ({ instrument }: RankingRowProps): ReactNode => {
       style={styles.row}
     >
       <InstrumentThumbnail instrument={instrument} width={44} />
-      <View style={styles.names}>
-        <Typography variant="caption" color="textMuted" numberOfLines={1}>
-          {joinWithDots([
-            instrument.brandName ?? instrument.type.name,
-            instrument.year,
-          ])}
-        </Typography>
-        <Typography variant="bodyStrong" numberOfLines={2}>
-          {instrument.model}
-        </Typography>
-      </View>
-      <View style={styles.amounts}>
-        <GainText cents={gain.amountCents} align="right" />
-        <GainText percent={gain.percent} variant="caption" align="right" />
+      <View style={styles.texts}>
+        <View style={styles.names}>
+          <Typography variant="caption" color="textMuted" numberOfLines={1}>
+            {joinWithDots([
+              instrument.brandName ?? instrument.type.name,
+              instrument.year,
+            ])}
+          </Typography>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {instrument.model}
+          </Typography>
+        </View>
+        <View style={styles.amounts}>
+          <GainText cents={gain.amountCents} align="right" />
+          <GainText percent={gain.percent} variant="caption" align="right" />
+        </View>
       </View>
     </Touchable>
   );
@@ -78,6 +80,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
-  names: { flex: 1 },
-  amounts: { maxWidth: '50%' },
+  // Amounts that would squeeze the names wrap below them.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  amounts: { maxWidth: '100%', marginLeft: 'auto' },
 });
