@@ -5,12 +5,13 @@ import type {
 } from '@/types/history';
 import type { SqlReader } from '@/types/sql';
 import { pickChangedFields } from '@/utils/changes';
+import { removeDuplicates } from '@/utils/collections';
 
 import { listRecords } from '../database/recordQueries';
 import { createRecord, updateRecord } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
 
-const MAX_SUGGESTION_COUNT = 30;
+const RECENT_SET_COUNT = 100;
 
 /** The latest installed set is active, and each earlier set was removed when the next went on. */
 export const getStringHistory = async (
@@ -33,33 +34,25 @@ export const getStringHistory = async (
   };
 };
 
-const listRecentValues = async (
-  reader: SqlReader,
-  instrumentId: string,
-  field: 'brand' | 'gauge',
-): Promise<string[]> => {
-  const rows = await reader.query<{ text: string }>(
-    `SELECT string_set.data ->> '$.${field}' AS text
-     FROM string_set
-     JOIN instrument ON instrument.id = string_set.instrument_id
-     WHERE instrument.type_id = (SELECT type_id FROM instrument WHERE id = ?)
-       AND text <> ''
-     GROUP BY text
-     ORDER BY max(installed_date) DESC, text
-     LIMIT ${MAX_SUGGESTION_COUNT}`,
-    [instrumentId],
-  );
-  return rows.map(row => row.text);
-};
-
 /** Returns the brands and gauges installed on instruments of the same type, most recent first. */
 export const listStringSuggestions = async (
   reader: SqlReader,
   instrumentId: string,
-): Promise<StringSuggestions> => ({
-  brands: await listRecentValues(reader, instrumentId, 'brand'),
-  gauges: await listRecentValues(reader, instrumentId, 'gauge'),
-});
+): Promise<StringSuggestions> => {
+  const recentSets = await listRecords(reader, 'string_set', {
+    where: `rowid IN (
+      SELECT string_set.rowid FROM instrument
+      JOIN string_set ON string_set.instrument_id = instrument.id
+      WHERE type_id = (SELECT type_id FROM instrument WHERE id = ?)
+      ORDER BY installed_date DESC
+      LIMIT ${RECENT_SET_COUNT})`,
+    parameters: [instrumentId],
+    orderBy: 'installed_date DESC',
+  });
+  const listValues = (field: 'brand' | 'gauge') =>
+    removeDuplicates(recentSets.map(set => set[field]).filter(Boolean));
+  return { brands: listValues('brand'), gauges: listValues('gauge') };
+};
 
 /** Also creates the set's custom tuning, if it is new. Returns the id of the set. */
 export const saveStringSet = async (
