@@ -1,7 +1,8 @@
 import '@/platform/polyfills';
 
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 
+import { buildSettings } from '@/platform/buildSettings';
 import { createDeviceServices } from '@/platform/deviceServices';
 
 import { App } from '../App';
@@ -9,7 +10,15 @@ import { name as appName } from '../app.json';
 
 import { createFakeMarketplaceApi } from './fakes/fakeMarketplaceApi';
 
-const deviceServices = createDeviceServices();
+// The Android emulator reaches its host's loopback interface at 10.0.2.2.
+const DEV_SERVER_URL = Platform.select({
+  android: 'http://10.0.2.2:8000',
+  ios: 'http://localhost:8000',
+});
+
+const deviceServices = createDeviceServices(
+  buildSettings.apiUrl ?? DEV_SERVER_URL,
+);
 const services = {
   ...deviceServices,
   marketplaceApi: createFakeMarketplaceApi(deviceServices.networkMonitor),

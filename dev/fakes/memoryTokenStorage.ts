@@ -1,4 +1,5 @@
-import type { AuthTokens, TokenStorage } from '@/types/platform';
+import type { AuthTokens } from '@/types/backend';
+import type { TokenStorage } from '@/types/platform';
 
 export const createMemoryTokenStorage = (): TokenStorage => {
   let storedTokens: AuthTokens | null = null;

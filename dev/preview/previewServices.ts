@@ -1,7 +1,10 @@
+import { createHttpBackend } from '@/api/httpBackend';
+import { foregroundMonitor } from '@/platform/foregroundMonitor';
 import type { PlatformServices } from '@/types/platform';
 
 import { createFakeMarketplaceApi } from '../fakes/fakeMarketplaceApi';
 import { createFakeScreenWakeLock } from '../fakes/fakeScreenWakeLock';
+import { createFetchFileTransfer } from '../fakes/fetchFileTransfer';
 import { createFflateZipArchiver } from '../fakes/fflateZipArchiver';
 
 import { openBrowserDatabase } from './browserDatabase';
@@ -17,7 +20,12 @@ import { browserPreferenceStorage } from './browserPreferenceStorage';
 import { createBrowserShareSheet } from './browserShareSheet';
 import { browserTokenStorage } from './browserTokenStorage';
 
-/** `?deny=camera` or `?deny=library` in `parameters` denies that photo permission. */
+const DEV_SERVER_URL = 'http://localhost:8000';
+
+/**
+ * In `parameters`, `?deny=camera` or `?deny=library` denies that photo permission,
+ * and `?api=` sets the server's address, or turns sync off when empty.
+ */
 export const createPreviewServices = async (
   parameters: URLSearchParams,
 ): Promise<PlatformServices> => {
@@ -25,6 +33,7 @@ export const createPreviewServices = async (
     openBrowserDatabase(),
     openBrowserFileStorage(),
   ]);
+  const apiUrl = parameters.get('api') ?? DEV_SERVER_URL;
 
   return {
     database,
@@ -42,8 +51,12 @@ export const createPreviewServices = async (
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
     screenWakeLock: createFakeScreenWakeLock(),
     networkMonitor: browserNetworkMonitor,
+    foregroundMonitor,
     clock: { now: () => Date.now() },
     locale: getBrowserLocale(),
+    backend: apiUrl
+      ? createHttpBackend(apiUrl, createFetchFileTransfer(fileStorage))
+      : null,
     marketplaceApi: createFakeMarketplaceApi(browserNetworkMonitor),
     Pager: BrowserPager,
     DatePicker: BrowserDatePicker,

@@ -1,3 +1,4 @@
+import { createHttpBackend } from '@/api/httpBackend';
 import { createMarketplaceApi } from '@/api/marketplaceApi';
 import type { PlatformServices } from '@/types/platform';
 
@@ -8,6 +9,8 @@ import { DatePicker } from './DatePicker';
 import { getDeviceLocale } from './deviceLocale';
 import { documentPicker } from './documentPicker';
 import { fileStorage } from './fileStorage';
+import { fileTransfer } from './fileTransfer';
+import { foregroundMonitor } from './foregroundMonitor';
 import { imageResizer } from './imageResizer';
 import { createNetworkMonitor } from './networkMonitor';
 import { Pager } from './Pager';
@@ -18,7 +21,9 @@ import { shareSheet } from './shareSheet';
 import { tokenStorage } from './tokenStorage';
 import { zipArchiver } from './zipArchiver';
 
-export const createDeviceServices = (): PlatformServices => {
+export const createDeviceServices = (
+  apiUrl: string | null = buildSettings.apiUrl,
+): PlatformServices => {
   const networkMonitor = createNetworkMonitor();
   return {
     database: createDatabase(),
@@ -33,8 +38,10 @@ export const createDeviceServices = (): PlatformServices => {
     clipboard,
     screenWakeLock,
     networkMonitor,
+    foregroundMonitor,
     clock: { now: () => Date.now() },
     locale: getDeviceLocale(),
+    backend: apiUrl === null ? null : createHttpBackend(apiUrl, fileTransfer),
     marketplaceApi: createMarketplaceApi(
       buildSettings.marketplaceUrl,
       networkMonitor,

@@ -6,8 +6,17 @@ import type { Transaction } from './database/transaction';
 import { deleteTemporaryFiles } from './files/temporaryFiles';
 import { storeDefaultCurrency } from './repositories/currency';
 import { refreshValueSnapshot } from './repositories/valueSnapshots';
+import {
+  createAccountService,
+  type AccountService,
+} from './sync/accountService';
+import { createSyncEngine, type SyncEngine } from './sync/syncEngine';
 
-export type AppServices = PlatformServices & { recordStore: RecordStore };
+export type AppServices = PlatformServices & {
+  recordStore: RecordStore;
+  syncEngine: SyncEngine;
+  account: AccountService;
+};
 
 /** Follows edits and imports. A pull queues nothing, so it never snapshots partial totals. */
 const updateDerivedRecords = async (
@@ -36,5 +45,11 @@ export const createAppServices = async (
     beforeCommit: transaction =>
       updateDerivedRecords(transaction, locale.currencyCode),
   });
-  return { ...platform, recordStore };
+  const syncEngine = createSyncEngine({ ...platform, recordStore });
+  const account = createAccountService({
+    ...platform,
+    recordStore,
+    syncEngine,
+  });
+  return { ...platform, recordStore, syncEngine, account };
 };

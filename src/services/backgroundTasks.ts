@@ -4,6 +4,7 @@ import type { AppServices } from './appServices';
 import { getDeviceState } from './database/deviceState';
 import { deleteUnusedPhotoFiles } from './files/unusedPhotoFiles';
 import { purgeDeletedInstruments } from './repositories/deletedInstruments';
+import { adoptUnknownRecords } from './sync/recordAdoption';
 
 /** Leaves the database to the first screen's queries. */
 const CLEANUP_DELAY_MS = 30_000;
@@ -19,13 +20,29 @@ const cleanUpStorage = async ({
   await deleteUnusedPhotoFiles(recordStore, fileStorage);
 };
 
+const startSync = async ({
+  recordStore,
+  account,
+}: AppServices): Promise<void> => {
+  await Promise.all([
+    recordStore.write(adoptUnknownRecords),
+    account.restoreSession(),
+  ]);
+};
+
 /** Starts the work that runs while the app is mounted, and returns a function that stops it. */
 export const startBackgroundTasks = (services: AppServices): Unsubscribe => {
+  const syncStartup = startSync(services).catch((error: unknown) =>
+    console.warn('Sync startup failed; the next launch retries it', error),
+  );
   const cleanupTimer = setTimeout(() => {
     cleanUpStorage(services).catch((error: unknown) =>
       console.warn('Storage cleanup failed; the next launch retries it', error),
     );
   }, CLEANUP_DELAY_MS);
 
-  return () => clearTimeout(cleanupTimer);
+  return () => {
+    clearTimeout(cleanupTimer);
+    void syncStartup.then(services.syncEngine.stop);
+  };
 };

@@ -34,7 +34,8 @@ const compactDatabase = async (database: SqlDatabase): Promise<void> => {
 
 /** Writes no tombstones, so the account and other devices keep their data. Safe to repeat. */
 export const eraseDeviceData = async (services: AppServices): Promise<void> => {
-  await services.tokenStorage.clearTokens();
+  // Signing out stops sync, so no cycle or download writes after the deletion.
+  await services.account.signOut();
   await services.recordStore.write(deleteAllRows);
   await deleteAllFiles(services.fileStorage);
   await compactDatabase(services.database);

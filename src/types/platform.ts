@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { AuthTokens, Backend } from './backend';
 import type {
   DocumentPicker,
   FileStorage,
@@ -35,8 +36,6 @@ export type PreferenceStorage = {
   clear: () => Promise<void>;
 };
 
-export type AuthTokens = { accessToken: string; refreshToken: string };
-
 export type TokenStorage = {
   loadTokens: () => Promise<AuthTokens | null>;
   saveTokens: (tokens: AuthTokens) => Promise<void>;
@@ -46,6 +45,11 @@ export type TokenStorage = {
 export type NetworkMonitor = {
   isOnline: () => Promise<boolean>;
   subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;
+};
+
+export type ForegroundMonitor = {
+  /** Calls `listener` each time the app returns to the foreground. */
+  subscribe: (listener: () => void) => Unsubscribe;
 };
 
 export type Clipboard = { copyText: (text: string) => void };
@@ -86,8 +90,11 @@ export type PlatformServices = {
   clipboard: Clipboard;
   screenWakeLock: ScreenWakeLock;
   networkMonitor: NetworkMonitor;
+  foregroundMonitor: ForegroundMonitor;
   clock: Clock;
   locale: DeviceLocale;
+  /** Null in a build without a server address. */
+  backend: Backend | null;
   marketplaceApi: MarketplaceApi;
   Pager: ComponentType<PagerProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -7,6 +7,17 @@ import type { Transaction } from './transaction';
 type DeviceState = {
   /** The account that the database belongs to. */
   accountId: string;
+  accountEmail: string;
+  /** The server's cursor after the last stored page. */
+  syncCursor: string;
+  /** Epoch milliseconds on the device's clock. */
+  lastSyncAt: number;
+  /** Whether this device and the account have settled on one currency. */
+  isCurrencyShared: boolean;
+  /** Whether a pull changed instruments since the value snapshot was last checked. */
+  hasPulledInstruments: boolean;
+  /** The calendar date on which a pull last purged deleted instruments. */
+  lastPurgeDate: string;
   /** Server time minus device time, in milliseconds. */
   clockOffsetMs: number;
   /** The totals when the value snapshot was last checked. */

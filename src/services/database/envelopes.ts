@@ -1,5 +1,10 @@
-import type { Entity, KnownEnvelope, RecordData } from '@/types/records';
-import type { SqlReader } from '@/types/sql';
+import type {
+  Entity,
+  KnownEnvelope,
+  RecordData,
+  RecordEnvelope,
+} from '@/types/records';
+import type { SqlReader, SqlValue } from '@/types/sql';
 import { indexById } from '@/utils/collections';
 import { normalizeSearchText } from '@/utils/searchText';
 
@@ -35,10 +40,10 @@ export type EnvelopeRow = {
   media_keys: string;
 };
 
-export const parseEnvelopeRow = (
-  entity: Entity,
+export const parseEnvelopeRow = <Name extends string>(
+  entity: Name,
   row: EnvelopeRow,
-): KnownEnvelope => ({
+): RecordEnvelope & { entity: Name } => ({
   entity,
   id: row.id,
   updatedAt: row.updated_at,
@@ -48,9 +53,29 @@ export const parseEnvelopeRow = (
   mediaKeys: JSON.parse(row.media_keys),
 });
 
+/** Returns the values of `ENVELOPE_COLUMNS`. */
+export const serializeEnvelope = (envelope: RecordEnvelope): SqlValue[] => [
+  envelope.id,
+  envelope.updatedAt,
+  envelope.changeId,
+  Number(envelope.deleted),
+  JSON.stringify(envelope.data),
+  JSON.stringify(envelope.mediaKeys),
+];
+
 const buildSearchText = ({ entity, data }: KnownEnvelope): string =>
   normalizeSearchText(
     (SEARCH_FIELDS[entity] ?? []).map(field => data[field]).join('\n'),
+  );
+
+export const listEnvelopeRows = (
+  reader: SqlReader,
+  entity: Entity,
+  ids: string[],
+): Promise<EnvelopeRow[]> =>
+  reader.query<EnvelopeRow>(
+    `SELECT ${ENVELOPE_COLUMNS.join()} FROM ${entity} WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(ids)],
   );
 
 /** Returns the stored versions by id, tombstones included. */
@@ -59,10 +84,7 @@ export const getEnvelopes = async (
   entity: Entity,
   ids: string[],
 ): Promise<Map<string, KnownEnvelope>> => {
-  const rows = await reader.query<EnvelopeRow>(
-    `SELECT ${ENVELOPE_COLUMNS.join()} FROM ${entity} WHERE id ${IN_JSON_ARRAY}`,
-    [JSON.stringify(ids)],
-  );
+  const rows = await listEnvelopeRows(reader, entity, ids);
   return indexById(rows.map(row => parseEnvelopeRow(entity, row)));
 };
 
@@ -80,12 +102,7 @@ export const putEnvelopes = async (
     entity,
     [...ENVELOPE_COLUMNS, 'search_text'],
     envelopes.map(envelope => [
-      envelope.id,
-      envelope.updatedAt,
-      envelope.changeId,
-      Number(envelope.deleted),
-      JSON.stringify(envelope.data),
-      JSON.stringify(envelope.mediaKeys),
+      ...serializeEnvelope(envelope),
       buildSearchText(envelope),
     ]),
   );

@@ -4,6 +4,7 @@ import type {
   KnownEnvelope,
   LiveRecord,
   RecordData,
+  RecordVersion,
 } from '@/types/records';
 import { isSameJson } from '@/utils/changes';
 import { createId } from '@/utils/ids';
@@ -36,6 +37,10 @@ const applyFields = (
   };
 };
 
+/** A write must outrank the version that it replaces, even when the clock is behind. */
+const calculateUpdatedAt = (now: number, replaced?: RecordVersion): number =>
+  Math.max(now, (replaced?.updatedAt ?? 0) + 1);
+
 /** Stamps and queues the edits that change something. */
 const writeEdits = async (
   transaction: Transaction,
@@ -55,13 +60,34 @@ const writeEdits = async (
     if (isSameJson(content.data, current?.data ?? {})) {
       return [];
     }
-    // A write must outrank the version that it replaces, even when the clock is behind.
-    const updatedAt = Math.max(transaction.now, (current?.updatedAt ?? 0) + 1);
+    const updatedAt = calculateUpdatedAt(transaction.now, current);
     return { entity, id, updatedAt, changeId, ...content };
   });
 
   await putEnvelopes(transaction, entity, envelopes);
-  await enqueueEnvelopes(transaction, entity, envelopes);
+  await enqueueEnvelopes(transaction, entity, envelopes, id => [
+    currentEnvelopes.get(id),
+  ]);
+};
+
+/** Saves the content of `source` as a new edit, which outranks `source` and the stored version. */
+export const rewriteEnvelope = async (
+  transaction: Transaction,
+  source: KnownEnvelope,
+): Promise<void> => {
+  const { entity, id } = source;
+  const current = (await getEnvelopes(transaction, entity, [id])).get(id);
+  const updatedAt = Math.max(
+    calculateUpdatedAt(transaction.now, source),
+    calculateUpdatedAt(transaction.now, current),
+  );
+  const envelopes = [{ ...source, updatedAt, changeId: createId() }];
+
+  await putEnvelopes(transaction, entity, envelopes);
+  await enqueueEnvelopes(transaction, entity, envelopes, () => [
+    source,
+    current,
+  ]);
 };
 
 /** Creates, replaces or undeletes each record. */

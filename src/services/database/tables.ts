@@ -4,6 +4,7 @@ const DEVICE_ONLY_TABLES = [
   'device_state',
   'sync_queue',
   'media_upload',
+  'media_download',
   'unknown_record',
   'replaced_edit',
 ] as const;

@@ -72,6 +72,7 @@ const CATALOG_TABLES = [
     customization_id: ['TEXT', 'customizationId'],
     media_key: ['TEXT', 'mediaKey'],
   }),
+  'CREATE INDEX photo_by_media_key ON photo (media_key)',
 ];
 
 const HISTORY_TABLES = [
@@ -146,15 +147,23 @@ const DEVICE_ONLY_TABLES = [
     id TEXT NOT NULL,
     state TEXT NOT NULL DEFAULT 'pending',
     error_code TEXT,
+    ancestor_change_ids TEXT,
     PRIMARY KEY (entity, id)
   ) WITHOUT ROWID`,
   `CREATE TABLE media_upload (
     media_key TEXT NOT NULL PRIMARY KEY,
     upload_state TEXT NOT NULL DEFAULT 'pending',
-    remote_key TEXT
+    remote_key TEXT,
+    error_code TEXT
   ) WITHOUT ROWID`,
-  `CREATE TABLE unknown_record (${ENVELOPE_COLUMNS}, PRIMARY KEY (entity, id))`,
-  `CREATE TABLE replaced_edit (${ENVELOPE_COLUMNS}, PRIMARY KEY (entity, id, change_id))`,
+  'CREATE INDEX media_upload_by_state ON media_upload (upload_state)',
+  'CREATE TABLE media_download (media_key TEXT NOT NULL PRIMARY KEY) WITHOUT ROWID',
+  `CREATE TABLE unknown_record (${ENVELOPE_COLUMNS}, PRIMARY KEY (id, entity))`,
+  `CREATE TABLE replaced_edit (
+    ${ENVELOPE_COLUMNS},
+    origin TEXT NOT NULL DEFAULT 'thisDevice',
+    PRIMARY KEY (entity, id, change_id)
+  )`,
 ];
 
 export const INITIAL_SCHEMA = [

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+
+import { listRecords } from '@/services/database/recordQueries';
+import { saveRecords } from '@/services/database/recordWrites';
+
+import { startRealServer, type RealServer } from '../../../dev/realServer';
+import type { TestServices } from '../../support/createTestServices';
+import { insertInstrument } from '../../support/insertInstrument';
+import { createHttpDevice } from '../../support/realServerDevices';
+import {
+  getSummary,
+  hasPhotoFile,
+  insertJpegPhoto,
+} from '../../support/syncDevices';
+
+let server: RealServer;
+let phone: TestServices;
+let tablet: TestServices;
+
+beforeAll(async () => {
+  server = await startRealServer();
+});
+afterAll(() => server.dispose());
+
+beforeEach(async () => {
+  phone = await createHttpDevice(server);
+  tablet = await createHttpDevice(server);
+  const email = `${randomUUID()}@example.com`;
+  await phone.account.requestCode(email);
+  const signIn = await phone.account.verifyCode(
+    email,
+    await server.readSignInCode(email),
+  );
+  await phone.account.completeSignIn(signIn);
+  await tablet.account.completeSignIn(signIn);
+});
+afterEach(() =>
+  Promise.all([phone.syncEngine.stop(), tablet.syncEngine.stop()]),
+);
+
+/** Kills the server during the phone's next request of that name, and returns its error. */
+const killDuringRequest = (name: 'pushRecords' | 'uploadMedia') =>
+  new Promise(resolve => {
+    const sendRequest = phone.backend.syncApi[name];
+    jest
+      .spyOn(phone.backend.syncApi, name)
+      .mockImplementationOnce(async (...values) => {
+        const request = sendRequest(...values);
+        const [result] = await Promise.allSettled([
+          request,
+          waitForDelay(5).then(server.killProcess),
+        ]);
+        resolve(result.reason);
+        return request;
+      });
+  });
+
+const waitUntil = async (isMet: () => Promise<boolean>) => {
+  while (!(await isMet())) {
+    await waitForDelay(50);
+  }
+};
+
+it('loses no record when the server is killed during a push', async () => {
+  const tags = Array.from({ length: 3_000 }, (_, index) => ({
+    id: `tag-${index}`,
+    name: `Tag ${index}`,
+  }));
+  const pushError = killDuringRequest('pushRecords');
+  await phone.recordStore.write(transaction =>
+    saveRecords(transaction, 'tag', tags),
+  );
+  expect(await pushError).toMatchObject({ code: 'network_error' });
+
+  await server.startProcess();
+  await phone.syncEngine.syncNow();
+  await tablet.syncEngine.syncNow();
+
+  expect(await listRecords(tablet.recordStore, 'tag')).toHaveLength(3_000);
+});
+
+it('delivers a whole photo when the server is killed during its upload', async () => {
+  const uploadError = killDuringRequest('uploadMedia');
+  const mediaKey = await insertJpegPhoto(
+    phone,
+    await insertInstrument(phone),
+    9_000_000,
+  );
+  expect(await uploadError).toMatchObject({ code: 'network_error' });
+
+  await server.startProcess();
+  await phone.syncEngine.syncNow();
+  await waitUntil(
+    async () => (await getSummary(phone)).pendingUploadCount === 0,
+  );
+  await tablet.syncEngine.syncNow();
+  await waitUntil(
+    async () => (await getSummary(tablet)).pendingDownloadCount === 0,
+  );
+
+  expect(await hasPhotoFile(tablet, mediaKey)).toBe(true);
+});

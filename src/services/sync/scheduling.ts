@@ -1,0 +1,96 @@
+import { CancelledError } from '@/types/errors';
+
+const INITIAL_BACKOFF_MS = 1_000;
+const MAX_BACKOFF_MS = 60_000;
+
+/** Doubles with each consecutive failure after the first. */
+export const calculateBackoffMs = (failureCount: number): number =>
+  Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+
+/** React Native's `AbortSignal` lacks the method of this name. */
+export const throwIfAborted = (signal: AbortSignal): void => {
+  if (signal.aborted) {
+    throw new CancelledError();
+  }
+};
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export const waitForDelay = (
+  delayMs: number,
+  signal: AbortSignal,
+): Promise<void> =>
+  new Promise(resolve => {
+    const endDelay = () => {
+      clearTimeout(timeoutId);
+      signal.removeEventListener('abort', endDelay);
+      resolve();
+    };
+    const timeoutId = setTimeout(endDelay, signal.aborted ? 0 : delayMs);
+    signal.addEventListener('abort', endDelay);
+  });
+
+/** After a rejection it starts no more items, waits for those in progress, and rethrows. */
+export const processConcurrently = async <Item>(
+  items: Item[],
+  concurrency: number,
+  processItem: (item: Item) => Promise<void>,
+): Promise<void> => {
+  const sharedIterator = items.values();
+  const errors: unknown[] = [];
+  const runWorker = async () => {
+    for (const item of sharedIterator) {
+      await processItem(item).catch((error: unknown) => errors.push(error));
+      if (errors.length > 0) {
+        return;
+      }
+    }
+  };
+
+  await Promise.all(Array.from({ length: concurrency }, runWorker));
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+};
+
+/**
+ * Returns a function that runs `task`, one run at a time, and resolves when none is left.
+ * Calls during a run cause one more run. A rejected run repeats with backoff.
+ */
+export const createTaskRunner = (
+  task: () => Promise<void>,
+  signal: AbortSignal,
+): (() => Promise<void>) => {
+  let isRequested = false;
+  let isRunning = false;
+  let completion = Promise.resolve();
+  let failureCount = 0;
+  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  signal.addEventListener('abort', () => clearTimeout(retryTimeoutId));
+
+  const runWhileRequested = async () => {
+    isRunning = true;
+    clearTimeout(retryTimeoutId);
+    while (isRequested && !signal.aborted) {
+      isRequested = false;
+      try {
+        await task();
+        failureCount = 0;
+      } catch {
+        failureCount += 1;
+      }
+    }
+    if (failureCount > 0 && !signal.aborted) {
+      retryTimeoutId = setTimeout(requestRun, calculateBackoffMs(failureCount));
+    }
+    isRunning = false;
+  };
+
+  const requestRun = (): Promise<void> => {
+    isRequested = true;
+    if (!isRunning) {
+      completion = runWhileRequested();
+    }
+    return completion;
+  };
+  return requestRun;
+};
