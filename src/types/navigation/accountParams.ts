@@ -1,3 +1,5 @@
 export type AccountParams = {
   Account: undefined;
+  SignInCode: { email: string };
+  ReplacedEdits: undefined;
 };
