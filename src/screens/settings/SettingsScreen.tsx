@@ -5,6 +5,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { ListRow } from '@/components/layout/ListRow';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { TabScreen } from '@/components/screen/TabScreen';
+import { SyncStatusCard } from '@/screens/account/SyncStatusCard';
 import { usePreferences } from '@/store/PreferencesContext';
 import type { TabRouteProps } from '@/types/navigation';
 
@@ -24,6 +25,7 @@ export const SettingsScreen = ({
 
   return (
     <TabScreen title="Settings">
+      <SyncStatusCard />
       <SegmentedControl
         label="Theme"
         options={THEME_OPTIONS}
