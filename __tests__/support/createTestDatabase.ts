@@ -7,12 +7,15 @@ import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
 type TestDatabase = SqlDatabase & {
   /** Makes one `execute` call reject as on a full disk, after `skipCount` successful ones. */
   failNextWrite: (skipCount?: number) => void;
+  /** Frees WebAssembly memory, which the garbage collector does not. */
+  close: () => void;
 };
 
 /** Returns an empty in-memory database with no migration applied. */
 export const createTestDatabase = async (): Promise<TestDatabase> => {
   const { Database } = await initSqlJs();
-  const database = createSqlJsDatabase(new Database());
+  const connection = new Database();
+  const database = createSqlJsDatabase(connection);
   let writeCount = 0;
   let failingWriteNumber: number | null = null;
 
@@ -34,5 +37,6 @@ export const createTestDatabase = async (): Promise<TestDatabase> => {
     failNextWrite: (skipCount = 0) => {
       failingWriteNumber = writeCount + skipCount + 1;
     },
+    close: () => connection.close(),
   };
 };

@@ -67,6 +67,7 @@ const checkConvergence = async steps => {
       envelope,
     );
   }
+  devices.forEach(device => device.database.close());
 };
 
 it.each(seeds)(
