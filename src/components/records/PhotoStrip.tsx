@@ -6,7 +6,9 @@ import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
 import { Badge } from '@/components/display/Badge';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { ReorderableList } from '@/components/reorder/ReorderableList';
+import type { PhotoProgress } from '@/hooks/editor/usePhotoDrafts';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { useServices } from '@/store/ServicesContext';
@@ -34,6 +36,7 @@ type PhotoStripProps = {
   drafts: PhotoDraft[];
   limit: number;
   isBusy: boolean;
+  progress: PhotoProgress | null;
   onAdd: () => void;
   onPressPhoto: (draft: PhotoDraft, index: number) => void;
   onReorder: (drafts: PhotoDraft[]) => void;
@@ -44,6 +47,7 @@ export const PhotoStrip = ({
   drafts,
   limit,
   isBusy,
+  progress,
   onAdd,
   onPressPhoto,
   onReorder,
@@ -97,6 +101,14 @@ export const PhotoStrip = ({
           >
             {isEmpty ? 'Add photo' : `${drafts.length} of ${limit}`}
           </Typography>
+          {progress && (
+            <View style={styles.progress}>
+              <ProgressBar
+                label="Preparing photos"
+                fraction={progress.finishedCount / progress.totalCount}
+              />
+            </View>
+          )}
         </Touchable>
       )}
     </View>
@@ -132,6 +144,12 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       borderWidth: 1,
       borderStyle: 'dashed',
       borderColor: colors.outline,
+    },
+    progress: {
+      position: 'absolute',
+      right: spacing.sm,
+      bottom: spacing.sm,
+      left: spacing.sm,
     },
     emptyAddTile: { flexGrow: 1 },
   });

@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 
 import type { FieldValues } from 'react-hook-form';
 
-import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FieldRegistryContext } from '@/components/form/fieldRegistry';
 import type { BoundFieldProps } from '@/components/form/fieldTypes';
@@ -120,6 +119,7 @@ export const PhotosField = <Input extends FieldValues, Output>({
           drafts={drafts}
           limit={limit}
           isBusy={isRunning}
+          progress={progress}
           onAdd={() => showSheet('source')}
           onPressPhoto={(draft, index) => {
             setMenuTarget({ draft, index });
@@ -127,12 +127,6 @@ export const PhotosField = <Input extends FieldValues, Output>({
           }}
           onReorder={onChange}
         />
-        {progress && (
-          <ProgressBar
-            label="Preparing photos"
-            fraction={progress.finishedCount / progress.totalCount}
-          />
-        )}
       </FieldFrame>
       {notice && <PhotoNoticeBanner notice={notice} onCrop={startCropping} />}
       <ActionSheet
