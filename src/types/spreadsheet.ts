@@ -29,11 +29,7 @@ export type ExportedField =
 
 /** At most one column maps to each field. */
 export type Field =
-  | ExportedField
-  | 'name'
-  | 'stillOwned'
-  | 'quantity'
-  | 'currency';
+  ExportedField | 'name' | 'stillOwned' | 'quantity' | 'currency';
 
 /** An `extra` column is appended to the notes under its header. */
 export type ColumnTarget = Field | 'extra' | 'ignored';

@@ -1,1 +1,7 @@
-export const spreadsheetRoutes = <></>;
+import { SpreadsheetImportScreen } from '@/screens/spreadsheet/SpreadsheetImportScreen';
+
+import { Stack } from '../Stack';
+
+export const spreadsheetRoutes = (
+  <Stack.Screen name="SpreadsheetImport" component={SpreadsheetImportScreen} />
+);

@@ -52,10 +52,11 @@ export const splitTags = (text: string): string[] =>
     .map(([plain, quoted]) => (quoted?.replaceAll('""', '"') ?? plain).trim())
     .filter(Boolean);
 
-const MAX_QUOTED_LENGTH = 40;
+const MAX_DISPLAYED_LENGTH = 40;
 
-/** Returns the start of a cell in quotation marks, for a message. */
-export const quoteCell = (cell: string): string =>
-  cell.length > MAX_QUOTED_LENGTH
-    ? `“${cell.slice(0, MAX_QUOTED_LENGTH)}…”`
-    : `“${cell}”`;
+export const shortenCell = (cell: string): string =>
+  cell.length > MAX_DISPLAYED_LENGTH
+    ? `${cell.slice(0, MAX_DISPLAYED_LENGTH)}…`
+    : cell;
+
+export const quoteCell = (cell: string): string => `“${shortenCell(cell)}”`;

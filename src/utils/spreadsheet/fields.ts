@@ -1,4 +1,9 @@
-import type { ColumnTarget, ExportedField, Field } from '@/types/spreadsheet';
+import type {
+  Column,
+  ColumnTarget,
+  ExportedField,
+  Field,
+} from '@/types/spreadsheet';
 
 /** In the order of an export's columns, whose headers they are. */
 export const EXPORTED_FIELD_LABELS: Record<ExportedField, string> = {
@@ -52,3 +57,6 @@ export const isDateField = (target: ColumnTarget): boolean =>
 /** An item's name is its model when the model is empty. */
 export const isModelField = (target: ColumnTarget): boolean =>
   target === 'model' || target === 'name';
+
+export const hasModelColumn = (columns: Column[]): boolean =>
+  columns.some(column => isModelField(column.target));

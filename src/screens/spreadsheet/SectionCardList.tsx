@@ -1,0 +1,144 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { FlashList } from '@shopify/flash-list';
+
+import { Icon, type IconName } from '@/components/base/Icon';
+import { Touchable } from '@/components/base/Touchable';
+import { Divider } from '@/components/layout/Divider';
+import { ListRow } from '@/components/layout/ListRow';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import type { ColorName } from '@/theme/colors';
+import type { Theme } from '@/theme/theme';
+
+const TITLE_ROW_INDEX = -1;
+
+export type Section = {
+  key: string;
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  iconColor?: ColorName;
+  isExpandedByDefault: boolean;
+  rowCount: number;
+  renderRow: (rowIndex: number) => ReactNode;
+};
+
+type Entry = { section: Section; rowIndex: number; isLast: boolean };
+
+/** Returns the members of a `Section` that show `rows`. */
+export const bindRows = <Row,>(
+  rows: Row[],
+  renderRow: (row: Row) => ReactNode,
+): Pick<Section, 'rowCount' | 'renderRow'> => ({
+  rowCount: rows.length,
+  renderRow: rowIndex => {
+    const row = rows[rowIndex];
+    return row === undefined ? null : renderRow(row);
+  },
+});
+
+type SectionCardListProps = { header: ReactElement; sections: Section[] };
+
+/** Draws each non-empty section as a collapsible card, all in one virtualized list. */
+export const SectionCardList = ({
+  header,
+  sections,
+}: SectionCardListProps): ReactNode => {
+  const styles = useThemedStyles(createStyles);
+  const [expansionByKey, setExpansionByKey] = useState<Record<string, boolean>>(
+    {},
+  );
+
+  const isExpanded = (section: Section) =>
+    expansionByKey[section.key] ?? section.isExpandedByDefault;
+
+  const entries = sections
+    .filter(section => section.rowCount > 0)
+    .flatMap(section => {
+      const rowCount = isExpanded(section) ? section.rowCount : 0;
+      return Array.from({ length: rowCount + 1 }, (_, index): Entry => ({
+        section,
+        rowIndex: TITLE_ROW_INDEX + index,
+        isLast: index === rowCount,
+      }));
+    });
+
+  const renderTitle = (section: Section) => (
+    <Touchable
+      aria-label={[section.title, section.subtitle].filter(Boolean).join(', ')}
+      aria-expanded={isExpanded(section)}
+      onPress={() =>
+        setExpansionByKey({
+          ...expansionByKey,
+          [section.key]: !isExpanded(section),
+        })
+      }
+    >
+      <ListRow
+        strong
+        title={section.title}
+        subtitle={section.subtitle}
+        icon={section.icon}
+        iconColor={section.iconColor}
+        trailing={
+          <Icon
+            name={isExpanded(section) ? 'chevron-up' : 'chevron-down'}
+            size={20}
+            color="textMuted"
+          />
+        }
+      />
+    </Touchable>
+  );
+
+  const renderEntry = ({ section, rowIndex, isLast }: Entry) => {
+    const isTitle = rowIndex === TITLE_ROW_INDEX;
+    return (
+      <View
+        style={[styles.cell, isTitle && styles.top, isLast && styles.bottom]}
+      >
+        {isTitle ? renderTitle(section) : section.renderRow(rowIndex)}
+        {!isLast && <Divider />}
+      </View>
+    );
+  };
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ section, rowIndex }) => `${section.key} ${rowIndex}`}
+      getItemType={({ section, rowIndex }) =>
+        rowIndex === TITLE_ROW_INDEX ? 'title' : section.key
+      }
+      renderItem={({ item }) => renderEntry(item)}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const createStyles = ({ colors, radius, spacing }: Theme) =>
+  StyleSheet.create({
+    content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+    cell: {
+      paddingHorizontal: spacing.lg,
+      borderLeftWidth: 1,
+      borderRightWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.surface,
+    },
+    top: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    },
+    bottom: {
+      marginBottom: spacing.md,
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
+  });

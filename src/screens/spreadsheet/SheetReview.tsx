@@ -1,0 +1,108 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { ProgressPanel } from '@/components/feedback/ProgressPanel';
+import { StackScreen } from '@/components/screen/StackScreen';
+import { useImportPreview } from '@/hooks/spreadsheet/useImportPreview';
+import { useItemImport } from '@/hooks/spreadsheet/useItemImport';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenCollection } from '@/hooks/useOpenCollection';
+import { useToast } from '@/hooks/useToast';
+import type { ImportChoices, Sheet } from '@/types/spreadsheet';
+import {
+  createDefaultChoices,
+  isAnswered,
+} from '@/utils/spreadsheet/questions';
+
+import { ImportFooter } from './ImportFooter';
+import { PreviewHeader } from './PreviewHeader';
+import { PreviewList } from './PreviewList';
+import { ReadingScreen, SCREEN_TITLE } from './ReadingScreen';
+
+type SheetReviewProps = { fileName: string; sheet: Sheet };
+
+export const SheetReview = ({
+  fileName,
+  sheet,
+}: SheetReviewProps): ReactNode => {
+  const { formatCount } = useFormatters();
+  const showToast = useToast();
+  const openCollection = useOpenCollection();
+  const [choices, setChoices] = useState(() => createDefaultChoices(sheet));
+  const [skipsDuplicates, setSkipsDuplicates] = useState(true);
+  const { query, progressFraction } = useImportPreview(sheet, choices);
+  const itemImport = useItemImport(importedItems => {
+    const isAnyOwned = importedItems.some(
+      item => item.instrument.status === 'owned',
+    );
+    openCollection({ status: isAnyOwned ? 'owned' : 'sold' });
+    showToast({
+      message: `Imported ${formatCount(importedItems.length, 'item')}`,
+    });
+  });
+
+  const preview = query.data;
+  const items = useMemo(
+    () =>
+      preview?.items.filter(
+        ({ rowNumber }) =>
+          !skipsDuplicates || !preview.duplicateRowNumbers.has(rowNumber),
+      ) ?? [],
+    [preview, skipsDuplicates],
+  );
+
+  if (preview === undefined) {
+    return (
+      <ReadingScreen
+        stepTitle="Checking the rows"
+        fileName={fileName}
+        progressFraction={progressFraction}
+        error={query.error}
+      />
+    );
+  }
+  if (itemImport.isRunning) {
+    return (
+      <StackScreen title={SCREEN_TITLE}>
+        <ProgressPanel
+          title={`Importing ${formatCount(items.length, 'item')}`}
+          detail="If you cancel, none of them is added."
+          fraction={itemImport.progressFraction}
+          onCancel={itemImport.cancelImport}
+        />
+      </StackScreen>
+    );
+  }
+
+  const changeChoices = (changes: Partial<ImportChoices>) =>
+    setChoices({ ...choices, ...changes });
+  const reviewProps = { preview, items, choices, onChange: changeChoices };
+
+  return (
+    <StackScreen
+      title={SCREEN_TITLE}
+      scrollable={false}
+      footer={
+        <ImportFooter
+          itemCount={items.length}
+          problemCount={preview.problems.length}
+          openQuestionCount={
+            preview.questions.filter(
+              question => !isAnswered(question, choices.formats),
+            ).length
+          }
+          isUpdating={query.isPlaceholderData}
+          hasFailed={itemImport.hasFailed}
+          onImport={() => itemImport.startImport(items)}
+        />
+      }
+    >
+      <PreviewList
+        {...reviewProps}
+        header={<PreviewHeader {...reviewProps} fileName={fileName} />}
+        firstRowNumber={sheet.rows[0].rowNumber}
+        skipsDuplicates={skipsDuplicates}
+        onSkipsDuplicatesChange={setSkipsDuplicates}
+      />
+    </StackScreen>
+  );
+};

@@ -1,0 +1,138 @@
+import type { InstrumentType } from '@/types/instruments';
+import type {
+  Column,
+  ForeignCurrency,
+  FormatQuestion,
+  ImportChoices,
+  ImportPreview,
+  Sheet,
+  SheetRow,
+} from '@/types/spreadsheet';
+import { groupByKey } from '@/utils/collections';
+import { createYearSchema } from '@/utils/fieldSchemas';
+import {
+  createAmountDetector,
+  createDateDetector,
+  type FormatDetector,
+} from '@/utils/spreadsheet/columnFormats';
+import { mapColumns } from '@/utils/spreadsheet/columns';
+import { findForeignCurrencies } from '@/utils/spreadsheet/currencies';
+import {
+  findDuplicateRowNumbers,
+  type InstrumentIdentity,
+} from '@/utils/spreadsheet/duplicates';
+import { isAmountField, isDateField } from '@/utils/spreadsheet/fields';
+import { createItemCollector } from '@/utils/spreadsheet/itemCollector';
+import { isAnswered } from '@/utils/spreadsheet/questions';
+
+import { forEachChunk, scaleProgress, type Progress } from './chunkedWork';
+
+const DETECTION_PROGRESS_SHARE = 0.25;
+
+/** The collection that a sheet is imported into. */
+export type ImportContext = {
+  types: InstrumentType[];
+  existingInstruments: InstrumentIdentity[];
+  currencyCode: string;
+  today: string;
+};
+
+const splitHeader = ({ rows }: Sheet, hasHeader: boolean) => {
+  if (hasHeader) {
+    return { headers: rows[0].cells, rows: rows.slice(1) };
+  }
+  const length = rows.reduce((max, row) => Math.max(max, row.cells.length), 0);
+  return { headers: Array.from({ length }, () => ''), rows };
+};
+
+const createDetectors = (columns: Column[], today: string): FormatDetector[] =>
+  columns.flatMap(column => {
+    if (isAmountField(column.target)) {
+      return createAmountDetector(column);
+    }
+    return isDateField(column.target) ? createDateDetector(column, today) : [];
+  });
+
+const resolveFormats = (
+  detectors: FormatDetector[],
+  answers: ImportChoices['formats'],
+) => {
+  const formats = { ...answers };
+  const questions: FormatQuestion[] = [];
+  for (const { column, getDetection } of detectors) {
+    const { format, question } = getDetection();
+    if (question) {
+      questions.push(question);
+    }
+    if (!question || !isAnswered(question, answers)) {
+      formats[column.index] = format;
+    }
+  }
+  return { formats, questions };
+};
+
+const listForeignCurrencies = (
+  columns: Column[],
+  rows: SheetRow[],
+  currencyCode: string,
+): ForeignCurrency[] =>
+  columns
+    .filter(({ target }) => isAmountField(target) || target === 'currency')
+    .filter(({ sampleValues }) => sampleValues.length > 0)
+    .map(({ index, label }) => ({
+      columnLabel: label,
+      currencies: findForeignCurrencies(
+        [label, ...rows.map(({ cells }) => cells[index] ?? '')],
+        currencyCode,
+      ),
+    }))
+    .filter(({ currencies }) => currencies.length > 0);
+
+/** Interprets `sheet` without writing anything. */
+export const buildPreview = async (
+  sheet: Sheet,
+  choices: ImportChoices,
+  { types, existingInstruments, currencyCode, today }: ImportContext,
+  progress: Progress = {},
+): Promise<ImportPreview> => {
+  const { headers, rows } = splitHeader(sheet, choices.hasHeader);
+  const columns = mapColumns(headers, rows, choices.targets);
+
+  const detectors = createDetectors(columns, today);
+  await forEachChunk(
+    rows,
+    chunk => detectors.forEach(({ addRow }) => chunk.forEach(addRow)),
+    scaleProgress(progress, 0, DETECTION_PROGRESS_SHARE),
+  );
+  const { formats, questions } = resolveFormats(detectors, choices.formats);
+
+  const collector = createItemCollector({
+    headers,
+    columns,
+    types,
+    typeChoices: choices.types,
+    layout: {
+      columnsByTarget: groupByKey(columns, column => column.target),
+      formats,
+      today,
+      yearSchema: createYearSchema(today),
+    },
+  });
+  await forEachChunk(
+    rows,
+    chunk => chunk.forEach(collector.addRow),
+    scaleProgress(progress, DETECTION_PROGRESS_SHARE, 1),
+  );
+  const result = collector.getResult();
+
+  return {
+    ...result,
+    columns,
+    questions,
+    foreignCurrencies: listForeignCurrencies(columns, rows, currencyCode),
+    duplicateRowNumbers: findDuplicateRowNumbers(
+      result.items,
+      existingInstruments,
+    ),
+  };
+};
