@@ -18,4 +18,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro rewrites `import()` itself. Jest needs it compiled to `require`.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
