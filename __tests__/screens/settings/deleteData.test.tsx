@@ -13,6 +13,11 @@ import {
 } from '../../support/createTestServices';
 import { insertInstrument } from '../../support/insertInstrument';
 import { openSettings } from '../../support/settings';
+import {
+  advanceSync,
+  createSignedInDevice,
+  getServerEnvelope,
+} from '../../support/syncDevices';
 
 const openDeleteScreen = async (services: TestServices) => {
   await insertInstrument(services, { estimatedValueCents: 95_000 });
@@ -79,4 +84,48 @@ it('reports a failed erase', async () => {
   expect(
     await screen.findByText(/^Couldn’t delete everything/),
   ).toBeOnTheScreen();
+});
+
+describe('when signed in', () => {
+  const findAccountSwitch = () =>
+    screen.findByRole('switch', { name: /^Also delete my account/ });
+
+  it('leaves the synced records in the account by default', async () => {
+    const services = await createSignedInDevice();
+    const id = await insertInstrument(services);
+    await advanceSync();
+    const { confirmDeletion } = await openDeleteScreen(services);
+
+    await confirmDeletion();
+    await screen.findByText('Add your first instrument');
+
+    expect(getServerEnvelope(services, 'instrument', id)).toMatchObject({
+      deleted: false,
+    });
+  });
+
+  it('deletes the account on request', async () => {
+    const services = await createSignedInDevice();
+    const { user, confirmDeletion } = await openDeleteScreen(services);
+    await user.press(await findAccountSwitch());
+
+    await confirmDeletion();
+    await screen.findByText('Add your first instrument');
+
+    expect(services.server.accounts.size).toBe(0);
+  });
+
+  it('erases nothing when the account cannot be deleted', async () => {
+    const services = await createSignedInDevice();
+    services.networkMonitor.setOnline(false);
+    const { user, confirmDeletion } = await openDeleteScreen(services);
+    await user.press(await findAccountSwitch());
+
+    await confirmDeletion();
+    await screen.findByText(/^Couldn’t delete your account/);
+
+    expect(await listRecords(services.recordStore, 'instrument')).toHaveLength(
+      1,
+    );
+  });
 });
