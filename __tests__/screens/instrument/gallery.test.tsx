@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { saveRecords } from '@/services/database/recordWrites';
 
+import type { TestServices } from '../../support/createTestServices';
+import { insertInstrument } from '../../support/insertInstrument';
 import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { createSignedInDevice } from '../../support/syncDevices';
 import { swipeToPage } from '../../support/TestPager';
 
-const openViewerAtSecondPhoto = async () => {
-  const services = await createServicesWithGuitar();
+const insertPhotos = async (services: TestServices) => {
   const photos = ['a', 'b', 'c'].map((id, createdAt) => ({
     id,
     instrumentId: 'guitar',
@@ -17,6 +19,11 @@ const openViewerAtSecondPhoto = async () => {
   await services.recordStore.write(transaction =>
     saveRecords(transaction, 'photo', photos),
   );
+};
+
+const openViewerAtSecondPhoto = async () => {
+  const services = await createServicesWithGuitar();
+  await insertPhotos(services);
   const driver = await openDetail(services);
   await screen.findByRole('button', { name: 'View photo 1 of 3' });
   await swipeToPage(1);
@@ -49,6 +56,23 @@ describe('the full-screen photo view', () => {
 
     expect(
       await screen.findByRole('button', { name: 'Zoom in' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the carousel', () => {
+  it('offers a retry for a photo whose upload failed', async () => {
+    const services = await createSignedInDevice();
+    await insertInstrument(services, { id: 'guitar' });
+    await insertPhotos(services);
+    await services.database.execute(
+      "UPDATE media_upload SET upload_state = 'failed'",
+    );
+
+    await openDetail(services);
+
+    expect(
+      await screen.findByRole('button', { name: 'Photo not synced — retry' }),
     ).toBeOnTheScreen();
   });
 });

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
 import { Card } from '@/components/layout/Card';
 import { PhotoImage } from '@/components/records/PhotoImage';
+import { PhotoSyncNotice } from '@/components/records/PhotoSyncNotice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
@@ -75,6 +76,7 @@ export const ModTimelineRow = ({
             </Touchable>
           )}
         </Card>
+        {mediaKey !== undefined && <PhotoSyncNotice mediaKey={mediaKey} />}
       </View>
     </View>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '@/components/base/Touchable';
 import { Illustration } from '@/components/display/Illustration';
+import { PhotoSyncNotice } from '@/components/records/PhotoSyncNotice';
 import { useInstrumentPhotos } from '@/hooks/instrument/useInstrumentPhotos';
 import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -86,11 +87,12 @@ export const PhotoCarousel = ({
                 <FramedPhoto mediaKey={mediaKey} />
               )}
             </Touchable>
+            <PhotoSyncNotice mediaKey={mediaKey} style={styles.syncNotice} />
           </View>
         ))}
       </Pager>
       <View style={[styles.statusBarScrim, { height: topInset }]} />
-      <View style={styles.overlay}>
+      <View style={styles.dots}>
         {mediaKeys.length > 1 && (
           <PageDots pageCount={mediaKeys.length} pageIndex={pageIndex} />
         )}
@@ -112,13 +114,13 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.background,
       pointerEvents: 'none',
     },
-    overlay: {
+    syncNotice: { position: 'absolute', bottom: 40, alignSelf: 'center' },
+    dots: {
       position: 'absolute',
       left: spacing.gutter,
       right: spacing.gutter,
       bottom: spacing.md,
       alignItems: 'center',
-      gap: spacing.sm,
-      pointerEvents: 'box-none',
+      pointerEvents: 'none',
     },
   });
