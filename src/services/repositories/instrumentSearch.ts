@@ -2,14 +2,12 @@ import type {
   CollectionTotals,
   InstrumentFilter,
   InstrumentSort,
-  InstrumentSummary,
 } from '@/types/instruments';
 import type { SqlReader } from '@/types/sql';
 
 import { queryIds, queryRow } from '../database/sql';
 
 import { buildFilterCondition } from './instrumentFilter';
-import { listInstrumentSummaries } from './instrumentSummaries';
 
 type InstrumentSearch = {
   filter: InstrumentFilter;
@@ -48,12 +46,6 @@ export const searchInstrumentIds = async (
     [...condition.parameters, page.limit, page.offset],
   );
 };
-
-export const searchInstruments = async (
-  reader: SqlReader,
-  search: InstrumentSearch,
-): Promise<InstrumentSummary[]> =>
-  listInstrumentSummaries(reader, await searchInstrumentIds(reader, search));
 
 export const calculateTotals = async (
   reader: SqlReader,

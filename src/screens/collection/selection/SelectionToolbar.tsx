@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 
-import { useBulkDelete } from '@/hooks/collection/useBulkDelete';
 import { useBulkEdit } from '@/hooks/collection/useBulkEdit';
 import { useSelectionSummary } from '@/hooks/collection/useSelectionSummary';
+import { useDeleteInstruments } from '@/hooks/records/useDeleteInstruments';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useRunAction } from '@/hooks/useRunAction';
 import type { BulkEdit } from '@/types/collection';
 import type { InstrumentFilter } from '@/types/instruments';
@@ -29,10 +30,11 @@ export const SelectionToolbar = ({
   onDone,
 }: SelectionToolbarProps): ReactNode => {
   const navigation = useNavigation();
+  const { formatCount } = useFormatters();
   const runAction = useRunAction();
   const [isWriting, setIsWriting] = useState(false);
   const editSelection = useBulkEdit(ids);
-  const deleteSelection = useBulkDelete(ids);
+  const deleteInstruments = useDeleteInstruments();
   const { areAllFavorites = false, tagNames = [] } =
     useSelectionSummary(ids).data ?? {};
   const [sheet, setSheet] = useState<BulkEditSheetName | null>(null);
@@ -46,6 +48,10 @@ export const SelectionToolbar = ({
     );
   };
   const runEdit = (edit: BulkEdit) => runWrite(() => editSelection(edit));
+  const deleteSelection = () => {
+    const name = formatCount(ids.length, 'item');
+    return deleteInstruments({ ids, name, confirmLabel: `Delete ${name}` });
+  };
 
   const actions: ToolbarAction[] = [
     {
