@@ -32,15 +32,15 @@ const listRows = () =>
   screen.getAllByText(/^\d\./).map(row => row.props.children);
 
 it.each([
-  ['moveUp', ['B', 'A', 'C']],
-  ['moveDown', ['A', 'C', 'B']],
-])('reorders on the %s action', async (actionName, expected) => {
+  ['moveUp', ['B', 'A', 'C'], 0],
+  ['moveDown', ['A', 'C', 'B'], 2],
+])('reorders on the %s action', async (actionName, expected, toIndex) => {
   const onReorder = jest.fn();
   renderComponent(<SongList onReorder={onReorder} />);
 
   await moveSong('B', actionName);
 
-  expect(onReorder).toHaveBeenCalledWith(expected);
+  expect(onReorder).toHaveBeenCalledWith(expected, { fromIndex: 1, toIndex });
 });
 
 it('offers only "Move down" on the first item', () => {

@@ -45,3 +45,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* Makes measureLayout exclude scrollTop, as on a phone, so that a drag in a scrolled list lands. */
+[data-testid='reorderable-column'] {
+  position: static !important;
+  transform: none !important;
+}

@@ -14,7 +14,8 @@ import DraggableFlatList, {
 import { createId } from '@/utils/ids';
 
 import type { DragProps } from './DragHandle';
-import { usePendingOrder } from './usePendingOrder';
+import { usePendingOrder, type ItemMove } from './usePendingOrder';
+import { useScrollCompensation } from './useScrollCompensation';
 
 // Exceeds the native touch slop, so that a scroll gesture wins when no item is dragged.
 const ACTIVATION_DISTANCE = 12;
@@ -28,6 +29,8 @@ const DROP_ANIMATION = {
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 
+type Cell<Item> = { key: string; item: Item; index: number };
+
 type ReorderableListProps<Item> = {
   items: Item[];
   getKey: (item: Item) => string;
@@ -39,11 +42,10 @@ type ReorderableListProps<Item> = {
     dragProps: DragProps;
   }) => ReactNode;
   /** If it returns a promise that rejects, the saved order is restored. */
-  onReorder: (items: Item[]) => unknown;
+  onReorder: (items: Item[], move: ItemMove) => unknown;
   horizontal?: boolean;
   /** Pass false for a vertical list inside another scroll view. */
   scrollEnabled?: boolean;
-  header?: ReactElement | null;
   footer?: ReactElement | null;
   style?: StyleProp<ViewStyle>;
   contentContainerStyle?: StyleProp<ViewStyle>;
@@ -56,45 +58,62 @@ export const ReorderableList = <Item,>({
   onReorder,
   horizontal = false,
   scrollEnabled = true,
-  header,
   footer,
   style,
   contentContainerStyle,
 }: ReorderableListProps<Item>): ReactNode => {
-  const { orderedItems, saveOrder } = usePendingOrder(items, getKey, onReorder);
+  const { orderedItems, saveMove } = usePendingOrder(items, getKey, onReorder);
+  const { listProps, compensateScroll } = useScrollCompensation();
   const [cellKeys, setCellKeys] = useState<Record<string, string>>({});
-  const lastIndex = orderedItems.length - 1;
+  const cells = orderedItems.map((item, index) => ({
+    key: cellKeys[getKey(item)] ?? getKey(item),
+    item,
+    index,
+  }));
 
-  const getCellKey = (item: Item) => cellKeys[getKey(item)] ?? getKey(item);
-
-  // A moved cell that stays mounted keeps its drag offset for one frame after the drop.
-  const remountCells = (movedItems: Item[]) => {
-    const newKeys = movedItems.map(item => [getKey(item), createId()] as const);
+  // A moved cell that stays mounted keeps its drag offset for one frame after the drop. The list
+  // also clears its drag state only when a key changes, so a drop at the same index needs one too.
+  const remountCells = ({ fromIndex, toIndex }: ItemMove) => {
+    const newKeys = orderedItems
+      .slice(Math.min(fromIndex, toIndex), Math.max(fromIndex, toIndex) + 1)
+      .map(item => [getKey(item), createId()] as const);
     setCellKeys({ ...cellKeys, ...Object.fromEntries(newKeys) });
   };
 
-  const moveItem = (item: Item, targetIndex: number) => {
-    const reorderedItems: Item[] = orderedItems.filter(other => other !== item);
-    reorderedItems.splice(targetIndex, 0, item);
-    void saveOrder(reorderedItems);
+  const finishDrag = (move: ItemMove) => {
+    remountCells(move);
+    if (move.fromIndex !== move.toIndex) {
+      void saveMove(move);
+    }
+  };
+
+  const moveItem = (fromIndex: number, toIndex: number) => {
+    void saveMove({ fromIndex, toIndex });
     AccessibilityInfo.announceForAccessibility(
-      `Moved to ${targetIndex + 1} of ${orderedItems.length}`,
+      `Moved to ${toIndex + 1} of ${cells.length}`,
     );
   };
 
-  const renderCell = ({ item, drag, isActive }: RenderItemParams<Item>) => {
-    const index = orderedItems.findIndex(other => other === item);
+  const renderCell = ({
+    item: { item, index },
+    drag,
+    isActive,
+  }: RenderItemParams<Cell<Item>>) => {
+    const startDrag = () => {
+      compensateScroll();
+      drag();
+    };
     const dragProps: DragProps = {
       ...(horizontal
-        ? { onLongPress: drag, delayLongPress: LONG_PRESS_DELAY_MS }
-        : { onPressIn: drag }),
+        ? { onLongPress: startDrag, delayLongPress: LONG_PRESS_DELAY_MS }
+        : { onPressIn: startDrag }),
       accessibilityActions: [
         ...(index > 0 ? [MOVE_UP_ACTION] : []),
-        ...(index < lastIndex ? [MOVE_DOWN_ACTION] : []),
+        ...(index < cells.length - 1 ? [MOVE_DOWN_ACTION] : []),
       ],
       onAccessibilityAction: ({ nativeEvent }) =>
         moveItem(
-          item,
+          index,
           nativeEvent.actionName === MOVE_UP_ACTION.name
             ? index - 1
             : index + 1,
@@ -109,15 +128,11 @@ export const ReorderableList = <Item,>({
 
   return (
     <DraggableFlatList
-      data={orderedItems}
-      keyExtractor={getCellKey}
+      {...listProps}
+      data={cells}
+      keyExtractor={cell => cell.key}
       renderItem={renderCell}
-      onDragEnd={({ data, from, to }) => {
-        if (from !== to) {
-          remountCells(data.slice(Math.min(from, to), Math.max(from, to) + 1));
-          void saveOrder(data);
-        }
-      }}
+      onDragEnd={({ from, to }) => finishDrag({ fromIndex: from, toIndex: to })}
       horizontal={horizontal}
       testID={horizontal ? 'reorderable-row' : 'reorderable-column'}
       scrollEnabled={scrollEnabled}
@@ -126,7 +141,6 @@ export const ReorderableList = <Item,>({
       initialNumToRender={24}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      ListHeaderComponent={header}
       ListFooterComponent={footer}
       containerStyle={style}
       contentContainerStyle={contentContainerStyle}

@@ -4,12 +4,14 @@ import { useToast } from '@/hooks/useToast';
 
 type PendingOrder = { savedOrder: string; keys: string[] };
 
+export type ItemMove = { fromIndex: number; toIndex: number };
+
 /** Keeps a new order displayed until the order of `items` changes or `onReorder` rejects. */
 export const usePendingOrder = <Item>(
   items: Item[],
   getKey: (item: Item) => string,
-  onReorder: (items: Item[]) => unknown,
-): { orderedItems: Item[]; saveOrder: (items: Item[]) => Promise<void> } => {
+  onReorder: (items: Item[], move: ItemMove) => unknown,
+): { orderedItems: Item[]; saveMove: (move: ItemMove) => Promise<void> } => {
   const showToast = useToast();
   const [pending, setPending] = useState<PendingOrder | null>(null);
   const savedOrder = items.map(getKey).join();
@@ -24,15 +26,18 @@ export const usePendingOrder = <Item>(
         .filter(item => item !== undefined)
     : items;
 
-  const saveOrder = async (reorderedItems: Item[]) => {
+  const saveMove = async (move: ItemMove) => {
+    const reorderedItems: Item[] = [...orderedItems];
+    const movedItems = reorderedItems.splice(move.fromIndex, 1);
+    reorderedItems.splice(move.toIndex, 0, ...movedItems);
     setPending({ savedOrder, keys: reorderedItems.map(getKey) });
     try {
-      await onReorder(reorderedItems);
+      await onReorder(reorderedItems, move);
     } catch {
       setPending(null);
       showToast({ message: 'Couldn’t save the new order.', variant: 'error' });
     }
   };
 
-  return { orderedItems, saveOrder };
+  return { orderedItems, saveMove };
 };
