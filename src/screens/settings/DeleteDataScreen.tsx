@@ -82,7 +82,6 @@ export const DeleteDataScreen = ({
       title="Delete all data"
       footer={
         <>
-          {' '}
           {failureMessage && (
             <Banner variant="error" message={failureMessage} />
           )}
