@@ -2,7 +2,6 @@ import type { InstrumentType } from '@/types/instruments';
 import type {
   Column,
   ForeignCurrency,
-  FormatQuestion,
   ImportChoices,
   ImportPreview,
   Sheet,
@@ -11,9 +10,8 @@ import type {
 import { groupByKey } from '@/utils/collections';
 import { createYearSchema } from '@/utils/fieldSchemas';
 import {
-  createAmountDetector,
-  createDateDetector,
-  type FormatDetector,
+  createDetectors,
+  resolveFormats,
 } from '@/utils/spreadsheet/columnFormats';
 import { mapColumns } from '@/utils/spreadsheet/columns';
 import { findForeignCurrencies } from '@/utils/spreadsheet/currencies';
@@ -21,9 +19,8 @@ import {
   findDuplicateRowNumbers,
   type InstrumentIdentity,
 } from '@/utils/spreadsheet/duplicates';
-import { isAmountField, isDateField } from '@/utils/spreadsheet/fields';
+import { isAmountField } from '@/utils/spreadsheet/fields';
 import { createItemCollector } from '@/utils/spreadsheet/itemCollector';
-import { isAnswered } from '@/utils/spreadsheet/questions';
 
 import { forEachChunk, scaleProgress, type Progress } from './chunkedWork';
 
@@ -43,32 +40,6 @@ const splitHeader = ({ rows }: Sheet, hasHeader: boolean) => {
   }
   const length = rows.reduce((max, row) => Math.max(max, row.cells.length), 0);
   return { headers: Array.from({ length }, () => ''), rows };
-};
-
-const createDetectors = (columns: Column[], today: string): FormatDetector[] =>
-  columns.flatMap(column => {
-    if (isAmountField(column.target)) {
-      return createAmountDetector(column);
-    }
-    return isDateField(column.target) ? createDateDetector(column, today) : [];
-  });
-
-const resolveFormats = (
-  detectors: FormatDetector[],
-  answers: ImportChoices['formats'],
-) => {
-  const formats = { ...answers };
-  const questions: FormatQuestion[] = [];
-  for (const { column, getDetection } of detectors) {
-    const { format, question } = getDetection();
-    if (question) {
-      questions.push(question);
-    }
-    if (!question || !isAnswered(question, answers)) {
-      formats[column.index] = format;
-    }
-  }
-  return { formats, questions };
 };
 
 const listForeignCurrencies = (

@@ -13,6 +13,7 @@ const DETECTION_LENGTH = 20_000;
 const BATCH_ROW_COUNT = 5000;
 /** Excel hides this line, so it has no row number. */
 const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
+const UNPADDED_OPENING_QUOTE = /(^|[\n\t,;|])"/;
 
 /**
  * Prefers the delimiter that reveals a header, then the one that gives the most rows of one width.
@@ -45,13 +46,17 @@ const detectDelimiter = (parser: typeof Papa, text: string): string => {
   return best?.delimiter ?? ',';
 };
 
+/** Papa takes the quotes of a hand-typed `a, "b, c"` as text, because a space precedes them. */
+const removePaddingBeforeQuotes = (text: string): string =>
+  UNPADDED_OPENING_QUOTE.test(text) ? text : text.replace(/([,;]) +"/g, '$1"');
+
 /** Returns the non-blank rows. It stops reading soon after `MAX_ROW_COUNT` is exceeded. */
 export const parseRows = async (
   fileText: string,
   progress: Progress,
 ): Promise<SheetRow[]> => {
   const { default: parser } = await import('papaparse');
-  const text = fileText.replace(/\r\r?\n|\r/g, '\n');
+  const text = removePaddingBeforeQuotes(fileText.replace(/\r\r?\n|\r/g, '\n'));
   const [delimiterLine = '', delimiter = detectDelimiter(parser, text)] =
     DELIMITER_LINE.exec(text) ?? [];
 

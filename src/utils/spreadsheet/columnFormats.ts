@@ -2,6 +2,7 @@ import type {
   Column,
   ColumnFormat,
   FormatQuestion,
+  ImportChoices,
   SheetRow,
 } from '@/types/spreadsheet';
 
@@ -16,6 +17,8 @@ import {
   listDateReadings,
   type DateReadings,
 } from './dateReadings';
+import { isAmountField, isDateField } from './fields';
+import { isAnswered } from './questions';
 
 type Cell = { rowNumber: number; text: string };
 
@@ -23,7 +26,7 @@ type Cell = { rowNumber: number; text: string };
 type Detection = { format: ColumnFormat; question?: FormatQuestion };
 
 /** Receives a column row by row, so that the caller can yield to the UI between rows. */
-export type FormatDetector = {
+type FormatDetector = {
   column: Column;
   addRow: (row: SheetRow) => void;
   getDetection: () => Detection;
@@ -34,9 +37,13 @@ const getCell = ({ rowNumber, cells }: SheetRow, column: Column): Cell => ({
   text: unescapeCellText(cells[column.index] ?? ''),
 });
 
-export const createAmountDetector = (column: Column): FormatDetector => {
+/** The detectors of a sheet share `sheetSeparators`, which serves a column that proves no decimal separator. */
+const createAmountDetector = (
+  column: Column,
+  sheetSeparators: Set<string>,
+): FormatDetector => {
   const ambiguousCells: Cell[] = [];
-  const decimalSeparators = new Set<string | undefined>();
+  const decimalSeparators = new Set<string>();
   let hasThreeDecimals = false;
 
   const addRow = (row: SheetRow) => {
@@ -44,6 +51,7 @@ export const createAmountDetector = (column: Column): FormatDetector => {
     const decimalSeparator = findDecimalSeparator(cell.text);
     if (decimalSeparator !== undefined) {
       decimalSeparators.add(decimalSeparator);
+      sheetSeparators.add(decimalSeparator);
     }
     if (getAmbiguousSeparator(cell.text) !== undefined) {
       ambiguousCells.push(cell);
@@ -51,9 +59,14 @@ export const createAmountDetector = (column: Column): FormatDetector => {
     hasThreeDecimals ||= /(^0|\d{4})[.,]\d{3}$/.test(cell.text);
   };
 
-  const isProvenThousands = ({ text }: Cell) =>
-    decimalSeparators.size === 1 &&
-    !decimalSeparators.has(getAmbiguousSeparator(text));
+  const isProvenThousands = ({ text }: Cell) => {
+    const separators =
+      decimalSeparators.size > 0 ? decimalSeparators : sheetSeparators;
+    return (
+      separators.size === 1 &&
+      !separators.has(getAmbiguousSeparator(text) ?? '')
+    );
+  };
 
   const getDetection = (): Detection => {
     const example = ambiguousCells.find(cell => !isProvenThousands(cell));
@@ -77,10 +90,7 @@ export const createAmountDetector = (column: Column): FormatDetector => {
   return { column, addRow, getDetection };
 };
 
-export const createDateDetector = (
-  column: Column,
-  today: string,
-): FormatDetector => {
+const createDateDetector = (column: Column, today: string): FormatDetector => {
   const dateCells: (Cell & { readings: DateReadings })[] = [];
 
   const addRow = (row: SheetRow) => {
@@ -111,4 +121,36 @@ export const createDateDetector = (
   };
 
   return { column, addRow, getDetection };
+};
+
+export const createDetectors = (
+  columns: Column[],
+  today: string,
+): FormatDetector[] => {
+  const sheetSeparators = new Set<string>();
+  return columns.flatMap(column => {
+    if (isAmountField(column.target)) {
+      return createAmountDetector(column, sheetSeparators);
+    }
+    return isDateField(column.target) ? createDateDetector(column, today) : [];
+  });
+};
+
+/** Call it once every detector has received every row. */
+export const resolveFormats = (
+  detectors: FormatDetector[],
+  answers: ImportChoices['formats'],
+): { formats: ImportChoices['formats']; questions: FormatQuestion[] } => {
+  const formats = { ...answers };
+  const questions: FormatQuestion[] = [];
+  for (const { column, getDetection } of detectors) {
+    const { format, question } = getDetection();
+    if (question) {
+      questions.push(question);
+    }
+    if (!question || !isAnswered(question, answers)) {
+      formats[column.index] = format;
+    }
+  }
+  return { formats, questions };
 };

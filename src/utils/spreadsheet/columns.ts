@@ -96,6 +96,32 @@ const assignFields = (
   );
 };
 
+/** A column of numbers, such as `Item #`, does not name the items. */
+const matchNameColumn = ({
+  label,
+  sampleValues,
+}: UnmappedColumn): HeaderMatch =>
+  sampleValues.some(value => /\D/.test(value))
+    ? matchFallbackNameHeader(label)
+    : undefined;
+
+const matchTypeColumn = ({ label }: UnmappedColumn): HeaderMatch =>
+  /^(in)?strumento?$/i.test(label) ? { value: 'type', rank: 0 } : undefined;
+
+/** `Instrument` heads the names in a sheet that has no model column, and otherwise the types. */
+const suggestTargets = (
+  columns: UnmappedColumn[],
+): Map<number, ColumnTarget> => {
+  const assignments = assignFields(columns, matchColumn);
+  const targets = assignments.map(([, target]) => target);
+  if (!targets.some(isModelField)) {
+    assignments.push(...assignFields(columns, matchNameColumn));
+  } else if (!targets.includes('type')) {
+    assignments.push(...assignFields(columns, matchTypeColumn));
+  }
+  return new Map(assignments);
+};
+
 /** `chosenTargets` override the targets that the headers suggest. */
 export const mapColumns = (
   headers: string[],
@@ -103,13 +129,7 @@ export const mapColumns = (
   chosenTargets: ImportChoices['targets'],
 ): Column[] => {
   const columns = listColumns(headers, rows);
-  const assignments = assignFields(columns, matchColumn);
-  if (!assignments.some(([, target]) => isModelField(target))) {
-    assignments.push(
-      ...assignFields(columns, ({ label }) => matchFallbackNameHeader(label)),
-    );
-  }
-  const suggestedTargets = new Map(assignments);
+  const suggestedTargets = suggestTargets(columns);
   return columns.map(column => ({
     ...column,
     target:

@@ -50,6 +50,12 @@ export const readAmountField = (
   if ('cents' in result) {
     return result.cents;
   }
+  if (SCIENTIFIC_NOTATION.test(text)) {
+    return row.rejectField(
+      field,
+      'may have lost digits. Format its column as a number',
+    );
+  }
   return /^(gift|present|free|trade|traded|swap|inherited|priceless)$/i.test(
     text,
   )
@@ -113,11 +119,14 @@ export const readRatingField = (row: RowReader): number | null => {
     : row.rejectField('rating', 'isn’t a whole number from 0 to 5');
 };
 
-const convertToInches = (text: string): string => {
-  const millimeters = /^(\d{3}) ?(mm)?$/i.exec(text)?.[1];
-  return millimeters
-    ? (Number(millimeters) / MILLIMETERS_PER_INCH).toFixed(2)
-    : text.replace(/ ?(["”″]|in\.?|inch|inches)$/i, '');
+const readScaleLength = (row: RowReader): number | null => {
+  const inches = row.recognizeField('scaleLength', text => {
+    const millimeters = /^(\d{3}) ?(mm)?$/i.exec(text)?.[1];
+    return millimeters
+      ? (Number(millimeters) / MILLIMETERS_PER_INCH).toFixed(2)
+      : /^([\d.,]+) ?(["”″]|in\.?|inch|inches)?$/i.exec(text)?.[1];
+  });
+  return row.parseField('scaleLength', scaleLengthSchema, inches ?? '');
 };
 
 export const readGuitarSpecs = (row: RowReader): GuitarSpecs | null => {
@@ -126,11 +135,7 @@ export const readGuitarSpecs = (row: RowReader): GuitarSpecs | null => {
     row.recognizeField(field, text => schema.safeParse(text).data);
 
   const specs: GuitarSpecs = {
-    scaleLengthInches: row.parseField(
-      'scaleLength',
-      scaleLengthSchema,
-      convertToInches(row.getText('scaleLength')),
-    ),
+    scaleLengthInches: readScaleLength(row),
     stringCount: readCount('stringCount', stringCountSchema),
     fretCount: readCount('fretCount', fretCountSchema),
     bodyWood: row.parseField('bodyWood', optionalTextSchema),

@@ -18,6 +18,13 @@ export type SheetLayout = {
   yearSchema: z.ZodType<number | null, string>;
 };
 
+/** `HB.purchase_from` becomes `Purchase from`. */
+const formatNoteLabel = (header: string): string =>
+  header
+    .replace(/^HB\./i, '')
+    .replaceAll('_', ' ')
+    .replace(/^./, letter => letter.toUpperCase());
+
 /** Reads the cells of one row by field, and collects what there is to say about them. */
 export class RowReader {
   readonly noteLines: string[] = [];
@@ -88,7 +95,9 @@ export class RowReader {
       []) {
       const cell = this.cells[index] ?? '';
       if (target === 'extra' ? hasValue(cell) : cell !== '') {
-        this.noteLines.push(`${label}: ${unescapeCellText(cell)}`);
+        this.noteLines.push(
+          `${formatNoteLabel(label)}: ${unescapeCellText(cell)}`,
+        );
       }
     }
     return null;

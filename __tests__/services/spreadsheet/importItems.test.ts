@@ -1,0 +1,48 @@
+import { listRecords } from '@/services/database/recordQueries';
+import { calculateTotals } from '@/services/repositories/instrumentSearch';
+import { importItems } from '@/services/spreadsheet/importItems';
+import { CancelledError } from '@/types/errors';
+import { DEFAULT_FILTER } from '@/utils/instruments';
+
+import { createTestServices } from '../../support/createTestServices';
+import { previewContent, readFixture } from '../../support/spreadsheets';
+
+const importCleanFile = async () => {
+  const { recordStore } = await createTestServices();
+  const { items } = await previewContent(readFixture('clean.csv'));
+  await recordStore.write(transaction => importItems(transaction, items));
+  return recordStore;
+};
+
+it('adds the items to the total value', async () => {
+  expect(
+    await calculateTotals(await importCleanFile(), DEFAULT_FILTER),
+  ).toMatchObject({ itemCount: 3, totalValueCents: 306_999 });
+});
+
+it('makes an accented brand searchable without its accent', async () => {
+  const filter = { ...DEFAULT_FILTER, searchText: 'hofner' };
+
+  expect(await calculateTotals(await importCleanFile(), filter)).toMatchObject({
+    itemCount: 1,
+  });
+});
+
+it('writes nothing when it is cancelled after the first chunk', async () => {
+  const { recordStore } = await createTestServices();
+  const { items } = await previewContent(
+    `Brand,Model\n${'Vox,AC15\n'.repeat(600)}`,
+  );
+  const controller = new AbortController();
+  const progress = {
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  };
+
+  await expect(
+    recordStore.write(transaction => importItems(transaction, items, progress)),
+  ).rejects.toThrow(CancelledError);
+
+  expect(await listRecords(recordStore, 'instrument')).toEqual([]);
+  expect(await listRecords(recordStore, 'brand')).toEqual([]);
+});
