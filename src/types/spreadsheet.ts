@@ -38,7 +38,8 @@ export type ColumnTarget = Field | 'extra' | 'ignored';
 export type SheetRow = { rowNumber: number; cells: string[] };
 
 export type Sheet = {
-  /** The non-blank rows below any title. */
+  titleRows: SheetRow[];
+  /** The non-blank rows below `titleRows`. */
   rows: [SheetRow, ...SheetRow[]];
   /** Whether the first of `rows` appears to be a header. */
   hasHeader: boolean;

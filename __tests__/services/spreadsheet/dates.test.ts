@@ -33,15 +33,20 @@ it('reads a two-digit year as a past year', async () => {
   });
 });
 
-it.each(['2019', '04/2024', '2024-04', 'Apr-24', 'Summer 2019', 'late 90s'])(
-  'keeps the partial date %s in the notes',
-  async cell => {
-    expect(await readCell('Bought', cell)).toMatchObject({
-      purchaseDate: null,
-      notes: `Bought: ${cell}`,
-    });
-  },
-);
+it.each([
+  '2019',
+  '04/2024',
+  '2024-04',
+  'Apr-24',
+  'Summer 2019',
+  'late 90s',
+  '10-15 years ago',
+])('keeps the partial date %s in the notes', async cell => {
+  expect(await readCell('Bought', cell)).toMatchObject({
+    purchaseDate: null,
+    notes: `Bought: ${cell}`,
+  });
+});
 
 it.each(['2021-02-29', '13/13/2020', 'Feb 30, 2020', '99999'])(
   'rejects the date %s',

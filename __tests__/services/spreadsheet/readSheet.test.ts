@@ -45,6 +45,18 @@ it('detects a file that has no header', async () => {
   ).toBe(false);
 });
 
+it('does not take an item that names two fields as the header', async () => {
+  expect(
+    await readCells('Amp,Vox,AC15,\nGuitar,Fender,Jaguar,Sold'),
+  ).toHaveLength(2);
+});
+
+it('rejects 501 columns', async () => {
+  await expect(readContent('a,'.repeat(501))).rejects.toThrow(
+    'more than 500 columns',
+  );
+});
+
 it('names the row of an unbalanced quote', async () => {
   await expect(
     readContent('Model,Notes\nAC15,\nJaguar,"worn\nMustang,"red"'),

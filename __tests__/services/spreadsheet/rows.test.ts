@@ -68,6 +68,22 @@ it('takes the type of an item from the heading above it', async () => {
   ]);
 });
 
+it('lists the rows above the header as left out', async () => {
+  const { nonItemRows } = await previewContent(
+    'My gear\nBrand,Model\nVox,AC15',
+  );
+
+  expect(nonItemRows).toEqual([
+    { rowNumber: 1, message: 'Above the table: “My gear”' },
+  ]);
+});
+
+it('warns that a row with only a model may be a heading', async () => {
+  expect((await previewLastRow(',In storage,,')).warnings).toEqual([
+    { rowNumber: 4, message: expect.stringContaining('may be a heading') },
+  ]);
+});
+
 describe('likely duplicates', () => {
   const findDuplicates = async (rows: string, serial: string | null) => {
     const existingInstruments = [{ brandName: 'Shure', model: 'SM57', serial }];

@@ -30,7 +30,7 @@ export const PreviewHeader = ({
   );
   const currencySentences = preview.foreignCurrencies.map(
     ({ columnLabel, currencies }) =>
-      `“${columnLabel}” has ${currencies.join(' and ')}.`,
+      `“${columnLabel}” uses ${currencies.join(' and ')}.`,
   );
 
   return (
@@ -51,7 +51,7 @@ export const PreviewHeader = ({
           {joinWithDots([
             totalValueCents > 0 && `Worth ${formatMoney(totalValueCents)}`,
             soldCount > 0 && `${formatNumber(soldCount)} sold`,
-            'Not added yet',
+            items.length > 0 ? 'Not added yet' : 'Nothing new to add',
           ])}
         </Typography>
       </View>
@@ -78,7 +78,7 @@ export const PreviewHeader = ({
         <Banner
           variant="warning"
           title="Amounts in another currency"
-          message={`${currencySentences.join(' ')} They’re imported as ${currencyCode}, without converting. You can change the currency in Settings.`}
+          message={`${currencySentences.join(' ')} The amounts are imported as ${currencyCode}, without converting. You can change the currency in Settings.`}
         />
       )}
     </View>

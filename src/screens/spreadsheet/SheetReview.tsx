@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { ProgressPanel } from '@/components/feedback/ProgressPanel';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { useImportPreview } from '@/hooks/spreadsheet/useImportPreview';
@@ -17,6 +18,8 @@ import { ImportFooter } from './ImportFooter';
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewList } from './PreviewList';
 import { ReadingScreen, SCREEN_TITLE } from './ReadingScreen';
+
+const MAX_ROW_COUNT_WITHOUT_PROGRESS = 1000;
 
 type SheetReviewProps = { fileName: string; sheet: Sheet };
 
@@ -82,18 +85,27 @@ export const SheetReview = ({
       title={SCREEN_TITLE}
       scrollable={false}
       footer={
-        <ImportFooter
-          itemCount={items.length}
-          problemCount={preview.problems.length}
-          openQuestionCount={
-            preview.questions.filter(
-              question => !isAnswered(question, choices.formats),
-            ).length
-          }
-          isUpdating={query.isPlaceholderData}
-          hasFailed={itemImport.hasFailed}
-          onImport={() => itemImport.startImport(items)}
-        />
+        <>
+          {query.isPlaceholderData &&
+            sheet.rows.length > MAX_ROW_COUNT_WITHOUT_PROGRESS && (
+              <ProgressBar
+                label="Checking the rows"
+                fraction={progressFraction}
+              />
+            )}
+          <ImportFooter
+            itemCount={items.length}
+            problemCount={preview.problems.length}
+            openQuestionCount={
+              preview.questions.filter(
+                question => !isAnswered(question, choices.formats),
+              ).length
+            }
+            isUpdating={query.isPlaceholderData}
+            hasFailed={itemImport.hasFailed}
+            onImport={() => itemImport.startImport(items)}
+          />
+        </>
       }
     >
       <PreviewList

@@ -78,6 +78,7 @@ export const buildPreview = async (
   const { formats, questions } = resolveFormats(detectors, choices.formats);
 
   const collector = createItemCollector({
+    titleRows: sheet.titleRows,
     headers,
     columns,
     types,

@@ -6,6 +6,7 @@ import type { Progress } from './chunkedWork';
 import { MAX_ROW_COUNT, MAX_TITLE_ROW_COUNT, parseRows } from './parseRows';
 
 const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
+const MAX_COLUMN_COUNT = 500;
 const WORKBOOK_EXTENSION = /\.(xls[xmb]?|numbers|ods)$/i;
 /** A zip archive (xlsx, numbers, ods) and a compound file (xls). */
 const WORKBOOK_SIGNATURES = [
@@ -53,9 +54,13 @@ export const readSheet = async (
   }
 
   const rows = await parseRows(text, progress);
-  const { rowIndex, hasHeader } = findTableStart(
-    rows.slice(0, MAX_TITLE_ROW_COUNT).map(row => row.cells),
-  );
+  const firstRows = rows.slice(0, MAX_TITLE_ROW_COUNT).map(row => row.cells);
+  if (firstRows.some(cells => cells.slice(MAX_COLUMN_COUNT).some(Boolean))) {
+    throw new SpreadsheetError(
+      `This file has more than ${MAX_COLUMN_COUNT} columns. It needs a row for each item, and a column for each detail.`,
+    );
+  }
+  const { rowIndex, hasHeader } = findTableStart(firstRows);
   const [firstRow, ...otherRows] = rows.slice(rowIndex);
   if (firstRow === undefined || (hasHeader && otherRows.length === 0)) {
     throw new SpreadsheetError(
@@ -67,5 +72,9 @@ export const readSheet = async (
       'This file has more than 50,000 rows. Split it into smaller files, then import each one.',
     );
   }
-  return { rows: [firstRow, ...otherRows], hasHeader };
+  return {
+    titleRows: rows.slice(0, rowIndex),
+    rows: [firstRow, ...otherRows],
+    hasHeader,
+  };
 };

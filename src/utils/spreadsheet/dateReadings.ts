@@ -30,7 +30,8 @@ const MONTH_NAMES = [
 
 const TIME_OF_DAY =
   /[t\s]\d{1,2}:\d{2}(:\d{2}([.,]\d+)?)?(\s?[ap]\.?m\.?)?(\s?[a-z]{1,4}\b)?(\s?[+-]\d{2}:?\d{0,2})?/;
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const WEEKDAY =
+  /^(mon|tue|wed|thu|fri|sat|sun|die|mit|don|fre|sam|son|lun|mardi|marte|mer|jeu|ven|dim|mie|jue|vie|sab|dom|gio)[a-z]*/;
 const SERIAL_NUMBER = /^(\d{5})([.,]\d+)?$/;
 const SERIAL_NUMBER_EPOCH = '1899-12-30';
 const ISO_DATE = /^(\d{4})-?(\d{2})-?(\d{2})$/;
@@ -63,15 +64,12 @@ const repeatForEachOrder = (date: string | null): DateReadings => ({
   yearFirst: date,
 });
 
-/** Takes the last month name, because a leading weekday can look like one: `mar. 5 avril`. */
-const findMonth = (words: string[]): string | undefined =>
-  words
-    .map(word =>
-      MONTH_NAMES.findIndex(names => names.some(name => name.startsWith(word))),
-    )
-    .filter(index => index !== -1)
-    .map(index => String(index + 1))
-    .at(-1);
+const findMonth = (words: string[]): string | undefined => {
+  const index = MONTH_NAMES.findIndex(names =>
+    words.some(word => names.some(name => name.startsWith(word))),
+  );
+  return index === -1 ? undefined : String(index + 1);
+};
 
 const removeTime = (cell: string): string =>
   normalizeSearchText(normalizeNumerals(cell))
@@ -85,7 +83,7 @@ const splitDateParts = (text: string) => {
   const isComplete =
     month === undefined
       ? numbers.length === 3 && words.length === 0
-      : numbers.length === 2;
+      : numbers.length === 2 && words.length === 1;
   return { numbers, month, isComplete };
 };
 

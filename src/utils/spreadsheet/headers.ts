@@ -61,22 +61,29 @@ export const countNamedFields = (cells: string[]): number =>
       ),
   ).size;
 
+const hasNumber = (cells: string[]): boolean =>
+  cells.some(cell => /\d{2}/.test(cell));
+
+/** An item can name two fields by chance, as in `Guitar, Fender, Jaguar, Sold`. */
+const isEvidentHeader = (cells: string[]): boolean => {
+  const isShort = cells.filter(Boolean).length <= 3 && !hasNumber(cells);
+  return countNamedFields(cells) >= (isShort ? 2 : 3);
+};
+
 /** Finds the first row of the table among `rows`, which may start with a title. */
 export const findTableStart = (
   rows: string[][],
 ): { rowIndex: number; hasHeader: boolean } => {
-  const fieldCounts = rows.map(countNamedFields);
-  const maxFieldCount = Math.max(...fieldCounts);
-  if (maxFieldCount >= 2) {
-    // A title can name two fields, as in `Date, 2024-01-05, Value, 9000`.
-    const threshold = Math.min(maxFieldCount, 3);
-    const rowIndex = fieldCounts.findIndex(count => count >= threshold);
-    return { rowIndex, hasHeader: true };
+  const headerIndex = rows.findIndex(isEvidentHeader);
+  if (headerIndex !== -1) {
+    return { rowIndex: headerIndex, hasHeader: true };
   }
-
   const cellCounts = rows.map(cells => cells.filter(Boolean).length);
   const maxCellCount = Math.max(...cellCounts);
   const rowIndex = cellCounts.findIndex(count => count > maxCellCount / 2);
-  const hasNumber = rows[rowIndex]?.some(cell => /\d{2}/.test(cell));
-  return { rowIndex, hasHeader: !hasNumber };
+  const cells = rows[rowIndex] ?? [];
+  return {
+    rowIndex,
+    hasHeader: !hasNumber(cells) || cells.filter(matchHeader).length >= 2,
+  };
 };

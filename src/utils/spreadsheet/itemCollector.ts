@@ -3,6 +3,7 @@ import type {
   Column,
   ImportChoices,
   ImportPreview,
+  RowMessage,
   SheetRow,
   TypeGroup,
 } from '@/types/spreadsheet';
@@ -13,7 +14,11 @@ import { getNameKey } from '../searchText';
 import { quoteCell } from './cellText';
 import { isAmountField } from './fields';
 import { readInstrument } from './readInstrument';
-import { createRowClassifier, type RowKind } from './rowKinds';
+import {
+  createRowClassifier,
+  MIN_TABLE_COLUMN_COUNT,
+  type RowKind,
+} from './rowKinds';
 import { RowReader, type SheetLayout } from './rowReader';
 import { createTypeMatcher } from './typeMatching';
 
@@ -26,6 +31,7 @@ const NON_ITEM_LABELS: Record<Exclude<RowKind, 'item'>, string> = {
 };
 
 type CollectorOptions = {
+  titleRows: SheetRow[];
   headers: string[];
   columns: Column[];
   layout: SheetLayout;
@@ -43,6 +49,14 @@ type ItemCollector = {
   addRow: (row: SheetRow) => void;
   getResult: () => CollectedRows & Pick<ImportPreview, 'typeGroups'>;
 };
+
+const describeRow = (
+  label: string,
+  { rowNumber, cells }: SheetRow,
+): RowMessage => ({
+  rowNumber,
+  message: `${label}: ${quoteCell(cells.filter(Boolean).join(', '))}`,
+});
 
 /** An unquoted delimiter, as in `$1,250`, moves every later cell one column to the right. */
 const hasShiftedCells = (
@@ -62,7 +76,7 @@ const hasShiftedCells = (
 export const createItemCollector = (
   options: CollectorOptions,
 ): ItemCollector => {
-  const { headers, columns, layout, types, typeChoices } = options;
+  const { titleRows, headers, columns, layout, types, typeChoices } = options;
   const matchType = createTypeMatcher(types);
   const classifyRow = createRowClassifier(headers, columns, matchType);
   const chosenTypes = new Map(typeChoices.map(({ key, type }) => [key, type]));
@@ -71,7 +85,7 @@ export const createItemCollector = (
     items: [],
     problems: [],
     warnings: [],
-    nonItemRows: [],
+    nonItemRows: titleRows.map(row => describeRow('Above the table', row)),
   };
   const typeGroups = new Map<string, TypeGroup>();
   let heading = '';
@@ -92,6 +106,14 @@ export const createItemCollector = (
       chosenTypes.get(getNameKey(typeText)) ?? match?.type ?? OTHER_TYPE;
     if (!match?.isExact) {
       row.keepInNotes('type');
+    }
+    if (
+      columns.length >= MIN_TABLE_COLUMN_COUNT &&
+      cells.filter(Boolean).length === 1
+    ) {
+      row.warnings.push(
+        'It has only a model, so it may be a heading. It’s imported as an item.',
+      );
     }
     const instrument = readInstrument(row, type.id);
     if (row.problems.length > 0) {
@@ -121,8 +143,7 @@ export const createItemCollector = (
     }
 
     if (kind !== 'item') {
-      const message = `${NON_ITEM_LABELS[kind]}: ${quoteCell(firstCell)}`;
-      rows.nonItemRows.push({ rowNumber, message });
+      rows.nonItemRows.push(describeRow(NON_ITEM_LABELS[kind], row));
     } else if (isInOtherTable) {
       const message =
         'It’s in a second table with other columns. Save that table as its own file.';

@@ -12,7 +12,8 @@ export type RowKind =
 
 const COMMENT =
   /^(# |\/\/|\*|(notes?|source):|(generated|exported|printed|last updated|updated|end of):? |page \d|\(?\d+ (items|rows|records)\b)/i;
-const MIN_TABLE_COLUMN_COUNT = 3;
+/** In a narrower sheet, a row with one cell is an ordinary item. */
+export const MIN_TABLE_COLUMN_COUNT = 3;
 
 /** True for the `=====` of a ruled line, and the `(USD)` of a row of units. */
 const isRuleOrUnit = (cell: string): boolean =>
