@@ -80,6 +80,12 @@ it('returns at most 20 listings', async () => {
   expect(await api.search(query)).toHaveLength(20);
 });
 
+it('returns one listing for a repeated id', async () => {
+  respondWithListings([listing, listing]);
+
+  expect(await api.search(query)).toEqual([listing]);
+});
+
 it.each(['tel:5550100', 'file:///listing.html', '/listings/1'])(
   'drops a listing whose url is %s',
   async url => {
@@ -103,6 +109,10 @@ it.each([
   ['is not an array', '{}'],
   ['has a text price', JSON.stringify([{ ...listing, price: '$12' }])],
   ['has an invalid currency', JSON.stringify([{ ...listing, currency: '$' }])],
+  [
+    'has a price too large to store',
+    JSON.stringify([{ ...listing, price: 1e12 }]),
+  ],
   ['exceeds 1 MB', '[]'.padEnd(1_000_001)],
 ])('is unavailable when the response %s', async (_description, body) => {
   respondWith(body);

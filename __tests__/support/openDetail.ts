@@ -17,7 +17,7 @@ export const createServicesWithGuitar = async (
   return services;
 };
 
-const createDriver = (user: User) => ({
+export const createDriver = (user: User) => ({
   pressButton: async (name: string | RegExp) =>
     user.press(await screen.findByRole('button', { name })),
   pressRadio: async (name: string | RegExp) =>

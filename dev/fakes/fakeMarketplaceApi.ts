@@ -14,12 +14,21 @@ const LISTING_TEMPLATES = [
   { detail: 'player grade', condition: 'Good', priceFactor: 0.84 },
   { detail: 'studio use only', condition: 'Excellent', priceFactor: 1.12 },
   { detail: 'toured, repaired', condition: 'Fair', priceFactor: 0.69 },
+  {
+    detail: 'ships from Berlin',
+    condition: 'Good',
+    priceFactor: 0.9,
+    currency: 'EUR',
+  },
 ];
 
-/** Typical US dollar prices of some models in the sample collection. */
+/** Typical US dollar prices of some models in the sample data. */
 const PRICE_BY_MODEL = new Map([
   ['AC15', 650],
+  ['Bluesbreaker', 2450],
+  ['CE-2', 260],
   ['D-28', 3800],
+  ['Jaguar', 1750],
   ['Les Paul Standard', 2600],
   ['Precision Bass', 2900],
   ['Stratocaster', 18_000],
@@ -35,15 +44,17 @@ const createListings = ({
   const name = [year, brand, model].filter(Boolean).join(' ');
   const typicalPrice = PRICE_BY_MODEL.get(model) ?? DEFAULT_PRICE;
 
-  return LISTING_TEMPLATES.map(({ detail, condition, priceFactor }, index) => ({
-    id: `listing-${index + 1}`,
-    title: `${name}, ${detail}`,
-    price: Math.round(typicalPrice * priceFactor),
-    currency: 'USD',
-    condition,
-    photoUrl: null,
-    url: `https://example.com/listings/${index + 1}`,
-  }));
+  return LISTING_TEMPLATES.map(
+    ({ detail, condition, priceFactor, currency = 'USD' }, index) => ({
+      id: `listing-${index + 1}`,
+      title: `${name}, ${detail}`,
+      price: Math.round(typicalPrice * priceFactor),
+      currency,
+      condition,
+      photoUrl: null,
+      url: `https://example.com/listings/${index + 1}`,
+    }),
+  );
 };
 
 /**

@@ -8,6 +8,8 @@ import {
   type MarketplaceQuery,
 } from '@/types/marketplace';
 import type { NetworkMonitor } from '@/types/platform';
+import { MAX_AMOUNT_CENTS } from '@/types/records/fields';
+import { indexById } from '@/utils/collections';
 
 const TIMEOUT_MS = 10_000;
 const MAX_RESPONSE_BYTES = 1_000_000;
@@ -17,7 +19,10 @@ const responseSchema = z.array(
   z.object({
     id: z.string().min(1),
     title: z.string().min(1),
-    price: z.number().nonnegative(),
+    price: z
+      .number()
+      .nonnegative()
+      .max(MAX_AMOUNT_CENTS / 100),
     currency: z.string().regex(/^[A-Z]{3}$/),
     condition: z.string(),
     photoUrl: z.string().nullish(),
@@ -27,15 +32,16 @@ const responseSchema = z.array(
 
 const isHttpUrl = (url: string): boolean => /^https?:\/\/[^\s/]\S*$/i.test(url);
 
-const parseListings = (body: string): Listing[] =>
-  responseSchema
-    .parse(JSON.parse(body))
+const parseListings = (body: string): Listing[] => {
+  const listingsById = indexById(responseSchema.parse(JSON.parse(body)));
+  return [...listingsById.values()]
     .filter(listing => isHttpUrl(listing.url))
     .slice(0, MAX_LISTING_COUNT)
     .map(({ photoUrl, ...listing }) => ({
       ...listing,
       photoUrl: photoUrl && isHttpUrl(photoUrl) ? photoUrl : null,
     }));
+};
 
 /**
  * Enforces both limits by aborting. The XHR adapter ignores `maxContentLength`,

@@ -1,3 +1,5 @@
+import type { InstrumentSummary } from './instruments';
+
 export type MarketplaceQuery = {
   brand: string | null;
   model: string;
@@ -25,4 +27,25 @@ export class MarketplaceError extends Error {
 export type MarketplaceApi = {
   /** Returns at most 20 listings, or rejects with `MarketplaceError`. */
   search: (query: MarketplaceQuery) => Promise<Listing[]>;
+};
+
+/** The user's own amount, which the asking prices are compared with. */
+export type ReferencePrice = { label: string; cents: number };
+
+/** The instrument or wishlist item that a search is for. */
+export type SearchSubject = Pick<
+  InstrumentSummary,
+  'brandName' | 'model' | 'year' | 'type' | 'color' | 'coverMediaKey'
+> & {
+  referencePrice: ReferencePrice | null;
+  /** Null for a wishlist item or a sold instrument, which have no estimate to update. */
+  ownedInstrumentId: string | null;
+};
+
+export type PriceStatistics = {
+  /** In ascending order. */
+  pricesCents: number[];
+  minimumCents: number;
+  medianCents: number;
+  maximumCents: number;
 };

@@ -1,1 +1,15 @@
-export const wishlistRoutes = <></>;
+import { FindSimilarScreen } from '@/screens/marketplace/FindSimilarScreen';
+import { WishlistItemEditorScreen } from '@/screens/wishlist/WishlistItemEditorScreen';
+
+import { EDITOR_OPTIONS, Stack } from '../Stack';
+
+export const wishlistRoutes = (
+  <>
+    <Stack.Screen
+      name="WishlistItemEditor"
+      component={WishlistItemEditorScreen}
+      options={EDITOR_OPTIONS}
+    />
+    <Stack.Screen name="FindSimilar" component={FindSimilarScreen} />
+  </>
+);

@@ -1,0 +1,207 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { listRecords } from '@/services/database/recordQueries';
+import { deleteRecords } from '@/services/database/recordWrites';
+
+import { createTestServices } from '../../support/createTestServices';
+import { insertInstrument } from '../../support/insertInstrument';
+import {
+  insertWishlist,
+  insertWishlistItem,
+} from '../../support/insertWishlist';
+import {
+  createServicesWithItem,
+  openWishlist,
+} from '../../support/openWishlist';
+
+describe('items', () => {
+  it('adds the first item without a list being created', async () => {
+    const { pressButton, pressRadio, fillField } = await openWishlist(
+      await createTestServices(),
+    );
+
+    await pressButton('Add an item');
+    await fillField('Model', 'CE-2');
+    await fillField('Target price', '280');
+    await pressRadio('High');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByLabelText('CE-2, High priority, target $280'),
+    ).toBeOnTheScreen();
+  });
+
+  it('requires a model', async () => {
+    const { pressButton } = await openWishlist(await createTestServices());
+
+    await pressButton('Add item');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Enter the model')).toBeOnTheScreen();
+  });
+
+  it('updates the list total after an edit', async () => {
+    const { pressButton, fillField } = await openWishlist(
+      await createServicesWithItem(),
+    );
+
+    await pressButton(/^Fender Jaguar/);
+    await fillField('Target price', '1500');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText('1 item · $1,500 at your target price'),
+    ).toBeOnTheScreen();
+  });
+
+  it('deletes an item from its editor', async () => {
+    const { pressButton } = await openWishlist(await createServicesWithItem());
+
+    await pressButton(/^Fender Jaguar/);
+    await pressButton('Delete item');
+    await pressButton('Delete');
+
+    expect(
+      await screen.findByText('Nothing on this list yet'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('lists', () => {
+  const openListWithTwoItems = async () => {
+    const services = await createTestServices();
+    const wishlistId = await insertWishlist(services, 'Someday');
+    await insertWishlistItem(services, { wishlistId });
+    await insertWishlistItem(services, { wishlistId, model: 'Mustang' });
+    return { services, wishlistId, ...(await openWishlist(services)) };
+  };
+
+  it('selects a new list', async () => {
+    const { pressButton, fillField } = await openListWithTwoItems();
+
+    await pressButton('New list');
+    await fillField('Name', 'Studio');
+    await pressButton('Create list');
+
+    expect(await screen.findByRole('radio', { name: 'Studio' })).toBeChecked();
+  });
+
+  it('renames a list', async () => {
+    const { pressButton, fillField } = await openListWithTwoItems();
+
+    await pressButton('List options');
+    await pressButton('Rename list');
+    await fillField('Name', 'Next up');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('radio', { name: 'Next up' })).toBeChecked();
+  });
+
+  it('gives the item count before it deletes a list', async () => {
+    const { pressButton } = await openListWithTwoItems();
+
+    await pressButton('List options');
+    await pressButton('Delete list');
+
+    expect(
+      await screen.findByText('This also deletes its 2 items.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('restores a deleted list and its items on Undo', async () => {
+    const { pressButton } = await openListWithTwoItems();
+    await pressButton('List options');
+    await pressButton('Delete list');
+    await pressButton('Delete');
+    await screen.findByText('Nothing on this list yet');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Mustang')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Someday' })).toBeChecked();
+  });
+
+  it('keeps showing an item whose list was deleted on another device', async () => {
+    const { services, wishlistId } = await openListWithTwoItems();
+    await screen.findByText('Mustang');
+
+    await act(() =>
+      services.recordStore.write(transaction =>
+        deleteRecords(transaction, 'wishlist', [wishlistId]),
+      ),
+    );
+
+    expect(
+      await screen.findByRole('radio', { name: 'My wishlist' }),
+    ).toBeChecked();
+    expect(await screen.findByText('Mustang')).toBeOnTheScreen();
+  });
+});
+
+describe('bought items', () => {
+  it('acceptance 7: "Bought" opens a prefilled editor, and saving links the item to the new instrument', async () => {
+    const services = await createServicesWithItem();
+    const { pressButton } = await openWishlist(services);
+
+    await pressButton('Bought, Fender Jaguar');
+    expect(await screen.findByLabelText('Model')).toHaveDisplayValue('Jaguar');
+    expect(screen.getByLabelText('Purchase price')).toHaveDisplayValue('1650');
+    await pressButton('Save');
+    await screen.findByRole('heading', { name: 'Jaguar' });
+
+    const [instrument] = await listRecords(services.recordStore, 'instrument');
+    const [item] = await listRecords(services.recordStore, 'wishlist_item');
+    expect(instrument.model).toBe('Jaguar');
+    expect(item.boughtInstrumentId).toBe(instrument.id);
+  });
+
+  it('opens the instrument of a bought item', async () => {
+    const services = await createServicesWithItem({
+      boughtInstrumentId: 'guitar',
+    });
+    await insertInstrument(services, {
+      id: 'guitar',
+      model: 'Jaguar',
+      purchasePriceCents: 150_000,
+    });
+    const { pressButton } = await openWishlist(services);
+
+    await pressButton('Jaguar, Paid $1,500');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Jaguar' }),
+    ).toBeOnTheScreen();
+  });
+
+  const openWithDeletedInstrument = async () =>
+    openWishlist(
+      await createServicesWithItem({ boughtInstrumentId: 'deleted' }),
+    );
+
+  it('says that the instrument was deleted', async () => {
+    await openWithDeletedInstrument();
+
+    expect(
+      await screen.findByText('Deleted from your collection'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reopens an item whose instrument was deleted', async () => {
+    const { pressButton } = await openWithDeletedInstrument();
+
+    await pressButton(/^Put back on the list/);
+
+    expect(await screen.findByText('Medium priority')).toBeOnTheScreen();
+  });
+
+  it('removes a bought item from the list', async () => {
+    const { pressButton } = await openWithDeletedInstrument();
+
+    await pressButton('Remove Fender Jaguar');
+    await pressButton('Remove');
+
+    expect(
+      await screen.findByText('Nothing on this list yet'),
+    ).toBeOnTheScreen();
+  });
+});

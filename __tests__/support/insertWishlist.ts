@@ -1,0 +1,32 @@
+import { createRecord } from '@/services/database/recordWrites';
+import { ensureLabel } from '@/services/repositories/labels';
+import { createWishlist } from '@/services/repositories/wishlists';
+import type { RecordData } from '@/types/records';
+
+import type { TestServices } from './createTestServices';
+
+export type ItemOverrides = Partial<RecordData<'wishlist_item'>>;
+
+/** Returns the new list's id. */
+export const insertWishlist = ({ recordStore }: TestServices, name: string) =>
+  recordStore.write(transaction => createWishlist(transaction, name));
+
+/** Returns the id of the new item, by default a Fender Jaguar in the default list. */
+export const insertWishlistItem = (
+  { recordStore }: TestServices,
+  overrides: ItemOverrides = {},
+) =>
+  recordStore.write(async transaction =>
+    createRecord(transaction, 'wishlist_item', {
+      wishlistId: 'default',
+      typeId: 'electric-guitar',
+      brandId: await ensureLabel(transaction, 'brand', 'Fender'),
+      model: 'Jaguar',
+      targetPriceCents: 165_000,
+      priority: 2,
+      notes: '',
+      boughtInstrumentId: null,
+      createdAt: transaction.now,
+      ...overrides,
+    }),
+  );

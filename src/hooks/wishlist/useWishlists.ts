@@ -1,0 +1,61 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useConfirm } from '@/hooks/useConfirm';
+import { useFormatters } from '@/hooks/useFormatters';
+import {
+  useRecordMutation,
+  type RecordMutation,
+} from '@/hooks/useRecordMutation';
+import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { useToast } from '@/hooks/useToast';
+import {
+  createWishlist,
+  deleteWishlist,
+  listWishlists,
+  renameWishlist,
+  restoreWishlist,
+} from '@/services/repositories/wishlists';
+import type { WishlistSummary } from '@/types/wishlist';
+import { describeWishlistDeletion } from '@/utils/wishlist/wishlistText';
+
+export const useWishlists = (): UseQueryResult<WishlistSummary[]> =>
+  useRecordQuery({
+    queryKey: ['wishlists'],
+    tables: ['wishlist', 'wishlist_item'],
+    read: listWishlists,
+  });
+
+export const useCreateWishlist = (): RecordMutation<string, string> =>
+  useRecordMutation(createWishlist);
+
+export const useRenameWishlist = (): RecordMutation<
+  Pick<WishlistSummary, 'id' | 'name'>,
+  string
+> => useRecordMutation(renameWishlist);
+
+/** Returns a function that asks for confirmation, deletes the list and offers Undo. */
+export const useDeleteWishlist = (): ((
+  wishlist: WishlistSummary,
+) => Promise<void>) => {
+  const formatters = useFormatters();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const deleteRecords = useRecordMutation(deleteWishlist);
+  const restoreRecords = useRecordMutation(restoreWishlist);
+
+  return async wishlist => {
+    const isConfirmed = await confirm({
+      title: `Delete “${wishlist.name}”?`,
+      message: describeWishlistDeletion(wishlist, formatters),
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      const deletedRecords = await deleteRecords(wishlist.id);
+      showToast({
+        message: `“${wishlist.name}” deleted`,
+        onUndo: () => restoreRecords(deletedRecords),
+      });
+    }
+  };
+};
