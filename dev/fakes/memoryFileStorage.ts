@@ -74,13 +74,15 @@ export const createMemoryFileStorage = ({
   };
 
   const deletePath = async (path: string) => {
-    const subtree = [...entries].filter(([entryPath]) =>
-      `${entryPath}/`.startsWith(`${path}/`),
-    );
+    const subtreePaths =
+      entries.get(path) === 'directory'
+        ? [...entries.keys()].filter(key => `${key}/`.startsWith(`${path}/`))
+        : [path];
     await Promise.all(
-      subtree.map(async ([entryPath, entry]) => {
+      subtreePaths.map(async entryPath => {
+        const entry = entries.get(entryPath);
         entries.delete(entryPath);
-        if (entry !== 'directory') {
+        if (entry !== undefined && entry !== 'directory') {
           await persistFile?.(entryPath, null);
         }
       }),
@@ -106,11 +108,7 @@ export const createMemoryFileStorage = ({
           sizeBytes: entry === 'directory' ? 0 : entry.length,
           isDirectory: entry === 'directory',
         })),
-    // Like the phone, keeps a byte order mark and rejects invalid UTF-8.
-    readText: async path =>
-      new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(
-        getBytes(path),
-      ),
+    readText: async path => new TextDecoder().decode(getBytes(path)),
     readBytes: async path => getBytes(path).slice(),
     appendText: async (path, text) => {
       const existingBytes = entries.has(path)
