@@ -1,0 +1,102 @@
+import type { ExportSummary } from '@/types/backup';
+import type { FileStorage, ProgressOptions, ShareOutcome } from '@/types/files';
+import type { SqlReader } from '@/types/sql';
+import { toCalendarDate } from '@/utils/dates';
+import { DEFAULT_FILTER } from '@/utils/instruments';
+
+import type { AppServices } from '../appServices';
+import { queryIds } from '../database/sql';
+import { forEachFile } from '../files/forEachFile';
+import { getPhotoFileName, getPhotoPath } from '../files/photoFiles';
+import { shareNewFile } from '../files/shareNewFile';
+import { loadStoredPhotoCheck } from '../files/storedPhotos';
+import { createTemporaryDirectory } from '../files/temporaryFiles';
+import { calculateTotals } from '../repositories/instrumentSearch';
+import { reportProgress, scaleProgress } from '../spreadsheet/chunkedWork';
+
+import { validateEntries } from './archiveEntries';
+import { DATA_FILE_NAME, PHOTO_DIRECTORY_NAME } from './backupFormat';
+import { writeDataFile } from './writeDataFile';
+
+export const getExportSummary = async (
+  reader: SqlReader,
+  fileStorage: FileStorage,
+): Promise<ExportSummary> => {
+  const { itemCount } = await calculateTotals(reader, {
+    ...DEFAULT_FILTER,
+    status: 'all',
+  });
+  const mediaKeys = await queryIds(
+    reader,
+    `SELECT media_key AS id FROM photo
+     JOIN instrument ON instrument.id = photo.instrument_id AND instrument.deleted = 0`,
+  );
+  const isStored = await loadStoredPhotoCheck(fileStorage);
+  const photoCount = mediaKeys.filter(isStored).length;
+  return {
+    itemCount,
+    photoCount,
+    missingPhotoCount: mediaKeys.length - photoCount,
+  };
+};
+
+const stageFiles = async (
+  services: AppServices,
+  directory: string,
+  progress: ProgressOptions,
+): Promise<void> => {
+  const { database, fileStorage } = services;
+  // The transaction keeps edits and pulls from changing records between pages.
+  const mediaKeys = await database.transaction(reader =>
+    writeDataFile(
+      services,
+      reader,
+      `${directory}/${DATA_FILE_NAME}`,
+      scaleProgress(progress, 0, 0.3),
+    ),
+  );
+
+  const photoDirectory = `${directory}/${PHOTO_DIRECTORY_NAME}`;
+  await fileStorage.createDirectory(photoDirectory);
+  await forEachFile(
+    mediaKeys.filter(await loadStoredPhotoCheck(fileStorage)),
+    mediaKey =>
+      fileStorage.copyFile(
+        getPhotoPath(fileStorage, mediaKey),
+        `${photoDirectory}/${getPhotoFileName(mediaKey)}`,
+      ),
+    scaleProgress(progress, 0.3, 0.5),
+  );
+};
+
+const writeArchive = async (
+  services: AppServices,
+  archivePath: string,
+  progress: ProgressOptions,
+): Promise<void> => {
+  const { fileStorage, zipArchiver } = services;
+  const directory = await createTemporaryDirectory(fileStorage);
+  try {
+    await stageFiles(services, directory, progress);
+    await zipArchiver.createArchive(directory, archivePath, {
+      ...progress,
+      ...scaleProgress(progress, 0.5, 1),
+    });
+  } finally {
+    await fileStorage.deletePath(directory);
+  }
+  // A backup past the import limits must fail now, while the data still exists.
+  validateEntries(await zipArchiver.listEntries(archivePath));
+  await reportProgress(progress, 1);
+};
+
+/** Writes every record and downloaded photo to a zip, and opens the share sheet. */
+export const exportBackup = (
+  services: AppServices,
+  progress: ProgressOptions,
+): Promise<ShareOutcome> =>
+  shareNewFile(services, {
+    fileName: `tonecase-backup-${toCalendarDate(services.clock.now())}.zip`,
+    mimeType: 'application/zip',
+    writeFile: path => writeArchive(services, path, progress),
+  });

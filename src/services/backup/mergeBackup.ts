@@ -1,0 +1,148 @@
+import type { BackupChoices, ExtractedBackup } from '@/types/backup';
+import type { FileStorage } from '@/types/files';
+import {
+  isKnownEnvelope,
+  type KnownEnvelope,
+  type RecordEnvelope,
+} from '@/types/records';
+import { formatRecordKey } from '@/utils/account/recordKeys';
+import { isNewerVersion } from '@/utils/recordVersions';
+
+import type { AppServices } from '../appServices';
+import { mergeRecords } from '../database/recordMerge';
+import { rewriteEnvelope } from '../database/recordWrites';
+import { queryIds, replaceRows } from '../database/sql';
+import { enqueueUploads } from '../database/syncQueue';
+import type { Transaction } from '../database/transaction';
+import { forEachFile } from '../files/forEachFile';
+import { storePhotoFile } from '../files/photoFiles';
+import { loadStoredPhotoCheck } from '../files/storedPhotos';
+import {
+  deleteUnusedPhotoFiles,
+  LISTED_MEDIA_KEYS_QUERY,
+} from '../files/unusedPhotoFiles';
+import { getCurrencyCode, saveCurrencyCode } from '../repositories/currency';
+import {
+  forEachChunk,
+  scaleProgress,
+  type Progress,
+} from '../spreadsheet/chunkedWork';
+import { getEnvelopesByKey } from '../sync/recordLookup';
+import {
+  storeUnknownRecords,
+  supersedeUnknownRecords,
+} from '../sync/unknownRecords';
+
+import { compareRecords } from './compareRecords';
+
+const mergeKnownRecords = async (
+  transaction: Transaction,
+  envelopes: KnownEnvelope[],
+): Promise<void> => {
+  await supersedeUnknownRecords(transaction, envelopes);
+  await mergeRecords(transaction, envelopes, { enqueue: true });
+};
+
+/** A new write outranks the tombstone, here and on every synced device. */
+const restoreDeletedRecords = async (
+  transaction: Transaction,
+  envelopes: KnownEnvelope[],
+): Promise<void> => {
+  const comparisons = await compareRecords(transaction, envelopes);
+  for (const { incoming, outcome } of comparisons) {
+    if (outcome === 'deletedSince') {
+      await rewriteEnvelope(transaction, incoming);
+    }
+  }
+};
+
+/** `envelopes` were unknown to the exporting app. This version may understand some. */
+const mergeUnknownRecords = async (
+  transaction: Transaction,
+  envelopes: RecordEnvelope[],
+): Promise<void> => {
+  await mergeKnownRecords(transaction, envelopes.filter(isKnownEnvelope));
+
+  const storedByKey = await getEnvelopesByKey(transaction, envelopes);
+  const newerEnvelopes = await supersedeUnknownRecords(
+    transaction,
+    envelopes.filter(envelope => {
+      const stored = storedByKey.get(formatRecordKey(envelope));
+      return stored === undefined || isNewerVersion(envelope, stored);
+    }),
+  );
+  await storeUnknownRecords(transaction, newerEnvelopes);
+  await replaceRows(
+    transaction,
+    'sync_queue',
+    ['entity', 'id'],
+    newerEnvelopes.map(({ entity, id }) => [entity, id]),
+  );
+  transaction.changedTables.add('sync_queue');
+};
+
+/** Stores the files that the merged records list and the device lacks. */
+const storePhotos = async (
+  transaction: Transaction,
+  fileStorage: FileStorage,
+  photoPaths: ExtractedBackup['photoPaths'],
+  progress: Progress,
+): Promise<void> => {
+  const listedKeys = new Set(
+    await queryIds(transaction, LISTED_MEDIA_KEYS_QUERY),
+  );
+  const isStored = await loadStoredPhotoCheck(fileStorage);
+  const photos = [...photoPaths].filter(
+    ([mediaKey]) => listedKeys.has(mediaKey) && !isStored(mediaKey),
+  );
+  await enqueueUploads(
+    transaction,
+    photos.map(([mediaKey]) => mediaKey),
+  );
+  await forEachFile(
+    photos,
+    ([mediaKey, path]) => storePhotoFile(fileStorage, path, mediaKey),
+    progress,
+  );
+};
+
+/** Merges `backup` in one transaction. A failure or an abort leaves records and photos as they were. */
+export const mergeBackup = async (
+  { recordStore, fileStorage, locale }: AppServices,
+  backup: ExtractedBackup,
+  { restoresDeleted, currencyCode }: BackupChoices,
+  progress: Progress,
+): Promise<void> => {
+  const writeBackup = async (transaction: Transaction) => {
+    const mergeChunk = async (envelopes: KnownEnvelope[]) => {
+      await mergeKnownRecords(transaction, envelopes);
+      if (restoresDeleted) {
+        await restoreDeletedRecords(transaction, envelopes);
+      }
+    };
+    await forEachChunk(
+      backup.records,
+      mergeChunk,
+      scaleProgress(progress, 0, 0.6),
+    );
+    await mergeUnknownRecords(transaction, backup.unknownRecords);
+
+    const mergedCode = await getCurrencyCode(transaction);
+    if ((mergedCode ?? locale.currencyCode) !== currencyCode) {
+      await saveCurrencyCode(transaction, currencyCode);
+    }
+    await storePhotos(
+      transaction,
+      fileStorage,
+      backup.photoPaths,
+      scaleProgress(progress, 0.6, 1),
+    );
+  };
+
+  try {
+    await recordStore.write(writeBackup);
+  } catch (error) {
+    await deleteUnusedPhotoFiles(recordStore, fileStorage);
+    throw error;
+  }
+};
