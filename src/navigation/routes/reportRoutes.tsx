@@ -1,1 +1,7 @@
-export const reportRoutes = <></>;
+import { ReportScreen } from '@/screens/report/ReportScreen';
+
+import { Stack } from '../Stack';
+
+export const reportRoutes = (
+  <Stack.Screen name="Report" component={ReportScreen} />
+);

@@ -10,7 +10,10 @@ import {
   toggleOption,
 } from '@/utils/collection/facets';
 
-type FacetRowProps = { facet: Facet; criteria: CollectionCriteria };
+type FacetRowProps = {
+  facet: Facet;
+  criteria: Pick<CollectionCriteria, 'filter' | 'updateFilter'>;
+};
 
 export const FacetRow = ({
   facet,
