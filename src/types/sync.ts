@@ -65,4 +65,6 @@ export type ReplacedEdit = {
   currentEnvelope: KnownEnvelope;
   name: string | null;
   origin: EditOrigin;
+  /** False for a version that only a newer app can parse. */
+  isRestorable: boolean;
 };

@@ -1,6 +1,7 @@
 import { listRecords } from '@/services/database/recordQueries';
 import { updateRecord } from '@/services/database/recordWrites';
 import { adoptUnknownRecords } from '@/services/sync/recordAdoption';
+import { listReplacedEdits } from '@/services/sync/replacedEdits';
 import { storeUnknownRecords } from '@/services/sync/unknownRecords';
 
 import { createTestServices } from '../../support/createTestServices';
@@ -89,6 +90,18 @@ it('lists an edit that loses to an unreadable version, and stops sending it', as
     pendingRecordCount: 0,
     replacedEditCount: 1,
   });
+});
+
+it('keeps an unreadable version that loses to an edit', async () => {
+  const { phone, id } = await createPhoneWithUnknownVersion();
+  phone.clock.advanceBy(5_000);
+
+  await editInstrument(phone, id, { model: 'Jaguar' });
+  await advanceSync();
+
+  expect(await listReplacedEdits(phone.recordStore)).toMatchObject([
+    { isRestorable: false, envelope: { data: { status: 'traded' } } },
+  ]);
 });
 
 it('adopts a record that an earlier app version could not parse', async () => {

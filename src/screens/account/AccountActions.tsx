@@ -65,7 +65,7 @@ export const AccountActions = ({
   }
   return (
     <>
-      <SectionHeader variant="label" title="Account" />
+      <SectionHeader variant="label" title={`Signed in as ${email}`} />
       <RowGroup>
         <ListRow
           icon="logout"

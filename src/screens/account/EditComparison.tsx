@@ -19,6 +19,11 @@ export const EditComparison = ({ edit }: EditComparisonProps): ReactNode => {
   const formatters = useFormatters();
   const namesById = useReferenceNames(edit);
 
+  if (!edit.isRestorable) {
+    return (
+      <Banner message="This edit is from a newer Tonecase. Update the app to restore it." />
+    );
+  }
   if (envelope.deleted !== currentEnvelope.deleted) {
     const message = envelope.deleted
       ? 'This edit deleted it, but a later edit kept it. Restore deletes it again.'

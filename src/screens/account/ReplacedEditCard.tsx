@@ -75,6 +75,7 @@ export const ReplacedEditCard = ({
         <Button
           variant="tonal"
           label="Restore"
+          disabled={!edit.isRestorable}
           aria-label={`Restore the edit to ${title}`}
           onPress={() => runAction(restoreEdit)}
           style={styles.button}

@@ -12,6 +12,7 @@ import { isNewerVersion } from '@/utils/recordVersions';
 import {
   ENVELOPE_COLUMNS,
   getEnvelopes,
+  parseEnvelopeRow,
   serializeEnvelope,
 } from '../database/envelopes';
 import { rewriteEnvelope } from '../database/recordWrites';
@@ -19,7 +20,7 @@ import { replaceRows } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
 import { findRecordNames, getEnvelopesByKey } from './recordLookup';
-import { parseEntityRow, type EntityRow } from './unknownRecords';
+import type { EntityRow } from './unknownRecords';
 
 /** A losing version of these holds nothing that the user typed. */
 const EXEMPT_ENTITIES: Entity[] = ['value_snapshot', 'sort_order'];
@@ -67,7 +68,7 @@ export const keepLosingVersions = async (
   await storeReplacedEdits(transaction, losingVersions);
 };
 
-/** Returns the newest first. A version that this app cannot parse stays hidden until an update. */
+/** Returns the newest first. */
 export const listReplacedEdits = async (
   reader: SqlReader,
 ): Promise<ReplacedEdit[]> => {
@@ -76,11 +77,13 @@ export const listReplacedEdits = async (
   );
   const currentEnvelopes = await getEnvelopesByKey(reader, rows);
   const edits = rows.flatMap(row => {
-    const envelope = parseEntityRow(row);
     const currentEnvelope = currentEnvelopes.get(formatRecordKey(row));
-    return isKnownEnvelope(envelope) && currentEnvelope !== undefined
-      ? { envelope, currentEnvelope, origin: row.origin }
-      : [];
+    if (currentEnvelope === undefined) {
+      return [];
+    }
+    const envelope = parseEnvelopeRow(currentEnvelope.entity, row);
+    const isRestorable = isKnownEnvelope(envelope);
+    return { envelope, currentEnvelope, origin: row.origin, isRestorable };
   });
 
   const names = await findRecordNames(
