@@ -21,6 +21,20 @@ const prepareStatement = (connection: Database, sql: string): Statement => {
   return statement;
 };
 
+/** `getAsObject` would decode the column names again for every row. */
+const readRows = (statement: Statement): unknown[] => {
+  const rows: unknown[] = [];
+  let columnNames: string[] | undefined;
+  while (statement.step()) {
+    columnNames ??= statement.getColumnNames();
+    const values = statement.get();
+    const row: Record<string, unknown> = {};
+    columnNames.forEach((name, index) => (row[name] = values[index]));
+    rows.push(row);
+  }
+  return rows;
+};
+
 /**
  * Adapts a sql.js connection. `persist` receives the database file after each write,
  * and the write resolves once it has been stored.
@@ -49,17 +63,13 @@ export const createSqlJsDatabase = (
 
   const query = async <Row>(sql: string, parameters: SqlValue[] = []) => {
     const statement = getStatement(sql);
-    const rows: Row[] = [];
     try {
       statement.bind(parameters);
-      while (statement.step()) {
-        // The caller declares the row shape of its own statement.
-        rows.push(statement.getAsObject() as Row);
-      }
+      // The caller declares the row shape of its own statement.
+      return readRows(statement) as Row[];
     } finally {
       statement.reset();
     }
-    return rows;
   };
 
   const executor: SqlExecutor = {
