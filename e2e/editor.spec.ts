@@ -1,20 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { addLibraryPhotos } from './support/addLibraryPhotos';
 import { expect, test } from './support/fixtures';
-
-/** Each file is a square screenshot, so its width identifies it later. */
-const addLibraryPhotos = async (page: Page, widths: number[]) => {
-  const files = [];
-  for (const width of widths) {
-    const clip = { x: 0, y: 0, width, height: width };
-    const buffer = await page.screenshot({ clip });
-    files.push({ name: `${width}.png`, mimeType: 'image/png', buffer });
-  }
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(files);
-};
 
 const getPhoto = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).locator('img');
