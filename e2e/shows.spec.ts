@@ -21,14 +21,24 @@ const getHandleCenter = async (page: Page, songTitle: string) => {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 };
 
-const dragSong = async (page: Page, songTitle: string, targetTitle: string) => {
+const scrollToSong = (page: Page, songTitle: string) =>
+  getHandle(page, songTitle).evaluate(handle =>
+    handle.scrollIntoView({ block: 'end' }),
+  );
+
+/** Returns the position of the pointer. */
+const startDrag = async (page: Page, songTitle: string) => {
   await getHandle(page, songTitle).hover();
   const start = await getHandleCenter(page, songTitle);
-  const target = await getHandleCenter(page, targetTitle);
-
   await page.mouse.down();
   // The row is enlarged once the drag has started, which moves its handle.
   await expect.poll(() => getHandleCenter(page, songTitle)).not.toEqual(start);
+  return start;
+};
+
+const dragSong = async (page: Page, songTitle: string, targetTitle: string) => {
+  const target = await getHandleCenter(page, targetTitle);
+  await startDrag(page, songTitle);
   await page.mouse.move(target.x, target.y, { steps: 30 });
   await expect
     .poll(() => getHandleCenter(page, targetTitle))
@@ -57,15 +67,27 @@ test('acceptance 8: a song dragged from third to first stays there after a reloa
 
 test('drops a song on its target in a scrolled setlist', async ({ page }) => {
   await openShow(page, 'Wedding reception');
-  await getHandle(page, 'Jukebox Quarter').evaluate(handle =>
-    handle.scrollIntoView({ block: 'end' }),
-  );
+  await scrollToSong(page, 'Jukebox Quarter');
 
   await dragSong(page, 'Neon Saturday', 'Second Verse');
 
   await expect(
     page.getByRole('button', { name: /^19\. Neon Saturday/ }),
   ).toBeVisible();
+});
+
+test('scrolls the setlist while a song is held at its edge', async ({
+  page,
+}) => {
+  await openShow(page, 'Wedding reception');
+  await scrollToSong(page, 'Jukebox Quarter');
+
+  const start = await startDrag(page, 'Neon Saturday');
+  await page.mouse.move(start.x, 100, { steps: 10 });
+  await expect(getHandle(page, 'Garden Gate')).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+
+  await expect(getSongRows(page).first()).toContainText('Neon Saturday');
 });
 
 test('shows the setlist beside the packing list in a wide window', async ({

@@ -14,8 +14,8 @@ import DraggableFlatList, {
 import { createId } from '@/utils/ids';
 
 import type { DragProps } from './DragHandle';
+import { useAutoscroll } from './useAutoscroll';
 import { usePendingOrder, type ItemMove } from './usePendingOrder';
-import { useScrollCompensation } from './useScrollCompensation';
 
 // Exceeds the native touch slop, so that a scroll gesture wins when no item is dragged.
 const ACTIVATION_DISTANCE = 12;
@@ -63,7 +63,7 @@ export const ReorderableList = <Item,>({
   contentContainerStyle,
 }: ReorderableListProps<Item>): ReactNode => {
   const { orderedItems, saveMove } = usePendingOrder(items, getKey, onReorder);
-  const { listProps, compensateScroll } = useScrollCompensation();
+  const autoscrollProps = useAutoscroll<Cell<Item>>();
   const [cellKeys, setCellKeys] = useState<Record<string, string>>({});
   const cells = orderedItems.map((item, index) => ({
     key: cellKeys[getKey(item)] ?? getKey(item),
@@ -99,14 +99,10 @@ export const ReorderableList = <Item,>({
     drag,
     isActive,
   }: RenderItemParams<Cell<Item>>) => {
-    const startDrag = () => {
-      compensateScroll();
-      drag();
-    };
     const dragProps: DragProps = {
       ...(horizontal
-        ? { onLongPress: startDrag, delayLongPress: LONG_PRESS_DELAY_MS }
-        : { onPressIn: startDrag }),
+        ? { onLongPress: drag, delayLongPress: LONG_PRESS_DELAY_MS }
+        : { onPressIn: drag }),
       accessibilityActions: [
         ...(index > 0 ? [MOVE_UP_ACTION] : []),
         ...(index < cells.length - 1 ? [MOVE_DOWN_ACTION] : []),
@@ -128,7 +124,7 @@ export const ReorderableList = <Item,>({
 
   return (
     <DraggableFlatList
-      {...listProps}
+      {...autoscrollProps}
       data={cells}
       keyExtractor={cell => cell.key}
       renderItem={renderCell}
