@@ -42,8 +42,10 @@ export const BrowserPager = ({
   }, [pageIndex, pageWidth]);
 
   const handleScrollEnd = (event: UIEvent<HTMLDivElement>) => {
-    const visibleIndex = Math.round(event.currentTarget.scrollLeft / pageWidth);
-    if (pageWidth > 0 && visibleIndex !== pageIndex) {
+    // A resize ends a scroll before `pageWidth` is updated.
+    const { scrollLeft, clientWidth } = event.currentTarget;
+    const visibleIndex = Math.round(scrollLeft / clientWidth);
+    if (clientWidth > 0 && visibleIndex !== pageIndex) {
       onPageChange(visibleIndex);
     }
   };
