@@ -121,6 +121,20 @@ it('offers only the tunings that fit the instrument', async () => {
   ]);
 });
 
+it('lists the instruments of recent songs first in the picker', async () => {
+  const { user } = await renderSongEditor();
+
+  await pressButton(user, /^Instrument, /);
+
+  const options = await screen.findAllByRole('radio');
+  expect(options.map(option => option.props.accessibilityLabel)).toEqual([
+    'Stratocaster, Electric Guitar',
+    'Juno, Keys',
+    'Les Paul, Electric Guitar',
+    'Precision, Bass',
+  ]);
+});
+
 it('searches the instrument picker', async () => {
   const { user } = await renderSongEditor();
   await pressButton(user, /^Instrument, /);

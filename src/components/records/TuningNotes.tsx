@@ -4,19 +4,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/base/Typography';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
-import type { Theme } from '@/theme/theme';
+import { radius, type Theme } from '@/theme/theme';
 import type { TuningFamily } from '@/types/tunings';
 import { findAlteredStrings, formatNote, formatNotes } from '@/utils/tunings';
 
 import { NoteGrid } from './NoteGrid';
 
-const MAX_COLUMN_COUNTS = { regular: 8, large: 7 };
+const SIZES = {
+  regular: {
+    maxColumnCount: 8,
+    tileStyle: { minHeight: 40, borderRadius: radius.small },
+    noteStyle: { fontSize: 16, lineHeight: 22 },
+  },
+  large: {
+    maxColumnCount: 7,
+    tileStyle: { minHeight: 56, borderRadius: radius.control },
+    noteStyle: { fontSize: 22, lineHeight: 28 },
+  },
+  extraLarge: {
+    maxColumnCount: 7,
+    tileStyle: { minHeight: 92, borderRadius: radius.card },
+    noteStyle: { fontSize: 38, lineHeight: 48 },
+  },
+};
 
 type TuningNotesProps = {
   notes: string[];
   /** Notes that differ from this family's standard tuning are highlighted. */
   family: TuningFamily | null;
-  size?: 'regular' | 'large';
+  size?: keyof typeof SIZES;
 };
 
 export const TuningNotes = ({
@@ -26,28 +42,24 @@ export const TuningNotes = ({
 }: TuningNotesProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
   const alteredIndexes = findAlteredStrings(notes, family);
-  const isLarge = size === 'large';
+  const { maxColumnCount, tileStyle, noteStyle } = SIZES[size];
 
   return (
     <View accessible role="img" aria-label={`Tuned to ${formatNotes(notes)}`}>
-      <NoteGrid maxColumnCount={MAX_COLUMN_COUNTS[size]}>
+      <NoteGrid maxColumnCount={maxColumnCount}>
         {notes.map((note, index) => {
           const isAltered = alteredIndexes.includes(index);
           return (
             <View
               key={index}
-              style={[
-                styles.tile,
-                isLarge && styles.largeTile,
-                isAltered && styles.altered,
-              ]}
+              style={[styles.tile, tileStyle, isAltered && styles.altered]}
             >
               <Typography
                 variant="bodyStrong"
                 color={isAltered ? 'accent' : 'text'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                style={isLarge && styles.largeNote}
+                style={noteStyle}
               >
                 {formatNote(note)}
               </Typography>
@@ -59,16 +71,12 @@ export const TuningNotes = ({
   );
 };
 
-const createStyles = ({ colors, radius }: Theme) =>
+const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     tile: {
-      minHeight: 40,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: radius.small,
       backgroundColor: colors.surfaceVariant,
     },
-    largeTile: { minHeight: 56, borderRadius: radius.control },
     altered: { backgroundColor: colors.accentContainer },
-    largeNote: { fontSize: 22, lineHeight: 28 },
   });

@@ -5,12 +5,17 @@ import {
   type RecordMutation,
 } from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
-import { listSongs, SONG_TABLES } from '@/services/repositories/songQueries';
+import {
+  listRecentInstruments,
+  listSongs,
+  SONG_TABLES,
+} from '@/services/repositories/songQueries';
 import {
   copySongs,
   saveSetlistOrder,
   saveSong,
 } from '@/services/repositories/songWrites';
+import type { InstrumentSummary } from '@/types/instruments';
 import type { Song, SongEdit, SongSource } from '@/types/shows';
 
 /** The previous results stay until those of a new source or search have loaded. */
@@ -23,6 +28,13 @@ export const useSongSearch = (
     tables: SONG_TABLES,
     read: reader => listSongs(reader, source, searchText),
     placeholderData: keepPreviousData,
+  });
+
+export const useRecentInstruments = (): UseQueryResult<InstrumentSummary[]> =>
+  useRecordQuery({
+    queryKey: ['recentInstruments'],
+    tables: SONG_TABLES,
+    read: listRecentInstruments,
   });
 
 export const useSaveSong = (): RecordMutation<SongEdit> =>

@@ -15,7 +15,7 @@ import {
 } from '@/utils/tunings';
 
 import { getRecord, listRecords } from '../database/recordQueries';
-import { joinConditions } from '../database/sql';
+import { joinConditions, queryIds } from '../database/sql';
 import type { Table } from '../database/tables';
 
 import {
@@ -32,6 +32,8 @@ export const SONG_TABLES: Table[] = [
   'song_preset',
   'tuning',
 ];
+
+const MAX_RECENT_INSTRUMENT_COUNT = 5;
 
 /** Matches one of each group of identical presets, in the library or in any other live show. */
 const DISTINCT_PRESETS_CONDITION = `id IN (
@@ -130,6 +132,21 @@ export const listSongs = async (
       tuning: tuningId === null ? null : (tuningsById.get(tuningId) ?? null),
     };
   });
+};
+
+/** Returns the owned instruments of the most recently added songs, latest first. */
+export const listRecentInstruments = async (
+  reader: SqlReader,
+): Promise<InstrumentSummary[]> => {
+  const ids = await queryIds(
+    reader,
+    `SELECT instrument_id AS id FROM song_preset
+     GROUP BY instrument_id
+     HAVING (SELECT status FROM instrument WHERE instrument.id = instrument_id) = 'owned'
+     ORDER BY max(created_at) DESC, count(*) DESC, instrument_id
+     LIMIT ${MAX_RECENT_INSTRUMENT_COUNT}`,
+  );
+  return listInstrumentSummaries(reader, ids);
 };
 
 /**

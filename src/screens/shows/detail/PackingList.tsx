@@ -19,7 +19,7 @@ import {
   listEffectNames,
 } from '@/utils/shows/packingList';
 
-import { InstrumentPicker } from '../InstrumentPicker';
+import { InstrumentPicker } from '../picker/InstrumentPicker';
 
 import { PackingRow } from './PackingRow';
 

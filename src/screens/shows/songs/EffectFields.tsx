@@ -14,7 +14,7 @@ import { spacing } from '@/theme/theme';
 import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
 import { listUnusedNames, MAX_ROW_COUNT } from '@/utils/shows/songForm';
 
-import { InstrumentPicker } from '../InstrumentPicker';
+import { InstrumentPicker } from '../picker/InstrumentPicker';
 
 import { EffectRow } from './EffectRow';
 

@@ -42,7 +42,7 @@ export const EffectRow = ({
             control={control}
             name={`effects.${index}.name`}
             label={`Effect ${index + 1} name`}
-            prefix={String(index + 1)}
+            prefix={`${index + 1}.`}
             placeholder="Pedal or effect"
             autoCorrect={false}
             autoFocus={effectName === ''}

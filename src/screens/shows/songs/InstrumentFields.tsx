@@ -23,7 +23,7 @@ import {
   getStringLayout,
 } from '@/utils/tunings';
 
-import { InstrumentPicker } from '../InstrumentPicker';
+import { InstrumentPicker } from '../picker/InstrumentPicker';
 
 type StringFieldsProps = { control: SongFormControl; layout: StringLayout };
 

@@ -10,6 +10,11 @@ import type { Song } from '@/types/shows';
 
 import { StageText } from './StageText';
 
+const MAX_COLUMN_COUNT = 4;
+
+/** The share of a row that its tiles cover at least. The gaps fit in the rest. */
+const MIN_ROW_PERCENT = 88;
+
 type PanelProps = { title: string; children: ReactNode };
 
 const Panel = ({ title, children }: PanelProps): ReactNode => (
@@ -25,12 +30,19 @@ export const AmpPanel = ({
   ampSettings,
 }: Pick<Song, 'ampSettings'>): ReactNode => {
   const padding = spacing.sm * useStageScale();
+  const rowCount = Math.ceil(ampSettings.length / MAX_COLUMN_COUNT);
+  const columnCount = Math.ceil(ampSettings.length / rowCount);
+  const minWidth = `${MIN_ROW_PERCENT / columnCount}%` as const;
 
   return (
     <Panel title="Amp">
       <View style={styles.tiles}>
         {ampSettings.map(({ key, value }, index) => (
-          <Card key={index} padded={false} style={[styles.tile, { padding }]}>
+          <Card
+            key={index}
+            padded={false}
+            style={[styles.tile, { padding, minWidth }]}
+          >
             <View accessible role="group" aria-label={`${key}, ${value}`}>
               <StageText variant="bodyStrong" size="value" align="center">
                 {value}
@@ -74,7 +86,7 @@ export const EffectsPanel = ({ effects }: Pick<Song, 'effects'>): ReactNode => {
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '22%', maxWidth: '100%' },
+  tile: { flexGrow: 1, maxWidth: '100%' },
   effect: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -79,7 +79,7 @@ export const StagePage = ({ song }: StagePageProps): ReactNode => {
           <TuningNotes
             notes={tuning.notes}
             family={tuning.family ?? strings?.family ?? null}
-            size="large"
+            size={scale > 1 ? 'extraLarge' : 'large'}
           />
         )}
       </View>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Typography } from '@/components/base/Typography';
 import { useStageScale } from '@/hooks/shows/useStageScale';
 
-const FONT_SIZES = { label: 15, body: 19, lead: 23, value: 32, title: 46 };
+const FONT_SIZES = { label: 16, body: 19, lead: 23, value: 32, title: 46 };
 const LINE_HEIGHT_RATIO = 1.25;
 
 // These sizes are already large, so the system's text size has a reduced effect.
