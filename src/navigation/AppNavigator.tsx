@@ -6,7 +6,6 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { accountRoutes } from './routes/accountRoutes';
 import { backupRoutes } from './routes/backupRoutes';
-import { collectionRoutes } from './routes/collectionRoutes';
 import { custodyRoutes } from './routes/custodyRoutes';
 import { editorRoutes } from './routes/editorRoutes';
 import { historyRoutes } from './routes/historyRoutes';
@@ -34,7 +33,6 @@ export const AppNavigator = (): ReactElement => {
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {collectionRoutes}
         {editorRoutes}
         {instrumentRoutes}
         {historyRoutes}

@@ -8,7 +8,7 @@ export type EntryFields<E extends Entity> = Omit<
   'instrumentId' | 'createdAt'
 >;
 
-type EntryEdit<Entry, Fields> = {
+export type EntryEdit<Entry, Fields> = {
   instrumentId: string;
   /** The entry as it was when the editor opened; null for a new one. */
   initial: Entry | null;

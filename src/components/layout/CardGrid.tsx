@@ -1,12 +1,11 @@
 import { useRef, type ReactNode } from 'react';
 
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
 import { spacing } from '@/theme/theme';
-import { calculateColumnCount } from '@/utils/collection/columns';
 import { groupByKey } from '@/utils/collections';
 
 import { SectionHeader } from './SectionHeader';
@@ -20,6 +19,7 @@ type Cell<Item> = { key: string; type: string } & (
 
 type CardGridProps<Item> = {
   items: Item[];
+  columnCount?: number;
   /** Items with the same title form a section. A null title has no heading. */
   getSectionTitle: (item: Item) => string | null;
   /** Cells are recycled among items of one type. */
@@ -28,15 +28,15 @@ type CardGridProps<Item> = {
   onEndReached: () => void;
 };
 
-/** A virtualized list of cards in sections, which gains columns in a wide window. */
+/** A virtualized list of cards in sections. */
 export const CardGrid = <Item extends { id: string }>({
   items,
+  columnCount = 1,
   getSectionTitle,
   getItemType,
   renderCard,
   onEndReached,
 }: CardGridProps<Item>): ReactNode => {
-  const columnCount = calculateColumnCount('list', useWindowDimensions());
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   useScrollToTop(listRef);
 

@@ -5,6 +5,7 @@ import {
   type RecordMutation,
 } from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { useUndoableAction } from '@/hooks/useUndoableAction';
 import { updateRecord } from '@/services/database/recordWrites';
 import {
   getElectronics,
@@ -28,9 +29,19 @@ export const useSavePickup = (): RecordMutation<PickupEdit> =>
 export const useSaveBattery = (): RecordMutation<BatteryEdit> =>
   useRecordMutation(saveBattery);
 
-export const useSetBatteryChangedDate = (
+/** Returns a press handler that sets the change date to today. Undo restores `previousDate`. */
+export const useLogBatteryChange = (
   instrumentId: string,
-): RecordMutation<string> =>
-  useRecordMutation((transaction, changedDate: string) =>
-    updateRecord(transaction, 'battery', instrumentId, { changedDate }),
-  );
+  previousDate: string,
+): (() => void) =>
+  useUndoableAction({
+    apply: transaction =>
+      updateRecord(transaction, 'battery', instrumentId, {
+        changedDate: transaction.today,
+      }),
+    revert: transaction =>
+      updateRecord(transaction, 'battery', instrumentId, {
+        changedDate: previousDate,
+      }),
+    message: 'Battery change logged',
+  });

@@ -1,1 +1,18 @@
-export const custodyRoutes = <></>;
+import { AttentionScreen } from '@/screens/custody/attention/AttentionScreen';
+import { LoanEditorScreen } from '@/screens/custody/LoanEditorScreen';
+import { MissingReportEditorScreen } from '@/screens/custody/MissingReportEditorScreen';
+
+import { EDITOR_OPTIONS, Stack } from '../Stack';
+
+export const custodyRoutes = (
+  <>
+    <Stack.Screen name="Attention" component={AttentionScreen} />
+    <Stack.Group screenOptions={EDITOR_OPTIONS}>
+      <Stack.Screen name="LoanEditor" component={LoanEditorScreen} />
+      <Stack.Screen
+        name="MissingReportEditor"
+        component={MissingReportEditorScreen}
+      />
+    </Stack.Group>
+  </>
+);

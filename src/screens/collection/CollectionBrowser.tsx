@@ -7,9 +7,11 @@ import type { CollectionCriteria } from '@/hooks/collection/useCollectionCriteri
 import { useFacets } from '@/hooks/collection/useFacets';
 import { useMatchTotals } from '@/hooks/collection/useMatchTotals';
 import type { Selection } from '@/hooks/collection/useSelection';
+import { useReminderCounts } from '@/hooks/custody/useReminders';
 import { useInstrumentSearch } from '@/hooks/records/useInstrumentSearch';
+import { AttentionRow } from '@/screens/custody/attention/AttentionRow';
 import type { CollectionOverview } from '@/types/collection';
-import { countMatches } from '@/utils/collection/filters';
+import { countMatches, hasConditions } from '@/utils/collection/filters';
 
 import { CollectionSkeleton } from './CollectionSkeleton';
 import { FilterBar } from './filter/FilterBar';
@@ -33,6 +35,7 @@ export const CollectionBrowser = ({
   const filter = useDeferredValue(criteria.filter);
   const search = useInstrumentSearch(filter, criteria.sort);
   const totalsQuery = useMatchTotals(filter);
+  const remindersQuery = useReminderCounts();
   const facets = useFacets(overview);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const totals = totalsQuery.data;
@@ -47,10 +50,16 @@ export const CollectionBrowser = ({
       />
     );
   }
-  if (search.data === undefined || totals === undefined) {
+  // The attention row loads with the list, so that it cannot move a card under a finger.
+  if (
+    search.data === undefined ||
+    totals === undefined ||
+    remindersQuery.isPending
+  ) {
     return <CollectionSkeleton />;
   }
 
+  const isUnfiltered = !hasConditions(filter) && filter.status === 'owned';
   const filterProps = { criteria, overview, facets };
   return (
     <>
@@ -65,6 +74,9 @@ export const CollectionBrowser = ({
               {...filterProps}
               onOpenSheet={() => setIsSheetVisible(true)}
             />
+            {isUnfiltered && remindersQuery.data && (
+              <AttentionRow counts={remindersQuery.data} />
+            )}
           </>
         }
         emptyState={<NoMatches totals={totals} criteria={criteria} />}

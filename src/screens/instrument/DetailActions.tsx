@@ -9,6 +9,7 @@ import { useUpdateInstrument } from '@/hooks/instrument/useUpdateInstrument';
 import { useDeleteInstruments } from '@/hooks/records/useDeleteInstruments';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
+import { useCustodyActions } from '@/screens/custody/useCustodyActions';
 import type { InstrumentSummary } from '@/types/instruments';
 import { pickSaleFields, UNSOLD_FIELDS } from '@/utils/instrument/sale';
 
@@ -29,6 +30,7 @@ export const DetailActions = ({
   const updateInstrument = useUpdateInstrument(instrumentId);
   const toggleFavorite = useToggleFavorite();
   const deleteInstruments = useDeleteInstruments();
+  const custodyActions = useCustodyActions(instrument);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const openSaleEditor = () =>
@@ -53,6 +55,7 @@ export const DetailActions = ({
   const ownedActions: SheetAction[] = [
     { label: 'Update value', icon: 'chart-line', onPress: onUpdateValue },
     { label: 'Mark sold', icon: 'tag-check-outline', onPress: openSaleEditor },
+    ...custodyActions,
   ];
   const soldActions: SheetAction[] = [
     { label: 'Edit sale', icon: 'tag-edit-outline', onPress: openSaleEditor },

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { CustodyHistory } from '@/screens/custody/CustodyHistory';
 import { ElectronicsTab } from '@/screens/history/electronics/ElectronicsTab';
 import { ModsTab } from '@/screens/history/mods/ModsTab';
 import { StringsTab } from '@/screens/history/strings/StringsTab';
@@ -50,6 +51,7 @@ export const DetailTabs = ({
               instrument={instrument}
               onUpdateValue={onUpdateValue}
             />
+            <CustodyHistory instrument={instrument} />
           </>
         )}
         {activeTab === 'Strings' && <StringsTab instrument={instrument} />}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { UpdateValueSheet } from '@/components/records/UpdateValueSheet';
+import { CustodySection } from '@/screens/custody/CustodySection';
 import type { InstrumentSummary } from '@/types/instruments';
 
 import { DetailActions } from './DetailActions';
@@ -37,6 +38,7 @@ export const InstrumentDetail = ({
         }
         overview={<DetailOverview instrument={instrument} />}
       >
+        <CustodySection instrument={instrument} />
         <DetailTabs instrument={instrument} onUpdateValue={openValueSheet} />
       </DetailLayout>
       <UpdateValueSheet

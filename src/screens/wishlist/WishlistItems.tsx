@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Typography } from '@/components/base/Typography';
 import { CardGrid } from '@/components/layout/CardGrid';
@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useWishlistItems } from '@/hooks/wishlist/useWishlistItems';
 import { spacing } from '@/theme/theme';
 import type { WishlistItem, WishlistSummary } from '@/types/wishlist';
+import { calculateColumnCount } from '@/utils/collection/columns';
 import { formatWishlistTotals } from '@/utils/wishlist/wishlistText';
 
 import { BoughtItemCard } from './BoughtItemCard';
@@ -22,6 +23,7 @@ type WishlistItemsProps = { wishlist: WishlistSummary };
 export const WishlistItems = ({ wishlist }: WishlistItemsProps): ReactNode => {
   const formatters = useFormatters();
   const itemsQuery = useWishlistItems(wishlist.id);
+  const columnCount = calculateColumnCount('list', useWindowDimensions());
 
   return (
     <>
@@ -32,6 +34,7 @@ export const WishlistItems = ({ wishlist }: WishlistItemsProps): ReactNode => {
         {items => (
           <CardGrid
             items={items}
+            columnCount={columnCount}
             getSectionTitle={item => (isBought(item) ? 'Bought' : null)}
             getItemType={item => (isBought(item) ? 'bought' : 'open')}
             renderCard={item =>

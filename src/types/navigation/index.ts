@@ -9,7 +9,6 @@ import type { InstrumentFilter } from '../instruments';
 
 import type { AccountParams } from './accountParams';
 import type { BackupParams } from './backupParams';
-import type { CollectionParams } from './collectionParams';
 import type { CustodyParams } from './custodyParams';
 import type { EditorParams } from './editorParams';
 import type { HistoryParams } from './historyParams';
@@ -33,7 +32,6 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
 } & AccountParams &
   BackupParams &
-  CollectionParams &
   CustodyParams &
   EditorParams &
   HistoryParams &

@@ -8,10 +8,8 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { useSetBatteryChangedDate } from '@/hooks/history/useElectronics';
+import { useLogBatteryChange } from '@/hooks/history/useElectronics';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRunAction } from '@/hooks/useRunAction';
-import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/theme';
 import type { Battery } from '@/types/history';
@@ -25,19 +23,9 @@ const BatteryStatus = ({ battery, onEdit }: BatteryStatusProps): ReactNode => {
   const { instrumentId, type, changedDate } = battery;
   const formatters = useFormatters();
   const today = useToday();
-  const runAction = useRunAction();
-  const showToast = useToast();
-  const setChangedDate = useSetBatteryChangedDate(instrumentId);
+  const logBatteryChange = useLogBatteryChange(instrumentId, changedDate);
   const isDue = isBatteryDue(changedDate, today);
   const age = formatElapsedTime(changedDate, today, formatters);
-
-  const markChangedToday = async () => {
-    await setChangedDate(today);
-    showToast({
-      message: 'Battery change logged',
-      onUndo: () => setChangedDate(changedDate),
-    });
-  };
 
   return (
     <>
@@ -56,7 +44,7 @@ const BatteryStatus = ({ battery, onEdit }: BatteryStatusProps): ReactNode => {
           label="Changed today"
           icon="check"
           variant={isDue ? 'tonal' : 'secondary'}
-          onPress={() => runAction(markChangedToday)}
+          onPress={logBatteryChange}
           style={styles.button}
         />
       )}

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import { insertLoan } from '../../support/insertCustody';
+import { insertBattery } from '../../support/insertHistory';
+import {
+  createDriver,
+  createServicesWithGuitar,
+} from '../../support/openDetail';
+import { renderApp } from '../../support/renderApp';
+
+const openAttention = async (services, countsText) => {
+  const driver = createDriver(renderApp(services).user);
+  await driver.pressButton(`Needs attention, ${countsText}`);
+  return driver;
+};
+
+const openStaleValue = async () => {
+  const services = await createServicesWithGuitar({
+    estimatedValueCents: 95_000,
+  });
+  services.clock.setTime(new Date(2028, 2, 15));
+  return openAttention(services, '1 value');
+};
+
+it('has no row in Collection when nothing needs attention', async () => {
+  renderApp(await createServicesWithGuitar({ estimatedValueCents: 95_000 }));
+
+  await screen.findByText('Stratocaster');
+
+  expect(screen.queryByText('Needs attention')).toBeNull();
+});
+
+it('ends an overdue loan in place', async () => {
+  const services = await createServicesWithGuitar();
+  await insertLoan(services, { dueDate: '2027-01-06' });
+  const { pressButton } = await openAttention(services, '1 loan');
+  await screen.findByText('Maya · 9 days overdue');
+
+  await pressButton('Returned, Stratocaster');
+
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+});
+
+it('logs a battery change in place until Undo', async () => {
+  const services = await createServicesWithGuitar();
+  await insertBattery(services, '2026-05-15');
+  const { pressButton } = await openAttention(services, '1 battery');
+
+  await pressButton('Changed today, Stratocaster');
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+
+  await pressButton('Undo');
+  expect(
+    await screen.findByText('Battery changed 8 months ago'),
+  ).toBeOnTheScreen();
+});
+
+it('confirms an old value in place', async () => {
+  const { pressButton } = await openStaleValue();
+
+  await pressButton('Still $950, Stratocaster');
+
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+});
+
+it('updates an old value in place', async () => {
+  const { pressButton, fillField } = await openStaleValue();
+
+  await pressButton('Update value, Stratocaster');
+  await fillField('Estimated value', '1100');
+  await pressButton('Save');
+  await pressButton('Back to collection');
+
+  expect(
+    await screen.findByLabelText(/^Total value, \$1,100/),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,63 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { insertMissingReport } from '../../support/insertCustody';
+import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+
+const openStolenGuitar = async () => {
+  const services = await createServicesWithGuitar();
+  await insertMissingReport(services);
+  return { services, ...(await openDetail(services)) };
+};
+
+it('reports an instrument stolen, with a place and a police reference', async () => {
+  const { pressButton, pressRadio, fillField } = await openDetail(
+    await createServicesWithGuitar(),
+  );
+
+  await pressButton('More actions');
+  await pressButton('Report lost or stolen');
+  await pressRadio('Stolen');
+  await fillField('Last seen at', 'Leeds');
+  await fillField('Police reference', 'CR-7');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByLabelText(
+      'Stolen · Leeds, Since Jan 15, 2027 Police reference CR-7',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('moves a recovered report to the history until Undo', async () => {
+  const { pressButton } = await openStolenGuitar();
+
+  await pressButton('More actions');
+  await pressButton('Mark recovered');
+  expect(
+    await screen.findByText('Dec 20, 2026 – Jan 15, 2027'),
+  ).toBeOnTheScreen();
+
+  await pressButton('Undo');
+  expect(await screen.findByText('Since Dec 20, 2026')).toBeOnTheScreen();
+});
+
+it('adds a police reference to an existing report', async () => {
+  const { pressButton, fillField } = await openStolenGuitar();
+
+  await pressButton(/^Stolen/);
+  await fillField('Police reference', 'CR-7');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Police reference CR-7/)).toBeOnTheScreen();
+});
+
+it('removes the Missing badge when the report is deleted', async () => {
+  const { pressButton } = await openStolenGuitar();
+
+  await pressButton(/^Stolen/);
+  await pressButton('Delete report');
+  await pressButton('Delete');
+  await screen.findByRole('button', { name: 'More actions' });
+
+  await waitFor(() => expect(screen.queryAllByText('Missing').length).toBe(0));
+});

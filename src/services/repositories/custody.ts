@@ -1,0 +1,134 @@
+import type {
+  Custody,
+  Loan,
+  LoanEdit,
+  MissingReportEdit,
+} from '@/types/custody';
+import type { SqlReader } from '@/types/sql';
+import { pickChangedFields } from '@/utils/changes';
+
+import { listRecords } from '../database/recordQueries';
+import {
+  createRecord,
+  updateRecord,
+  updateRecords,
+} from '../database/recordWrites';
+import { queryIds } from '../database/sql';
+import type { Transaction } from '../database/transaction';
+
+import { mergeEqualNames } from './labels';
+
+export const getCustody = async (
+  reader: SqlReader,
+  instrumentId: string,
+): Promise<Custody> => {
+  const filter = { where: 'instrument_id = ?', parameters: [instrumentId] };
+  const [loans, missingReports] = await Promise.all([
+    listRecords(reader, 'loan', {
+      ...filter,
+      orderBy: 'lent_date DESC, created_at DESC, id DESC',
+    }),
+    listRecords(reader, 'missing_report', {
+      ...filter,
+      orderBy: 'date DESC, created_at DESC, id DESC',
+    }),
+  ]);
+  return { loans, missingReports };
+};
+
+/** Returns each earlier borrower of `kind` once, most recent first. */
+export const listBorrowers = async (
+  reader: SqlReader,
+  kind: Loan['kind'],
+): Promise<string[]> => {
+  const rows = await reader.query<{ id: string; name: string }>(
+    `SELECT id, data ->> '$.borrower' AS name FROM loan
+     WHERE kind = ?
+     GROUP BY name
+     ORDER BY max(lent_date) DESC, max(created_at) DESC`,
+    [kind],
+  );
+  return mergeEqualNames(rows).map(borrower => borrower.name);
+};
+
+export const saveLoan = async (
+  transaction: Transaction,
+  { instrumentId, initial, fields }: LoanEdit,
+): Promise<void> => {
+  if (initial === null) {
+    await createRecord(transaction, 'loan', {
+      ...fields,
+      instrumentId,
+      createdAt: transaction.now,
+    });
+  } else {
+    const changes = pickChangedFields(initial, fields);
+    await updateRecord(transaction, 'loan', initial.id, changes);
+  }
+};
+
+export const saveMissingReport = async (
+  transaction: Transaction,
+  { instrumentId, initial, fields }: MissingReportEdit,
+): Promise<void> => {
+  if (initial === null) {
+    await createRecord(transaction, 'missing_report', {
+      ...fields,
+      instrumentId,
+      createdAt: transaction.now,
+    });
+  } else {
+    const changes = pickChangedFields(initial, fields);
+    await updateRecord(transaction, 'missing_report', initial.id, changes);
+  }
+};
+
+/** An entry from a device in another time zone can start after `today`. */
+const getEndDate = (startDate: string, today: string): string =>
+  startDate > today ? startDate : today;
+
+/** Ends every open loan, since two devices can each add one. Returns their ids. */
+export const endLoans = async (
+  transaction: Transaction,
+  instrumentId: string,
+): Promise<string[]> => {
+  const ids = await queryIds(
+    transaction,
+    'SELECT id FROM active_loan WHERE instrument_id = ?',
+    [instrumentId],
+  );
+  await updateRecords(transaction, 'loan', ids, ({ lentDate }) => ({
+    returnedDate: getEndDate(lentDate, transaction.today),
+  }));
+  return ids;
+};
+
+export const reopenLoans = (
+  transaction: Transaction,
+  ids: string[],
+): Promise<void> =>
+  updateRecords(transaction, 'loan', ids, () => ({ returnedDate: null }));
+
+/** Ends every open report, since two devices can each add one. Returns their ids. */
+export const endMissingReports = async (
+  transaction: Transaction,
+  instrumentId: string,
+): Promise<string[]> => {
+  const ids = await queryIds(
+    transaction,
+    'SELECT id FROM active_missing_report WHERE instrument_id = ?',
+    [instrumentId],
+  );
+  await updateRecords(transaction, 'missing_report', ids, ({ date }) => ({
+    recoveredDate: getEndDate(date, transaction.today),
+  }));
+  return ids;
+};
+
+export const reopenMissingReports = (
+  transaction: Transaction,
+  ids: string[],
+): Promise<void> =>
+  updateRecords(transaction, 'missing_report', ids, () => ({
+    recoveredDate: null,
+  }));

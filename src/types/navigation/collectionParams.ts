@@ -1,3 +1,0 @@
-export type CollectionParams = {
-  Attention: undefined;
-};
