@@ -7,6 +7,7 @@ import { useImportPreview } from '@/hooks/spreadsheet/useImportPreview';
 import { useItemImport } from '@/hooks/spreadsheet/useItemImport';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenCollection } from '@/hooks/useOpenCollection';
+import { useProgressTask } from '@/hooks/useProgressTask';
 import { useToast } from '@/hooks/useToast';
 import type { ImportChoices, Sheet } from '@/types/spreadsheet';
 import {
@@ -33,15 +34,8 @@ export const SheetReview = ({
   const [choices, setChoices] = useState(() => createDefaultChoices(sheet));
   const [skipsDuplicates, setSkipsDuplicates] = useState(true);
   const { query, progressFraction } = useImportPreview(sheet, choices);
-  const itemImport = useItemImport(importedItems => {
-    const isAnyOwned = importedItems.some(
-      item => item.instrument.status === 'owned',
-    );
-    openCollection({ status: isAnyOwned ? 'owned' : 'sold' });
-    showToast({
-      message: `Imported ${formatCount(importedItems.length, 'item')}`,
-    });
-  });
+  const importItems = useItemImport();
+  const importTask = useProgressTask();
 
   const preview = query.data;
   const items = useMemo(
@@ -63,19 +57,26 @@ export const SheetReview = ({
       />
     );
   }
-  if (itemImport.isRunning) {
+  if (importTask.isRunning) {
     return (
       <StackScreen title={SCREEN_TITLE}>
         <ProgressPanel
           title={`Importing ${formatCount(items.length, 'item')}`}
           detail="If you cancel, none of them is added."
-          fraction={itemImport.progressFraction}
-          onCancel={itemImport.cancelImport}
+          fraction={importTask.fraction}
+          onCancel={importTask.cancelTask}
         />
       </StackScreen>
     );
   }
 
+  const startImport = () =>
+    importTask.startTask(async progress => {
+      await importItems({ items, progress });
+      const isAnyOwned = items.some(item => item.instrument.status === 'owned');
+      openCollection({ status: isAnyOwned ? 'owned' : 'sold' });
+      showToast({ message: `Imported ${formatCount(items.length, 'item')}` });
+    });
   const changeChoices = (changes: Partial<ImportChoices>) =>
     setChoices({ ...choices, ...changes });
   const reviewProps = { preview, items, choices, onChange: changeChoices };
@@ -102,8 +103,8 @@ export const SheetReview = ({
               ).length
             }
             isUpdating={query.isPlaceholderData}
-            hasFailed={itemImport.hasFailed}
-            onImport={() => itemImport.startImport(items)}
+            hasFailed={importTask.error !== null}
+            onImport={startImport}
           />
         </>
       }

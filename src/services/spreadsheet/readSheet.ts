@@ -49,7 +49,7 @@ export const readSheet = async (
   const text = await decodeText(bytes);
   if (text.includes('\0') || OTHER_FORMAT_START.test(text)) {
     throw new SpreadsheetError(
-      'This file isn’t a spreadsheet. Choose a CSV or TSV file, or a Tonecase backup.',
+      'This file isn’t a spreadsheet in plain text, or it’s damaged. Choose a CSV or TSV file, or a Tonecase backup.',
     );
   }
 
