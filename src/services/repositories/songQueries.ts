@@ -35,40 +35,34 @@ export const SONG_TABLES: Table[] = [
 
 const MAX_RECENT_INSTRUMENT_COUNT = 5;
 
-/** Matches one of each group of identical presets, in the library or in any other live show. */
-const DISTINCT_PRESETS_CONDITION = `id IN (
-  SELECT min(id) FROM song_preset
-  WHERE deleted = 0
-    AND (show_id IS NULL OR show_id IN (SELECT id FROM show WHERE deleted = 0 AND id <> ?))
-  GROUP BY search_text,
-    json_extract(data, '$.instrumentId', '$.tuningId', '$.capo', '$.ampSettings', '$.effects')
-)`;
-
-const searchPresets = (
-  reader: SqlReader,
+const addTitleConditions = (
   condition: SqlFragment,
   searchText: string,
-): Promise<SongPreset[]> => {
+): SqlFragment => {
   const wordConditions = splitSearchWords(searchText).map(word => ({
     sql: 'instr(search_text, ?) > 0',
     parameters: [word],
   }));
-  const { sql, parameters } = joinConditions(
-    [condition, ...wordConditions],
-    'AND',
-  );
-  return listRecords(reader, 'song_preset', {
+  return joinConditions([condition, ...wordConditions], 'AND');
+};
+
+const listPresets = (
+  reader: SqlReader,
+  { sql, parameters }: SqlFragment,
+): Promise<SongPreset[]> =>
+  listRecords(reader, 'song_preset', {
     where: sql,
     parameters,
     orderBy: 'search_text, id',
   });
-};
 
 export const listLibraryPresets = (
   reader: SqlReader,
   searchText: string,
-): Promise<SongPreset[]> =>
-  searchPresets(reader, { sql: 'show_id IS NULL', parameters: [] }, searchText);
+): Promise<SongPreset[]> => {
+  const condition = { sql: 'show_id IS NULL', parameters: [] };
+  return listPresets(reader, addTitleConditions(condition, searchText));
+};
 
 export const listSetlistPresets = async (
   reader: SqlReader,
@@ -77,10 +71,32 @@ export const listSetlistPresets = async (
 ): Promise<SongPreset[]> => {
   const condition = { sql: 'show_id = ?', parameters: [showId] };
   const [presets, sortOrder] = await Promise.all([
-    searchPresets(reader, condition, searchText),
+    listPresets(reader, addTitleConditions(condition, searchText)),
     getRecord(reader, 'sort_order', showId),
   ]);
   return applySortOrder(presets, sortOrder?.childIds);
+};
+
+/** Returns one of each group of identical presets, from the library and the other live shows. */
+const listDistinctPresets = (
+  reader: SqlReader,
+  excludedShowId: string,
+  searchText: string,
+): Promise<SongPreset[]> => {
+  const condition = {
+    sql: '(show_id IS NULL OR show_id IN (SELECT id FROM show WHERE deleted = 0 AND id <> ?))',
+    parameters: [excludedShowId],
+  };
+  const { sql, parameters } = addTitleConditions(condition, searchText);
+  return listPresets(reader, {
+    sql: `id IN (
+      SELECT min(id) FROM song_preset
+      WHERE deleted = 0 AND ${sql}
+      GROUP BY search_text,
+        json_extract(data, '$.instrumentId', '$.tuningId', '$.capo', '$.ampSettings', '$.effects')
+    )`,
+    parameters,
+  });
 };
 
 const listSourcePresets = (
@@ -94,14 +110,7 @@ const listSourcePresets = (
     case 'show':
       return listSetlistPresets(reader, source.showId, searchText);
     case 'all':
-      return searchPresets(
-        reader,
-        {
-          sql: DISTINCT_PRESETS_CONDITION,
-          parameters: [source.excludedShowId],
-        },
-        searchText,
-      );
+      return listDistinctPresets(reader, source.excludedShowId, searchText);
   }
 };
 
