@@ -30,7 +30,7 @@ const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     },
     invalid: { borderColor: colors.negative },
     focusedInvalid: { boxShadow: `0 0 0 1px ${colors.negative}` },
-    value: { flex: 1, paddingVertical: spacing.sm },
+    value: { flex: 1, marginVertical: spacing.sm },
     multiline: {
       minHeight: 112,
       paddingTop: spacing.md,
