@@ -5,6 +5,7 @@ const untranspiledPackages = [
   '@exodus/bytes',
   '@react-navigation',
   '@shopify/flash-list',
+  'ensure-string',
   'gifted-charts-core',
   'uuid',
 ];

@@ -58,11 +58,10 @@ export default defineConfig(({ mode }) => ({
     include: [
       '@cantoo/fontkit',
       '@cantoo/pdf-lib',
-      '@exodus/bytes/encoding.js',
+      '@exodus/bytes/encoding-lite.js',
       '@hookform/resolvers/zod',
       '@shopify/flash-list',
       'axios',
-      'chardet',
       'currency-codes',
       'date-fns',
       'papaparse',

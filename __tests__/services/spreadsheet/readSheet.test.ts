@@ -39,6 +39,21 @@ it.each([
   expect((await readContent(content)).rows.at(-1)?.rowNumber).toBe(expected);
 });
 
+it.each(['utf8', 'latin1'] as const)(
+  'reads the only accented letter of a long %s file',
+  async encoding => {
+    const rows = 'Fender,This is the one that I play in the band\n'.repeat(
+      5_000,
+    );
+
+    const cells = await readCells(
+      Buffer.from(`Brand,Notes\n${rows}Höfner,`, encoding),
+    );
+
+    expect(cells.at(-1)).toEqual(['Höfner', '']);
+  },
+);
+
 it('detects a file that has no header', async () => {
   expect(
     (await readContent('Fender,Jaguar,1965\nVox,AC15,2009')).hasHeader,

@@ -1,6 +1,10 @@
+import { ensureString } from 'ensure-string';
+
 import type { PickedDocument } from '@/types/files';
 import { SpreadsheetError, type Sheet } from '@/types/spreadsheet';
 import { findTableStart } from '@/utils/spreadsheet/headers';
+
+import { installTextDecoder } from '../polyfills';
 
 import type { Progress } from './chunkedWork';
 import { MAX_ROW_COUNT, MAX_TITLE_ROW_COUNT, parseRows } from './parseRows';
@@ -18,9 +22,8 @@ const WORKBOOK_MESSAGE =
 const OTHER_FORMAT_START = /^\s*(%PDF|\{|\[\s*\{|<[?!a-z])/i;
 
 const decodeText = async (bytes: Uint8Array): Promise<string> => {
-  const chardet = await import('chardet');
-  const { TextDecoder } = await import('@exodus/bytes/encoding.js');
-  return new TextDecoder(chardet.detect(bytes) ?? undefined).decode(bytes);
+  await installTextDecoder();
+  return ensureString(bytes);
 };
 
 const hasWorkbookSignature = (bytes: Uint8Array): boolean =>
