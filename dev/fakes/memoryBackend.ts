@@ -13,7 +13,7 @@ import type { MemoryServer } from './memoryServer';
 
 const JPEG_MAGIC_BYTES = [0xff, 0xd8, 0xff];
 
-export type RequestName = keyof AuthApi | keyof SyncApi;
+type RequestName = keyof AuthApi | keyof SyncApi;
 
 /** Runs instead of a request: it can fail, delay it, or call `send` and lose the response. */
 export type Interceptor = <Result>(

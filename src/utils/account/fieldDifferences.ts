@@ -5,7 +5,7 @@ import type { Formatters } from '../formatters';
 
 type RecordContent = RecordEnvelope['data'];
 
-export type FieldDifference = {
+type FieldDifference = {
   label: string;
   replacedText: string;
   currentText: string;
