@@ -30,8 +30,8 @@ export type PdfFont = {
   canPrint: (text: string) => boolean;
   /** Returns a box for a character that the font lacks. */
   getGlyph: (character: string) => Glyph;
-  /** Returns the offset of the combining mark that ends `cluster`, from the end of its letter. */
-  getMarkOffset: (cluster: string) => { xEm: number; yEm: number };
+  /** Returns the offset of a combining `mark` from the end of its `letter`. */
+  getMarkOffset: (letter: string, mark: string) => { xEm: number; yEm: number };
 };
 
 const parseFont = async (fontBytes: Uint8Array): Promise<Font> => {
@@ -44,6 +44,18 @@ const parseFont = async (fontBytes: Uint8Array): Promise<Font> => {
 
 const hasGlyph = (font: Font, character: string): boolean =>
   font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+
+/** Centers `mark` on `letter`, and raises an accent above a tall letter. */
+const calculateMarkOffset = (font: Font, letter: string, mark: string) => {
+  const base = font.glyphForCodePoint(letter.codePointAt(0) ?? 0);
+  const box = font.glyphForCodePoint(mark.codePointAt(0) ?? 0)?.bbox;
+  if (!base || !box) {
+    return { xEm: 0, yEm: 0 };
+  }
+  const x = -(base.advanceWidth + box.minX + box.maxX) / 2;
+  const y = box.minY > 0 ? Math.max(base.bbox.maxY - font.xHeight, 0) : 0;
+  return { xEm: x / font.unitsPerEm, yEm: y / font.unitsPerEm };
+};
 
 const embedFont = async (
   document: PDFDocument,
@@ -83,13 +95,8 @@ const embedFont = async (
       }
       return glyph;
     },
-    getMarkOffset: cluster => {
-      const position = parsedFont.layout(cluster).positions?.at(-1);
-      return {
-        xEm: (position?.xOffset ?? 0) / parsedFont.unitsPerEm,
-        yEm: (position?.yOffset ?? 0) / parsedFont.unitsPerEm,
-      };
-    },
+    getMarkOffset: (letter, mark) =>
+      calculateMarkOffset(parsedFont, letter, mark),
   };
 };
 

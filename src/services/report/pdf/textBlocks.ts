@@ -38,16 +38,15 @@ const encodeLine = (text: string, font: PdfFont): TextLine => {
   let run = { hexCodes: '', xEm: 0, yEm: 0 };
   const runs = [run];
   let widthEm = 0;
-  let cluster = '';
+  let letter = ' ';
   for (const character of text) {
     const glyph = font.getGlyph(character);
     if (glyph.widthEm > 0) {
-      cluster = character;
+      letter = character;
       run.hexCodes += glyph.hexCode;
       widthEm += glyph.widthEm;
     } else {
-      cluster += character;
-      const { xEm, yEm } = font.getMarkOffset(cluster);
+      const { xEm, yEm } = font.getMarkOffset(letter, character);
       run = { hexCodes: '', xEm: widthEm, yEm: 0 };
       runs.push({ hexCodes: glyph.hexCode, xEm: widthEm + xEm, yEm }, run);
     }
