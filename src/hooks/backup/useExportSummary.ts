@@ -1,3 +1,5 @@
+import { useId } from 'react';
+
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useRecordQuery } from '@/hooks/useRecordQuery';
@@ -7,9 +9,11 @@ import type { ExportSummary } from '@/types/backup';
 
 export const useExportSummary = (): UseQueryResult<ExportSummary> => {
   const { fileStorage } = useServices();
+  // Photo files are checked on each mount. Refreshing on every download would keep restarting the query.
+  const mountId = useId();
   return useRecordQuery({
-    queryKey: ['exportSummary'],
-    tables: ['instrument', 'photo', 'media_upload'],
+    queryKey: ['exportSummary', mountId],
+    tables: ['instrument', 'photo'],
     read: reader => getExportSummary(reader, fileStorage),
   });
 };

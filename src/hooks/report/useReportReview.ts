@@ -1,3 +1,5 @@
+import { useId } from 'react';
+
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { useRecordQuery } from '@/hooks/useRecordQuery';
@@ -10,9 +12,11 @@ export const useReportReview = (
   scope: ReportScope,
 ): UseQueryResult<ReportReview> => {
   const { fileStorage } = useServices();
+  // Photo files are checked on each mount. Refreshing on every download would keep restarting the query.
+  const mountId = useId();
   return useRecordQuery({
-    queryKey: ['reportReview', scope],
-    tables: [...INSTRUMENT_SUMMARY_TABLES, 'media_download'],
+    queryKey: ['reportReview', mountId, scope],
+    tables: INSTRUMENT_SUMMARY_TABLES,
     read: reader => reviewReport(reader, fileStorage, scope),
     placeholderData: keepPreviousData,
   });
