@@ -5,6 +5,7 @@ import { toCalendarDate } from '@/utils/dates';
 import { DEFAULT_FILTER } from '@/utils/instruments';
 
 import type { AppServices } from '../appServices';
+import { reportProgress, scaleProgress } from '../chunkedWork';
 import { queryIds } from '../database/sql';
 import { forEachFile } from '../files/forEachFile';
 import { getPhotoFileName, getPhotoPath } from '../files/photoFiles';
@@ -12,7 +13,6 @@ import { shareNewFile } from '../files/shareNewFile';
 import { loadStoredPhotoCheck } from '../files/storedPhotos';
 import { createTemporaryDirectory } from '../files/temporaryFiles';
 import { calculateTotals } from '../repositories/instrumentSearch';
-import { reportProgress, scaleProgress } from '../spreadsheet/chunkedWork';
 
 import { validateEntries } from './archiveEntries';
 import { DATA_FILE_NAME, PHOTO_DIRECTORY_NAME } from './backupFormat';

@@ -8,9 +8,9 @@ import type {
 import type { PlatformServices } from '@/types/platform';
 import { removeDuplicates } from '@/utils/collections';
 
+import { scaleProgress, type Progress } from '../chunkedWork';
 import { forEachFile } from '../files/forEachFile';
 import { getPhotoFileName } from '../files/photoFiles';
-import { scaleProgress, type Progress } from '../spreadsheet/chunkedWork';
 
 import { isDataPath, splitPath, validateEntries } from './archiveEntries';
 import { parseBackupData } from './parseBackupData';

@@ -9,6 +9,7 @@ import { formatRecordKey } from '@/utils/account/recordKeys';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 import type { AppServices } from '../appServices';
+import { forEachChunk, scaleProgress, type Progress } from '../chunkedWork';
 import { mergeRecords } from '../database/recordMerge';
 import { rewriteEnvelope } from '../database/recordWrites';
 import { queryIds, replaceRows } from '../database/sql';
@@ -22,11 +23,6 @@ import {
   LISTED_MEDIA_KEYS_QUERY,
 } from '../files/unusedPhotoFiles';
 import { getCurrencyCode, saveCurrencyCode } from '../repositories/currency';
-import {
-  forEachChunk,
-  scaleProgress,
-  type Progress,
-} from '../spreadsheet/chunkedWork';
 import { getEnvelopesByKey } from '../sync/recordLookup';
 import {
   storeUnknownRecords,

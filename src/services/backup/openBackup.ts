@@ -3,8 +3,8 @@ import { CorruptArchiveError } from '@/types/errors';
 import type { PickedDocument, ProgressOptions } from '@/types/files';
 
 import type { AppServices } from '../appServices';
+import { reportProgress, scaleProgress } from '../chunkedWork';
 import { createTemporaryDirectory } from '../files/temporaryFiles';
-import { reportProgress, scaleProgress } from '../spreadsheet/chunkedWork';
 
 import { extractBackup } from './extractBackup';
 import { previewBackup } from './previewBackup';

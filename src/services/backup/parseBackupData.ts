@@ -15,7 +15,7 @@ import {
 import { CURRENCY_RECORD_ID, currencySchema } from '@/types/records/catalog';
 import { formatRecordKey } from '@/utils/account/recordKeys';
 
-import { forEachChunk, type Progress } from '../spreadsheet/chunkedWork';
+import { forEachChunk, type Progress } from '../chunkedWork';
 
 import { SCHEMA_VERSION } from './backupFormat';
 

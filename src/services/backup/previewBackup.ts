@@ -9,8 +9,8 @@ import type { SqlReader } from '@/types/sql';
 import { groupByKey, removeDuplicates } from '@/utils/collections';
 
 import type { AppServices } from '../appServices';
+import { forEachChunk, type Progress } from '../chunkedWork';
 import { loadStoredPhotoCheck } from '../files/storedPhotos';
-import { forEachChunk, type Progress } from '../spreadsheet/chunkedWork';
 import { findRecordNames } from '../sync/recordLookup';
 
 import { compareCurrency } from './compareCurrency';

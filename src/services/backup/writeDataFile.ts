@@ -3,10 +3,10 @@ import type { SqlReader } from '@/types/sql';
 import { removeDuplicates } from '@/utils/collections';
 
 import type { AppServices } from '../appServices';
+import { reportProgress, type Progress } from '../chunkedWork';
 import { ENVELOPE_COLUMNS } from '../database/envelopes';
 import { queryRow } from '../database/sql';
 import { getCurrencyCode } from '../repositories/currency';
-import { reportProgress, type Progress } from '../spreadsheet/chunkedWork';
 import { parseEntityRow, type EntityRow } from '../sync/unknownRecords';
 
 import { SCHEMA_VERSION } from './backupFormat';

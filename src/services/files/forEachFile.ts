@@ -1,4 +1,4 @@
-import { reportProgress, type Progress } from '../spreadsheet/chunkedWork';
+import { reportProgress, type Progress } from '../chunkedWork';
 
 const FILES_PER_REPORT = 10;
 

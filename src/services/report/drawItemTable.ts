@@ -1,7 +1,7 @@
 import type { InsuranceReport } from '@/types/report';
 import { formatItemTexts, type ItemTexts } from '@/utils/report/reportTexts';
 
-import { reportProgress, type Progress } from '../spreadsheet/chunkedWork';
+import { reportProgress, type Progress } from '../chunkedWork';
 
 import type { PdfPage } from './pdf/pdfPage';
 import type { PdfWriter } from './pdf/pdfWriter';

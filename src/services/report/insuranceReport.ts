@@ -14,16 +14,16 @@ import {
 import { listUserTexts } from '@/utils/report/reportTexts';
 
 import type { AppServices } from '../appServices';
-import { shareNewFile } from '../files/shareNewFile';
-import { loadStoredPhotoCheck } from '../files/storedPhotos';
-import { searchInstrumentIds } from '../repositories/instrumentSearch';
-import { listInstrumentSummaries } from '../repositories/instrumentSummaries';
 import {
   forEachChunk,
   reportProgress,
   scaleProgress,
   type Progress,
-} from '../spreadsheet/chunkedWork';
+} from '../chunkedWork';
+import { shareNewFile } from '../files/shareNewFile';
+import { loadStoredPhotoCheck } from '../files/storedPhotos';
+import { searchInstrumentIds } from '../repositories/instrumentSearch';
+import { listInstrumentSummaries } from '../repositories/instrumentSummaries';
 
 import { drawItemTable } from './drawItemTable';
 import { drawPhotoEntries } from './drawPhotoEntries';

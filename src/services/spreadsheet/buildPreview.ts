@@ -22,7 +22,7 @@ import {
 import { isAmountField } from '@/utils/spreadsheet/fields';
 import { createItemCollector } from '@/utils/spreadsheet/itemCollector';
 
-import { forEachChunk, scaleProgress, type Progress } from './chunkedWork';
+import { forEachChunk, scaleProgress, type Progress } from '../chunkedWork';
 
 const DETECTION_PROGRESS_SHARE = 0.25;
 

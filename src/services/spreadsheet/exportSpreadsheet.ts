@@ -7,12 +7,11 @@ import {
 } from '@/utils/spreadsheet/exportRows';
 
 import type { AppServices } from '../appServices';
+import { forEachChunk, type Progress } from '../chunkedWork';
 import { createTemporaryDirectory } from '../files/temporaryFiles';
 import { getCurrencyCode } from '../repositories/currency';
 import { searchInstrumentIds } from '../repositories/instrumentSearch';
 import { listInstrumentSummaries } from '../repositories/instrumentSummaries';
-
-import { forEachChunk, type Progress } from './chunkedWork';
 
 // Without it, Excel decodes the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';

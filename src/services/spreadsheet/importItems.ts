@@ -3,13 +3,13 @@ import { toCalendarDate } from '@/utils/dates';
 import type { InstrumentIdentity } from '@/utils/spreadsheet/duplicates';
 
 import type { AppServices } from '../appServices';
+import { forEachChunk, type Progress } from '../chunkedWork';
 import type { Transaction } from '../database/transaction';
 import { getCurrencyCode } from '../repositories/currency';
 import { createInstruments } from '../repositories/instruments';
 import { listInstrumentTypes } from '../repositories/instrumentTypes';
 
 import type { ImportContext } from './buildPreview';
-import { forEachChunk, type Progress } from './chunkedWork';
 
 export const loadImportContext = async ({
   recordStore,

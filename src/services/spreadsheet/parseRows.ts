@@ -3,7 +3,7 @@ import type Papa from 'papaparse';
 import { SpreadsheetError, type SheetRow } from '@/types/spreadsheet';
 import { countNamedFields } from '@/utils/spreadsheet/headers';
 
-import { reportProgress, type Progress } from './chunkedWork';
+import { reportProgress, type Progress } from '../chunkedWork';
 
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_TITLE_ROW_COUNT = 30;

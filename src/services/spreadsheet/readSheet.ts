@@ -4,9 +4,9 @@ import type { PickedDocument } from '@/types/files';
 import { SpreadsheetError, type Sheet } from '@/types/spreadsheet';
 import { findTableStart } from '@/utils/spreadsheet/headers';
 
+import type { Progress } from '../chunkedWork';
 import { installTextDecoder } from '../polyfills';
 
-import type { Progress } from './chunkedWork';
 import { MAX_ROW_COUNT, MAX_TITLE_ROW_COUNT, parseRows } from './parseRows';
 
 const MAX_FILE_SIZE_BYTES = 20 * 1024 * 1024;
