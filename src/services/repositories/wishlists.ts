@@ -116,15 +116,19 @@ export const renameWishlist = async (
   transaction: Transaction,
   { id, name }: Pick<WishlistSummary, 'id' | 'name'>,
 ): Promise<string> => {
+  await assertNameIsUnused(transaction, name, id);
   if (id === DEFAULT_WISHLIST.id) {
-    const wishlistId = await createWishlist(transaction, name);
+    // A `createdAt` of 0 keeps the list first.
+    const wishlistId = await createRecord(transaction, 'wishlist', {
+      name,
+      createdAt: 0,
+    });
     const itemIds = await listItemIds(transaction, id);
     await updateRecords(transaction, 'wishlist_item', itemIds, () => ({
       wishlistId,
     }));
     return wishlistId;
   }
-  await assertNameIsUnused(transaction, name, id);
   await updateRecord(transaction, 'wishlist', id, { name });
   return id;
 };
