@@ -2,6 +2,7 @@ import { applyBulkEdit } from '@/services/repositories/bulkEdits';
 import { endLoans, getCustody } from '@/services/repositories/custody';
 import { listInstrumentSummaries } from '@/services/repositories/instrumentSummaries';
 
+import { exportZip, importZip } from '../support/backups';
 import {
   createTestServices,
   type TestServices,
@@ -30,62 +31,68 @@ const syncToNewDevice = async () => {
   return signIn(await createOtherDevice(phone));
 };
 
-describe.each([['sync', syncToNewDevice]])(
-  '%s',
-  (_name, transferToNewDevice) => {
-    it('transfers a loan', async () => {
-      const loan = {
-        kind: 'repair',
-        borrower: 'Fret Works',
-        lentDate: '2026-12-01',
-        dueDate: '2026-12-10',
-        returnedDate: '2026-12-12',
-      };
-      await insertLoan(phone, loan);
+const restoreToNewDevice = async () => {
+  const tablet = await createTestServices();
+  await importZip(tablet, await exportZip(phone));
+  return tablet;
+};
 
-      const { recordStore } = await transferToNewDevice();
+describe.each([
+  ['sync', syncToNewDevice],
+  ['backup export and import', restoreToNewDevice],
+])('%s', (_name, transferToNewDevice) => {
+  it('transfers a loan', async () => {
+    const loan = {
+      kind: 'repair',
+      borrower: 'Fret Works',
+      lentDate: '2026-12-01',
+      dueDate: '2026-12-10',
+      returnedDate: '2026-12-12',
+    };
+    await insertLoan(phone, loan);
 
-      expect(await getCustody(recordStore, 'guitar')).toMatchObject({
-        loans: [loan],
-      });
+    const { recordStore } = await transferToNewDevice();
+
+    expect(await getCustody(recordStore, 'guitar')).toMatchObject({
+      loans: [loan],
     });
+  });
 
-    it('transfers a missing report', async () => {
-      const report = {
-        kind: 'stolen',
-        date: '2026-12-20',
-        lastSeenLocation: 'Malmö',
-        policeReference: 'CR-7',
-        distinguishingMarks: 'Chipped headstock',
-        contact: 'owner@example.com',
-        recoveredDate: null,
-      };
-      await insertMissingReport(phone, report);
+  it('transfers a missing report', async () => {
+    const report = {
+      kind: 'stolen',
+      date: '2026-12-20',
+      lastSeenLocation: 'Malmö',
+      policeReference: 'CR-7',
+      distinguishingMarks: 'Chipped headstock',
+      contact: 'owner@example.com',
+      recoveredDate: null,
+    };
+    await insertMissingReport(phone, report);
 
-      const { recordStore } = await transferToNewDevice();
+    const { recordStore } = await transferToNewDevice();
 
-      expect(await getCustody(recordStore, 'guitar')).toMatchObject({
-        missingReports: [report],
-      });
+    expect(await getCustody(recordStore, 'guitar')).toMatchObject({
+      missingReports: [report],
     });
+  });
 
-    it.each([
-      [{ kind: 'move', locationName: 'Studio' }, { locationName: 'Studio' }],
-      [{ kind: 'addTag', tagName: 'Tour' }, { tagNames: ['Tour'] }],
-      [{ kind: 'setFavorite', favorite: true }, { favorite: true }],
-    ])('transfers the bulk edit %j', async (edit, expected) => {
-      await phone.recordStore.write(transaction =>
-        applyBulkEdit(transaction, INSTRUMENT_IDS, edit),
-      );
+  it.each([
+    [{ kind: 'move', locationName: 'Studio' }, { locationName: 'Studio' }],
+    [{ kind: 'addTag', tagName: 'Tour' }, { tagNames: ['Tour'] }],
+    [{ kind: 'setFavorite', favorite: true }, { favorite: true }],
+  ])('transfers the bulk edit %j', async (edit, expected) => {
+    await phone.recordStore.write(transaction =>
+      applyBulkEdit(transaction, INSTRUMENT_IDS, edit),
+    );
 
-      const { recordStore } = await transferToNewDevice();
+    const { recordStore } = await transferToNewDevice();
 
-      expect(
-        await listInstrumentSummaries(recordStore, INSTRUMENT_IDS),
-      ).toMatchObject([expected, expected]);
-    });
-  },
-);
+    expect(
+      await listInstrumentSummaries(recordStore, INSTRUMENT_IDS),
+    ).toMatchObject([expected, expected]);
+  });
+});
 
 it('ends the loans that two devices each added with one return', async () => {
   const tablet = await syncToNewDevice();

@@ -1,7 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { CardGrid } from '@/components/layout/CardGrid';
+
+import { createTestServices } from '../../support/createTestServices';
 import { insertLoan } from '../../support/insertCustody';
 import { insertBattery } from '../../support/insertHistory';
+import { insertInstruments } from '../../support/insertInstruments';
 import {
   createDriver,
   createServicesWithGuitar,
@@ -74,4 +78,21 @@ it('updates an old value in place', async () => {
   expect(
     await screen.findByLabelText(/^Total value, \$1,100/),
   ).toBeOnTheScreen();
+});
+
+it('loads the next page at the end of the list', async () => {
+  const services = await createTestServices();
+  await insertInstruments(
+    services,
+    Array(50).fill({ estimatedValueCents: 100 }),
+  );
+  services.clock.setTime(new Date(2028, 2, 15));
+  await openAttention(services, '50 values');
+  await screen.findByText('Values to update');
+  const getListProps = () => screen.UNSAFE_getByType(CardGrid).props;
+  expect(getListProps().items).toHaveLength(40);
+
+  await act(async () => getListProps().onEndReached());
+
+  await waitFor(() => expect(getListProps().items).toHaveLength(50));
 });

@@ -61,3 +61,25 @@ it('removes the Missing badge when the report is deleted', async () => {
 
   await waitFor(() => expect(screen.queryAllByText('Missing').length).toBe(0));
 });
+
+it('shares the flyer as a PDF', async () => {
+  const { pressButton, services } = await openStolenGuitar();
+
+  await pressButton('Share flyer');
+
+  await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
+  expect(services.shareSheet.sharedFiles[0].mimeType).toBe('application/pdf');
+});
+
+it('says when the flyer cannot be shared', async () => {
+  const { pressButton, services } = await openStolenGuitar();
+  jest
+    .spyOn(services.shareSheet, 'shareFile')
+    .mockRejectedValue(new Error('shareFile failed'));
+
+  await pressButton('Share flyer');
+
+  expect(
+    await screen.findByText('Couldn’t make the flyer. Try again.'),
+  ).toBeOnTheScreen();
+});

@@ -19,6 +19,7 @@ import { formatDueStatus } from '@/utils/custody/custodyText';
 
 import { LoanRow } from './LoanRow';
 import { MissingReportRow } from './MissingReportRow';
+import { ShareFlyerButton } from './ShareFlyerButton';
 
 type DueStatusProps = { dueDate: string };
 
@@ -65,6 +66,7 @@ export const CustodySection = ({
             <MissingReportRow key={report.id} report={report} />
           ))}
           <ButtonRow>
+            <ShareFlyerButton missingReportId={latestReport.id} />
             <Button
               label="Recovered"
               icon="check"
