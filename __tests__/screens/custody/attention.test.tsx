@@ -61,8 +61,9 @@ it('logs a battery change in place until Undo', async () => {
 
 it('confirms an old value in place', async () => {
   const { pressButton } = await openStaleValue();
+  await screen.findByText('$950 · Valued 14 months ago');
 
-  await pressButton('Still $950, Stratocaster');
+  await pressButton('No change, Stratocaster');
 
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ export const formatDueStatus = (
 };
 
 export const describeReminder = (
-  { kind, date, borrower }: Reminder,
+  { kind, date, borrower, instrument: { estimatedValueCents } }: Reminder,
   today: string,
   formatters: Formatters,
 ): string => {
@@ -56,7 +56,11 @@ export const describeReminder = (
     case 'battery':
       return `Battery changed ${age} ago`;
     case 'value':
-      return `Valued ${age} ago`;
+      return joinWithDots([
+        estimatedValueCents !== null &&
+          formatters.formatMoney(estimatedValueCents),
+        `Valued ${age} ago`,
+      ]);
   }
 };
 

@@ -7,7 +7,6 @@ import { ButtonRow } from '@/components/layout/ButtonRow';
 import { useMarkReturned } from '@/hooks/custody/useCustody';
 import { useLogBatteryChange } from '@/hooks/history/useElectronics';
 import { useSetEstimatedValue } from '@/hooks/records/useSetEstimatedValue';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { Reminder } from '@/types/custody';
 
 type ReminderProps = { reminder: Reminder };
@@ -62,14 +61,12 @@ const ConfirmValueButton = ({
   reminder: { instrument },
   valueCents,
 }: ReminderProps & { valueCents: number }): ReactNode => {
-  const { formatMoney } = useFormatters();
   const confirmValue = useSetEstimatedValue(instrument.id, valueCents);
-  const label = `Still ${formatMoney(valueCents)}`;
 
   return (
     <Button
-      label={label}
-      aria-label={`${label}, ${instrument.name}`}
+      label="No change"
+      aria-label={`No change, ${instrument.name}`}
       variant="secondary"
       onPress={confirmValue}
     />
