@@ -120,10 +120,13 @@ export const BUILT_IN_TYPES: InstrumentType[] = [
     strings: { defaultCount: 4, family: 'bass' },
   }),
   defineType('banjo', 'Banjo', 'strings', {
+    illustration: 'banjo',
+    tint: TINTS.varnish,
     strings: { defaultCount: 5, family: 'banjo' },
   }),
   defineType('mandolin', 'Mandolin', 'strings', {
-    icon: 'guitar-acoustic',
+    illustration: 'mandolin',
+    tint: TINTS.sunburst,
     strings: { defaultCount: 8, family: 'mandolin' },
   }),
   defineType('synthesizer', 'Synthesizer', 'keys', {
@@ -131,7 +134,7 @@ export const BUILT_IN_TYPES: InstrumentType[] = [
     tint: TINTS.blue,
   }),
   defineType('piano', 'Piano', 'keys', {
-    illustration: 'keys',
+    illustration: 'piano',
     tint: TINTS.black,
   }),
   defineType('organ', 'Organ', 'keys', {
@@ -146,26 +149,44 @@ export const BUILT_IN_TYPES: InstrumentType[] = [
     illustration: 'drums',
     tint: TINTS.silver,
   }),
-  defineType('cymbal', 'Cymbal', 'drums', { icon: 'record-circle-outline' }),
+  defineType('cymbal', 'Cymbal', 'drums', {
+    illustration: 'cymbal',
+    tint: TINTS.brass,
+  }),
   defineType('percussion', 'Percussion', 'drums', {
-    illustration: 'drums',
+    illustration: 'congas',
     tint: TINTS.varnish,
   }),
-  defineType('drum-machine', 'Drum Machine', 'drums', { icon: 'apps' }),
-  defineType('trombone', 'Trombone', 'winds', { icon: 'bugle' }),
-  defineType('flute', 'Flute', 'winds'),
-  defineType('clarinet', 'Clarinet', 'winds', { icon: 'music-note-eighth' }),
-  defineType('harmonica', 'Harmonica', 'winds', { icon: 'view-week-outline' }),
+  defineType('drum-machine', 'Drum Machine', 'drums', {
+    illustration: 'drum-machine',
+    tint: TINTS.gray,
+  }),
+  defineType('trombone', 'Trombone', 'winds', {
+    illustration: 'trombone',
+    tint: TINTS.brass,
+  }),
+  defineType('flute', 'Flute', 'winds', {
+    illustration: 'flute',
+    tint: TINTS.silver,
+  }),
+  defineType('clarinet', 'Clarinet', 'winds', {
+    illustration: 'clarinet',
+    tint: TINTS.black,
+  }),
+  defineType('harmonica', 'Harmonica', 'winds', {
+    illustration: 'harmonica',
+    tint: TINTS.red,
+  }),
   defineType('bass-amp', 'Bass Amp', 'amps', {
     illustration: 'amp',
     tint: TINTS.black,
   }),
   defineType('amp-head', 'Amp Head', 'amps', {
-    illustration: 'rack-unit',
-    tint: TINTS.gold,
+    illustration: 'amp-head',
+    tint: TINTS.black,
   }),
   defineType('speaker-cabinet', 'Speaker Cabinet', 'amps', {
-    illustration: 'amp',
+    illustration: 'speaker-cabinet',
     tint: TINTS.orange,
   }),
   defineType('multi-effects', 'Multi-Effects', 'effects', {
@@ -173,7 +194,7 @@ export const BUILT_IN_TYPES: InstrumentType[] = [
     tint: TINTS.blue,
   }),
   defineType('pedalboard', 'Pedalboard', 'effects', {
-    illustration: 'road-case',
+    illustration: 'pedalboard',
     tint: TINTS.gray,
   }),
   defineType('audio-interface', 'Audio Interface', 'studio', {
@@ -184,9 +205,18 @@ export const BUILT_IN_TYPES: InstrumentType[] = [
     illustration: 'rack-unit',
     tint: TINTS.blue,
   }),
-  defineType('mixer', 'Mixer', 'studio'),
-  defineType('studio-monitor', 'Studio Monitor', 'studio', { icon: 'speaker' }),
-  defineType('headphones', 'Headphones', 'studio', { icon: 'headphones' }),
+  defineType('mixer', 'Mixer', 'studio', {
+    illustration: 'mixer',
+    tint: TINTS.blue,
+  }),
+  defineType('studio-monitor', 'Studio Monitor', 'studio', {
+    illustration: 'studio-monitor',
+    tint: TINTS.black,
+  }),
+  defineType('headphones', 'Headphones', 'studio', {
+    illustration: 'headphones',
+    tint: TINTS.red,
+  }),
   defineType('case', 'Case', 'other', {
     illustration: 'road-case',
     tint: TINTS.black,
