@@ -5,15 +5,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTheme } from '@/hooks/useTheme';
 
 import { accountRoutes } from './routes/accountRoutes';
-import { backupRoutes } from './routes/backupRoutes';
 import { custodyRoutes } from './routes/custodyRoutes';
-import { editorRoutes } from './routes/editorRoutes';
 import { historyRoutes } from './routes/historyRoutes';
+import { importExportRoutes } from './routes/importExportRoutes';
 import { instrumentRoutes } from './routes/instrumentRoutes';
-import { reportRoutes } from './routes/reportRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { showRoutes } from './routes/showRoutes';
-import { spreadsheetRoutes } from './routes/spreadsheetRoutes';
 import { wishlistRoutes } from './routes/wishlistRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -33,7 +30,6 @@ export const AppNavigator = (): ReactElement => {
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {editorRoutes}
         {instrumentRoutes}
         {historyRoutes}
         {custodyRoutes}
@@ -41,9 +37,7 @@ export const AppNavigator = (): ReactElement => {
         {showRoutes}
         {settingsRoutes}
         {accountRoutes}
-        {backupRoutes}
-        {spreadsheetRoutes}
-        {reportRoutes}
+        {importExportRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

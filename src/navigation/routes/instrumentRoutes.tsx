@@ -1,3 +1,4 @@
+import { InstrumentEditorScreen } from '@/screens/editor/InstrumentEditorScreen';
 import { PhotoViewerScreen } from '@/screens/instrument/gallery/PhotoViewerScreen';
 import { InstrumentDetailScreen } from '@/screens/instrument/InstrumentDetailScreen';
 import { NotesEditorScreen } from '@/screens/instrument/NotesEditorScreen';
@@ -14,6 +15,10 @@ export const instrumentRoutes = (
       options={{ animation: 'fade', gestureEnabled: false }}
     />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
+      <Stack.Screen
+        name="InstrumentEditor"
+        component={InstrumentEditorScreen}
+      />
       <Stack.Screen name="SaleEditor" component={SaleEditorScreen} />
       <Stack.Screen name="NotesEditor" component={NotesEditorScreen} />
     </Stack.Group>

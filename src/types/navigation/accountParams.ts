@@ -1,5 +1,0 @@
-export type AccountParams = {
-  Account: undefined;
-  SignInCode: { email: string };
-  ReplacedEdits: undefined;
-};

@@ -1,4 +1,0 @@
-export type BackupParams = {
-  Import: undefined;
-  Export: undefined;
-};

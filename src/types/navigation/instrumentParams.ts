@@ -1,6 +1,0 @@
-export type InstrumentParams = {
-  InstrumentDetail: { instrumentId: string };
-  PhotoViewer: { mediaKeys: string[]; initialIndex: number };
-  SaleEditor: { instrumentId: string };
-  NotesEditor: { instrumentId: string };
-};

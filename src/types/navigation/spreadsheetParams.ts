@@ -1,5 +1,0 @@
-import type { PickedDocument } from '../files';
-
-export type SpreadsheetParams = {
-  SpreadsheetImport: { document: PickedDocument };
-};
