@@ -5,11 +5,11 @@ import { useToday } from '@/hooks/useToday';
 import { getEditorSource } from '@/services/repositories/editorSource';
 import { INSTRUMENT_SUMMARY_TABLES } from '@/services/repositories/instrumentSummaries';
 import type { EditorSource } from '@/types/editor';
-import type { EditorParams } from '@/types/navigation/editorParams';
+import type { StackParams } from '@/types/navigation';
 
 /** The data is null when the record that `params` names no longer exists. */
 export const useEditorSource = (
-  params: EditorParams['InstrumentEditor'],
+  params: StackParams['InstrumentEditor'],
 ): UseQueryResult<EditorSource | null> => {
   const today = useToday();
   return useRecordQuery({

@@ -1,5 +1,5 @@
 import type { EditorSource } from '@/types/editor';
-import type { EditorParams } from '@/types/navigation/editorParams';
+import type { StackParams } from '@/types/navigation';
 import type { SqlReader } from '@/types/sql';
 import {
   EMPTY_DRAFT,
@@ -82,7 +82,7 @@ const getPurchaseSource = async (
 /** Returns null when the record that `params` names no longer exists. */
 export const getEditorSource = async (
   reader: SqlReader,
-  params: EditorParams['InstrumentEditor'],
+  params: StackParams['InstrumentEditor'],
   today: string,
 ): Promise<EditorSource | null> => {
   switch (params.mode) {
