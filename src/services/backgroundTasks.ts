@@ -3,7 +3,7 @@ import type { Unsubscribe } from '@/types/platform';
 import type { AppServices } from './appServices';
 import { getDeviceState } from './database/deviceState';
 import { deleteUnusedPhotoFiles } from './files/unusedPhotoFiles';
-import { purgeDeletedInstruments } from './repositories/deletedInstruments';
+import { purgeExpiredChildren } from './repositories/expiredChildren';
 import { adoptUnknownRecords } from './sync/recordAdoption';
 
 /** Leaves the database to the first screen's queries. */
@@ -15,7 +15,7 @@ const cleanUpStorage = async ({
 }: AppServices): Promise<void> => {
   // With an account, only a finished pull shows that no other device restored an instrument.
   if ((await getDeviceState(recordStore, 'accountId')) === null) {
-    await recordStore.write(purgeDeletedInstruments);
+    await recordStore.write(purgeExpiredChildren);
   }
   await deleteUnusedPhotoFiles(recordStore, fileStorage);
 };

@@ -77,6 +77,17 @@ it.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+it('says so when Undo meets a newer change', async () => {
+  const { services, showId, user } = await renderShow();
+  await chooseShowAction(user, 'Mark done');
+  await screen.findByText('Show marked done');
+  await act(() => insertShow(services, { id: showId, status: 'cancelled' }));
+
+  await pressButton(user, 'Undo');
+
+  expect(await screen.findByText('Newer changes were kept')).toBeOnTheScreen();
+});
+
 it('creates a second show with the same 20 songs in five taps', async () => {
   const numbers = Array.from({ length: 20 }, (_, index) => index + 1);
   const services = await createShowServices();

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { listRecords } from '@/services/database/recordQueries';
 import { deleteRecords } from '@/services/database/recordWrites';
-import { purgeDeletedInstruments } from '@/services/repositories/deletedInstruments';
+import { purgeExpiredChildren } from '@/services/repositories/expiredChildren';
 import {
   deleteInstruments,
   updateInstrument,
@@ -95,7 +95,7 @@ it.each([
     );
     services.clock.advanceBy(dayCount * millisecondsInDay);
 
-    await services.recordStore.write(purgeDeletedInstruments);
+    await services.recordStore.write(purgeExpiredChildren);
 
     expect(await listValuations()).toHaveLength(expectedCount);
   },

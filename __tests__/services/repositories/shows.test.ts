@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { purgeExpiredChildren } from '@/services/repositories/expiredChildren';
 import { countInstrumentPresets } from '@/services/repositories/instrumentUsage';
 import {
   deleteShow,
@@ -6,8 +9,18 @@ import {
   getShowSchedule,
   savePackingCheck,
 } from '@/services/repositories/shows';
+import {
+  listRecentInstruments,
+  listSetlistPresets,
+} from '@/services/repositories/songQueries';
+import { saveSong } from '@/services/repositories/songWrites';
+import { RecordNotFoundError } from '@/types/errors';
 
-import { createShowServices, insertShow } from '../../support/insertShow';
+import {
+  buildSongFields,
+  createShowServices,
+  insertShow,
+} from '../../support/insertShow';
 
 it('orders upcoming shows from the soonest and past shows from the latest', async () => {
   const services = await createShowServices();
@@ -58,14 +71,63 @@ it('starts a duplicate planned and unpacked', async () => {
   });
 });
 
-it('deletes the presets of a deleted show only', async () => {
-  const services = await createShowServices();
-  const showId = await insertShow(services, {}, [{}, {}]);
-  await insertShow(services, {}, [{}]);
+describe('a deleted show', () => {
+  const createDeletedShow = async () => {
+    const services = await createShowServices();
+    await insertShow(services, { id: 'tour' }, [
+      { songTitle: 'Zenith' },
+      { songTitle: 'Anchor' },
+    ]);
+    await services.recordStore.write(transaction =>
+      deleteShow(transaction, 'tour'),
+    );
+    return services;
+  };
 
-  await services.recordStore.write(transaction =>
-    deleteShow(transaction, showId),
+  it.each([
+    [30, ['Zenith', 'Anchor']],
+    [31, []],
+  ])(
+    'is restored after %i days with the setlist %j',
+    async (dayCount, expected) => {
+      const services = await createDeletedShow();
+      services.clock.advanceBy(dayCount * millisecondsInDay);
+      await services.recordStore.write(purgeExpiredChildren);
+
+      await insertShow(services, { id: 'tour' });
+
+      const { songs } = await getShowPlan(services.recordStore, 'tour');
+      expect(songs.map(song => song.songTitle)).toEqual(expected);
+    },
   );
 
-  expect(await countInstrumentPresets(services.recordStore, ['strat'])).toBe(1);
+  it('does not count toward the presets of an instrument', async () => {
+    const services = await createDeletedShow();
+    await insertShow(services, {}, [{}]);
+
+    expect(await countInstrumentPresets(services.recordStore, ['strat'])).toBe(
+      1,
+    );
+  });
+
+  it('contributes no recent instrument', async () => {
+    const { recordStore } = await createDeletedShow();
+
+    expect(await listRecentInstruments(recordStore)).toEqual([]);
+  });
+
+  it('rejects an edit to one of its songs', async () => {
+    const { recordStore } = await createDeletedShow();
+    const [initial] = await listSetlistPresets(recordStore, 'tour');
+    const edit = {
+      showId: 'tour',
+      initial,
+      fields: buildSongFields(),
+      saveToLibrary: false,
+    };
+
+    await expect(
+      recordStore.write(transaction => saveSong(transaction, edit)),
+    ).rejects.toThrow(RecordNotFoundError);
+  });
 });

@@ -1,10 +1,6 @@
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRecordMutation } from '@/hooks/useRecordMutation';
-import { useToast } from '@/hooks/useToast';
-import {
-  applyBulkEdit,
-  revertBulkEdit,
-} from '@/services/repositories/bulkEdits';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { applyBulkEdit } from '@/services/repositories/bulkEdits';
 import type { BulkEdit } from '@/types/collection';
 
 const describeEdit = (edit: BulkEdit, countText: string): string => {
@@ -27,17 +23,11 @@ export const useBulkEdit = (
   ids: string[],
 ): ((edit: BulkEdit) => Promise<void>) => {
   const { formatCount } = useFormatters();
-  const showToast = useToast();
-  const applyEdit = useRecordMutation((transaction, edit: BulkEdit) =>
-    applyBulkEdit(transaction, ids, edit),
-  );
-  const revertEdit = useRecordMutation(revertBulkEdit);
+  const writeWithUndo = useUndoableWrite();
 
-  return async edit => {
-    const replacedFields = await applyEdit(edit);
-    showToast({
-      message: describeEdit(edit, formatCount(replacedFields.size, 'item')),
-      onUndo: () => revertEdit(replacedFields),
+  return edit =>
+    writeWithUndo({
+      apply: transaction => applyBulkEdit(transaction, ids, edit),
+      message: itemCount => describeEdit(edit, formatCount(itemCount, 'item')),
     });
-  };
 };

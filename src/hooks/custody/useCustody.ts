@@ -12,8 +12,6 @@ import {
   endMissingReports,
   getCustody,
   listBorrowers,
-  reopenLoans,
-  reopenMissingReports,
   saveLoan,
   saveMissingReport,
 } from '@/services/repositories/custody';
@@ -72,13 +70,11 @@ export const useSaveMissingReport = (): RecordMutation<MissingReportEdit> =>
 export const useMarkReturned = (instrumentId: string): (() => void) =>
   useUndoableAction({
     apply: transaction => endLoans(transaction, instrumentId),
-    revert: reopenLoans,
     message: 'Marked as returned',
   });
 
 export const useMarkRecovered = (instrumentId: string): (() => void) =>
   useUndoableAction({
     apply: transaction => endMissingReports(transaction, instrumentId),
-    revert: reopenMissingReports,
     message: 'Marked as recovered',
   });

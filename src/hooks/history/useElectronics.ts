@@ -29,19 +29,12 @@ export const useSavePickup = (): RecordMutation<PickupEdit> =>
 export const useSaveBattery = (): RecordMutation<BatteryEdit> =>
   useRecordMutation(saveBattery);
 
-/** Returns a press handler that sets the change date to today. Undo restores `previousDate`. */
-export const useLogBatteryChange = (
-  instrumentId: string,
-  previousDate: string,
-): (() => void) =>
+/** Returns a press handler that sets the change date to today. */
+export const useLogBatteryChange = (instrumentId: string): (() => void) =>
   useUndoableAction({
     apply: transaction =>
       updateRecord(transaction, 'battery', instrumentId, {
         changedDate: transaction.today,
-      }),
-    revert: transaction =>
-      updateRecord(transaction, 'battery', instrumentId, {
-        changedDate: previousDate,
       }),
     message: 'Battery change logged',
   });

@@ -1,13 +1,10 @@
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRecordMutation } from '@/hooks/useRecordMutation';
-import { useToast } from '@/hooks/useToast';
-import { saveRecords } from '@/services/database/recordWrites';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { deleteInstruments } from '@/services/repositories/instruments';
 import { countInstrumentPresets } from '@/services/repositories/instrumentUsage';
 import { useServices } from '@/store/ServicesContext';
 import { CancelledError } from '@/types/errors';
-import type { Instrument } from '@/types/instruments';
 
 type Deletion = {
   ids: string[];
@@ -28,12 +25,7 @@ export const useDeleteInstruments = (): ((
   const { recordStore } = useServices();
   const { formatCount } = useFormatters();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const removeInstruments = useRecordMutation(deleteInstruments);
-  const restoreInstruments = useRecordMutation(
-    (transaction, instruments: Instrument[]) =>
-      saveRecords(transaction, 'instrument', instruments),
-  );
+  const writeWithUndo = useUndoableWrite();
 
   return async ({ ids, name, confirmLabel = 'Delete', onConfirmed }) => {
     const presetCount = await countInstrumentPresets(recordStore, ids);
@@ -51,10 +43,9 @@ export const useDeleteInstruments = (): ((
       throw new CancelledError();
     }
     onConfirmed?.();
-    const deletedInstruments = await removeInstruments(ids);
-    showToast({
+    await writeWithUndo({
+      apply: transaction => deleteInstruments(transaction, ids),
       message: `${name} deleted`,
-      onUndo: () => restoreInstruments(deletedInstruments),
     });
   };
 };

@@ -1,9 +1,6 @@
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUndoableAction } from '@/hooks/useUndoableAction';
-import {
-  applyRevaluation,
-  revertRevaluation,
-} from '@/services/repositories/revaluation';
+import { revalueInstrument } from '@/services/repositories/instruments';
 
 /** Returns a press handler that records `valueCents` as today's estimate and offers Undo. */
 export const useSetEstimatedValue = (
@@ -13,8 +10,7 @@ export const useSetEstimatedValue = (
   const { formatMoney } = useFormatters();
   return useUndoableAction({
     apply: transaction =>
-      applyRevaluation(transaction, instrumentId, valueCents),
-    revert: revertRevaluation,
+      revalueInstrument(transaction, instrumentId, valueCents),
     message: `Valued at ${formatMoney(valueCents)} today`,
   });
 };

@@ -5,6 +5,7 @@ import {
   type RecordMutation,
 } from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { deleteRecords } from '@/services/database/recordWrites';
 import { listLabels, saveLabel } from '@/services/repositories/labels';
 import { addUsageCounts } from '@/services/repositories/usageCounts';
@@ -14,21 +15,27 @@ import type { WithUsage } from '@/types/settings';
 type LabelManager = {
   labelsQuery: UseQueryResult<WithUsage<Label>[]>;
   saveLabel: RecordMutation<Pick<Label, 'ids' | 'name'>>;
-  /** References to a deleted label read as empty, so saving it again restores them. */
+  /** Offers Undo. References to the label stay, and read as empty. */
   deleteLabel: RecordMutation<Label>;
 };
 
-export const useLabelManager = (entity: LabelEntity): LabelManager => ({
-  labelsQuery: useRecordQuery({
-    queryKey: ['labelUsage', entity],
-    tables: [entity, 'instrument', 'wishlist_item'],
-    read: async reader =>
-      addUsageCounts(reader, entity, await listLabels(reader, entity)),
-  }),
-  saveLabel: useRecordMutation((transaction, label) =>
-    saveLabel(transaction, entity, label),
-  ),
-  deleteLabel: useRecordMutation((transaction, label) =>
-    deleteRecords(transaction, entity, label.ids),
-  ),
-});
+export const useLabelManager = (entity: LabelEntity): LabelManager => {
+  const writeWithUndo = useUndoableWrite();
+
+  return {
+    labelsQuery: useRecordQuery({
+      queryKey: ['labelUsage', entity],
+      tables: [entity, 'instrument', 'wishlist_item'],
+      read: async reader =>
+        addUsageCounts(reader, entity, await listLabels(reader, entity)),
+    }),
+    saveLabel: useRecordMutation((transaction, label) =>
+      saveLabel(transaction, entity, label),
+    ),
+    deleteLabel: label =>
+      writeWithUndo({
+        apply: transaction => deleteRecords(transaction, entity, label.ids),
+        message: `“${label.name}” deleted`,
+      }),
+  };
+};

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useConfirm } from '@/hooks/useConfirm';
-import { useRecordMutation } from '@/hooks/useRecordMutation';
-import { useToast } from '@/hooks/useToast';
-import { deleteShow, restoreShow } from '@/services/repositories/shows';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
+import { deleteShow } from '@/services/repositories/shows';
 import type { Show } from '@/types/shows';
 
 /** Returns a function that asks for confirmation, leaves the screen and deletes `show`. */
 export const useDeleteShow = (show: Show): (() => Promise<void>) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const deleteShowRecords = useRecordMutation(deleteShow);
-  const restoreShowRecords = useRecordMutation(restoreShow);
+  const writeWithUndo = useUndoableWrite();
 
   return async () => {
     const isConfirmed = await confirm({
@@ -27,10 +24,9 @@ export const useDeleteShow = (show: Show): (() => Promise<void>) => {
     }
     // Leaving first keeps the screen from rendering its "no longer exists" state.
     navigation.goBack();
-    const deletedRecords = await deleteShowRecords(show.id);
-    showToast({
+    await writeWithUndo({
+      apply: transaction => deleteShow(transaction, show.id),
       message: 'Show deleted',
-      onUndo: () => restoreShowRecords(deletedRecords),
     });
   };
 };

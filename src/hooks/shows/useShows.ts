@@ -6,6 +6,7 @@ import {
 } from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { useToday } from '@/hooks/useToday';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { updateRecord } from '@/services/database/recordWrites';
 import {
   createShow,
@@ -16,7 +17,12 @@ import {
 } from '@/services/repositories/shows';
 import { SONG_TABLES } from '@/services/repositories/songQueries';
 import type { RecordData } from '@/types/records';
-import type { ShowFields, ShowPlan, ShowSchedule } from '@/types/shows';
+import type {
+  ShowFields,
+  ShowPlan,
+  ShowSchedule,
+  ShowStatus,
+} from '@/types/shows';
 
 type ShowChanges = Partial<RecordData<'show'>>;
 
@@ -51,6 +57,19 @@ export const useUpdateShow = (showId: string): RecordMutation<ShowChanges> =>
   useRecordMutation((transaction, changes: ShowChanges) =>
     updateRecord(transaction, 'show', showId, changes),
   );
+
+/** Returns a function that saves `status`, then shows `message` with Undo. */
+export const useSaveShowStatus = (
+  showId: string,
+): ((status: ShowStatus, message: string) => Promise<void>) => {
+  const writeWithUndo = useUndoableWrite();
+  return (status, message) =>
+    writeWithUndo({
+      apply: transaction =>
+        updateRecord(transaction, 'show', showId, { status }),
+      message,
+    });
+};
 
 export const useSavePackingCheck = (): RecordMutation<
   RecordData<'packing_check'>

@@ -20,7 +20,6 @@ import {
 import { listWishlists } from '@/services/repositories/wishlists';
 import type {
   WishlistEditorData,
-  WishlistItem,
   WishlistItemEdit,
   WishlistItemSummary,
 } from '@/types/wishlist';
@@ -55,16 +54,11 @@ export const useSaveWishlistItem = (): RecordMutation<WishlistItemEdit> =>
   useRecordMutation(saveWishlistItem);
 
 /** Returns a press handler that unlinks a bought item from its instrument. */
-export const useReopenWishlistItem = ({
-  id,
-  boughtInstrumentId,
-}: WishlistItem): (() => void) =>
+export const useReopenWishlistItem = (id: string): (() => void) =>
   useUndoableAction({
     apply: transaction =>
       updateRecord(transaction, 'wishlist_item', id, {
         boughtInstrumentId: null,
       }),
-    revert: transaction =>
-      updateRecord(transaction, 'wishlist_item', id, { boughtInstrumentId }),
     message: 'Back on your wishlist',
   });

@@ -7,13 +7,12 @@ import {
   type RecordMutation,
 } from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
-import { useToast } from '@/hooks/useToast';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import {
   createWishlist,
   deleteWishlist,
   listWishlists,
   renameWishlist,
-  restoreWishlist,
 } from '@/services/repositories/wishlists';
 import type { WishlistSummary } from '@/types/wishlist';
 import { describeWishlistDeletion } from '@/utils/wishlist/wishlistText';
@@ -39,9 +38,7 @@ export const useDeleteWishlist = (): ((
 ) => Promise<void>) => {
   const formatters = useFormatters();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const deleteRecords = useRecordMutation(deleteWishlist);
-  const restoreRecords = useRecordMutation(restoreWishlist);
+  const writeWithUndo = useUndoableWrite();
 
   return async wishlist => {
     const isConfirmed = await confirm({
@@ -51,10 +48,9 @@ export const useDeleteWishlist = (): ((
       destructive: true,
     });
     if (isConfirmed) {
-      const deletedRecords = await deleteRecords(wishlist.id);
-      showToast({
+      await writeWithUndo({
+        apply: transaction => deleteWishlist(transaction, wishlist.id),
         message: `“${wishlist.name}” deleted`,
-        onUndo: () => restoreRecords(deletedRecords),
       });
     }
   };

@@ -5,13 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '@/components/base/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { useToggleFavorite } from '@/hooks/collection/useToggleFavorite';
-import { useUpdateInstrument } from '@/hooks/instrument/useUpdateInstrument';
+import { useSaveSale } from '@/hooks/instrument/useSaveSale';
 import { useDeleteInstruments } from '@/hooks/records/useDeleteInstruments';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useToast } from '@/hooks/useToast';
 import { useCustodyActions } from '@/screens/custody/useCustodyActions';
 import type { InstrumentSummary } from '@/types/instruments';
-import { pickSaleFields, UNSOLD_FIELDS } from '@/utils/instrument/sale';
+import { UNSOLD_FIELDS } from '@/utils/instrument/sale';
 
 type DetailActionsProps = {
   instrument: InstrumentSummary;
@@ -26,8 +25,7 @@ export const DetailActions = ({
   const { id: instrumentId, favorite } = instrument;
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const showToast = useToast();
-  const updateInstrument = useUpdateInstrument(instrumentId);
+  const saveSale = useSaveSale(instrumentId);
   const toggleFavorite = useToggleFavorite();
   const deleteInstruments = useDeleteInstruments();
   const custodyActions = useCustodyActions(instrument);
@@ -36,13 +34,7 @@ export const DetailActions = ({
   const openSaleEditor = () =>
     navigation.navigate('SaleEditor', { instrumentId });
 
-  const undoSale = async () => {
-    await updateInstrument(UNSOLD_FIELDS);
-    showToast({
-      message: 'Back in your collection',
-      onUndo: () => updateInstrument(pickSaleFields(instrument)),
-    });
-  };
+  const undoSale = () => saveSale(UNSOLD_FIELDS, 'Back in your collection');
 
   const deleteInstrument = () =>
     deleteInstruments({

@@ -11,15 +11,14 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
 import { ListRow } from '@/components/layout/ListRow';
 import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
-import { useUpdateInstrument } from '@/hooks/instrument/useUpdateInstrument';
+import { useSaveSale } from '@/hooks/instrument/useSaveSale';
 import { useInstrument } from '@/hooks/records/useInstrument';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import { useServices } from '@/store/ServicesContext';
 import type { InstrumentSummary } from '@/types/instruments';
 import type { StackRouteProps } from '@/types/navigation';
-import { createSaleFormSchema, pickSaleFields } from '@/utils/instrument/sale';
+import { createSaleFormSchema } from '@/utils/instrument/sale';
 
 import { MoneyCard } from './MoneyCard';
 
@@ -31,8 +30,7 @@ const SaleForm = ({ instrument }: SaleFormProps): ReactNode => {
   const { locale } = useServices();
   const { formatMoney, formatMoneyInput } = useFormatters();
   const today = useToday();
-  const showToast = useToast();
-  const updateInstrument = useUpdateInstrument(instrument.id);
+  const saveSale = useSaveSale(instrument.id);
   const schema = createSaleFormSchema(locale.decimalSeparator, purchaseDate);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -49,14 +47,8 @@ const SaleForm = ({ instrument }: SaleFormProps): ReactNode => {
       title={isSold ? 'Edit sale' : 'Mark sold'}
       saveLabel={isSold ? 'Save' : 'Mark sold'}
       form={form}
-      onSave={async sale => {
-        // Status, price and date are valid only together, so all three are written.
-        await updateInstrument(sale);
-        showToast({
-          message: isSold ? 'Sale saved' : 'Marked as sold',
-          onUndo: () => updateInstrument(pickSaleFields(instrument)),
-        });
-      }}
+      // Status, price and date are valid only together, so all three are written.
+      onSave={sale => saveSale(sale, isSold ? 'Sale saved' : 'Marked as sold')}
     >
       <ListRow
         strong

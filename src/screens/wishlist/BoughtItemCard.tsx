@@ -44,7 +44,7 @@ export const BoughtItemCard = ({ item }: BoughtItemCardProps): ReactNode => {
     'wishlist_item',
     'Removed from your wishlist',
   );
-  const reopenItem = useReopenWishlistItem(item);
+  const reopenItem = useReopenWishlistItem(item.id);
 
   const confirmRemoval = async () => {
     const isConfirmed = await confirm({

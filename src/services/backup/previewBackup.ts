@@ -39,13 +39,15 @@ const summarizeRecords = async (
   };
 };
 
-/** Omits derived records, and the hidden children of instruments that stay deleted. */
+/** Omits derived records, and the hidden children of instruments and shows that stay deleted. */
 const selectVisibleRecords = (
   comparisons: RecordComparison[],
 ): RecordComparison[] => {
-  const deletedInstrumentIds = new Set<unknown>(
+  const deletedParentIds = new Set<unknown>(
     comparisons
-      .filter(({ incoming }) => incoming.entity === 'instrument')
+      .filter(({ incoming }) =>
+        ['instrument', 'show'].includes(incoming.entity),
+      )
       .filter(({ outcome, stored }) =>
         outcome === null ? stored?.deleted !== false : outcome === 'deleted',
       )
@@ -54,8 +56,7 @@ const selectVisibleRecords = (
   return comparisons.filter(
     ({ incoming: { entity, data } }) =>
       !DERIVED_ENTITIES.includes(entity) &&
-      (entity === 'song_preset' ||
-        !deletedInstrumentIds.has(data.instrumentId)),
+      !deletedParentIds.has('showId' in data ? data.showId : data.instrumentId),
   );
 };
 

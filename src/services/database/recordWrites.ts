@@ -15,7 +15,7 @@ import { enqueueEnvelopes } from './syncQueue';
 import type { Transaction } from './transaction';
 
 /** Null `fields` delete the record. */
-type RecordEdit = { id: string; fields: KnownEnvelope['data'] | null };
+export type RecordEdit = { id: string; fields: KnownEnvelope['data'] | null };
 
 type RecordContent = Pick<KnownEnvelope, 'deleted' | 'data' | 'mediaKeys'>;
 
@@ -42,7 +42,7 @@ const calculateUpdatedAt = (now: number, replaced?: RecordVersion): number =>
   Math.max(now, (replaced?.updatedAt ?? 0) + 1);
 
 /** Stamps and queues the edits that change something. */
-const writeEdits = async (
+export const writeEdits = async (
   transaction: Transaction,
   entity: Entity,
   edits: RecordEdit[],
@@ -68,6 +68,13 @@ const writeEdits = async (
   await enqueueEnvelopes(transaction, entity, envelopes, id => [
     currentEnvelopes.get(id),
   ]);
+  transaction.editLog?.push({
+    entity,
+    edits: envelopes.map(written => ({
+      replaced: currentEnvelopes.get(written.id),
+      written,
+    })),
+  });
 };
 
 /** Saves the content of `source` as a new edit, which outranks `source` and the stored version. */

@@ -1,7 +1,6 @@
 import type { BulkEdit, SelectionSummary } from '@/types/collection';
 import type { Instrument } from '@/types/instruments';
 import type { SqlReader } from '@/types/sql';
-import { pickChangedFields } from '@/utils/changes';
 import { getNameKey } from '@/utils/searchText';
 
 import { updateRecords } from '../database/recordWrites';
@@ -13,9 +12,6 @@ import { ensureLabel, ensureLabels, listLabels } from './labels';
 type EditedFields = Partial<
   Pick<Instrument, 'locationId' | 'tagIds' | 'favorite'>
 >;
-
-/** The values that an edit replaced, by instrument id. */
-type ReplacedFields = Map<string, EditedFields>;
 
 /** Two devices can add the same name, so one tag can have several ids. */
 const listTagIds = async (
@@ -60,37 +56,20 @@ const prepareEdit = async (
   }
 };
 
-/** Skips ids that are missing or deleted. Pass the result to `revertBulkEdit` to undo. */
+/** Skips ids that are missing or deleted. Returns the number of the others. */
 export const applyBulkEdit = async (
   transaction: Transaction,
   ids: string[],
   edit: BulkEdit,
-): Promise<ReplacedFields> => {
+): Promise<number> => {
   const getChanges = await prepareEdit(transaction, edit);
-  const replacedFields: ReplacedFields = new Map();
+  let itemCount = 0;
   await updateRecords(transaction, 'instrument', ids, instrument => {
-    const { id, locationId, tagIds, favorite } = instrument;
-    const current = { locationId, tagIds, favorite };
-    const changes = getChanges(instrument);
-    replacedFields.set(
-      id,
-      pickChangedFields({ ...current, ...changes }, current),
-    );
-    return changes;
+    itemCount += 1;
+    return getChanges(instrument);
   });
-  return replacedFields;
+  return itemCount;
 };
-
-export const revertBulkEdit = (
-  transaction: Transaction,
-  replacedFields: ReplacedFields,
-): Promise<void> =>
-  updateRecords(
-    transaction,
-    'instrument',
-    [...replacedFields.keys()],
-    ({ id }) => replacedFields.get(id) ?? {},
-  );
 
 export const summarizeSelection = async (
   reader: SqlReader,

@@ -87,11 +87,11 @@ export const saveMissingReport = async (
 const getEndDate = (startDate: string, today: string): string =>
   startDate > today ? startDate : today;
 
-/** Ends every open loan, since two devices can each add one. Returns their ids. */
+/** Ends every open loan, since two devices can each add one. */
 export const endLoans = async (
   transaction: Transaction,
   instrumentId: string,
-): Promise<string[]> => {
+): Promise<void> => {
   const ids = await queryIds(
     transaction,
     'SELECT id FROM active_loan WHERE instrument_id = ?',
@@ -100,20 +100,13 @@ export const endLoans = async (
   await updateRecords(transaction, 'loan', ids, ({ lentDate }) => ({
     returnedDate: getEndDate(lentDate, transaction.today),
   }));
-  return ids;
 };
 
-export const reopenLoans = (
-  transaction: Transaction,
-  ids: string[],
-): Promise<void> =>
-  updateRecords(transaction, 'loan', ids, () => ({ returnedDate: null }));
-
-/** Ends every open report, since two devices can each add one. Returns their ids. */
+/** Ends every open report, since two devices can each add one. */
 export const endMissingReports = async (
   transaction: Transaction,
   instrumentId: string,
-): Promise<string[]> => {
+): Promise<void> => {
   const ids = await queryIds(
     transaction,
     'SELECT id FROM active_missing_report WHERE instrument_id = ?',
@@ -122,13 +115,4 @@ export const endMissingReports = async (
   await updateRecords(transaction, 'missing_report', ids, ({ date }) => ({
     recoveredDate: getEndDate(date, transaction.today),
   }));
-  return ids;
 };
-
-export const reopenMissingReports = (
-  transaction: Transaction,
-  ids: string[],
-): Promise<void> =>
-  updateRecords(transaction, 'missing_report', ids, () => ({
-    recoveredDate: null,
-  }));

@@ -9,7 +9,7 @@ import type { GuitarSpecs } from '@/types/records/catalog';
 import { removeDuplicates } from '@/utils/collections';
 import { createId } from '@/utils/ids';
 
-import { getRecord, listRecordsById } from '../database/recordQueries';
+import { getRecord } from '../database/recordQueries';
 import {
   deleteRecords,
   saveRecords,
@@ -180,12 +180,8 @@ export const revalueInstrument = async (
   await recordValuations(transaction, [{ id, estimatedValueCents }]);
 };
 
-/** Leaves photos and history in place. Saving the returned records undoes the deletion. */
-export const deleteInstruments = async (
+/** Leaves photos and history in place, for `purgeExpiredChildren`. */
+export const deleteInstruments = (
   transaction: Transaction,
   ids: string[],
-): Promise<Instrument[]> => {
-  const instruments = await listRecordsById(transaction, 'instrument', ids);
-  await deleteRecords(transaction, 'instrument', ids);
-  return instruments;
-};
+): Promise<void> => deleteRecords(transaction, 'instrument', ids);

@@ -1,19 +1,15 @@
-import { RecordNotFoundError } from '@/types/errors';
-import type { LiveRecord, RecordData } from '@/types/records';
+import type { RecordData } from '@/types/records';
 import type {
-  Show,
   ShowFields,
   ShowPlan,
   ShowSchedule,
   ShowSummary,
-  SongPreset,
 } from '@/types/shows';
 import type { SqlReader } from '@/types/sql';
 
 import {
   getRecord,
   listRecords,
-  listRecordsById,
   parseDataRow,
   type DataRow,
 } from '../database/recordQueries';
@@ -21,25 +17,14 @@ import {
   createRecord,
   deleteRecords,
   saveRecord,
-  saveRecords,
 } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
 
 import { listSetlistPresets, listSongs } from './songQueries';
-import { appendSongs } from './songWrites';
-
-/** Every record that belongs to one show. */
-type ShowRecords = {
-  shows: Show[];
-  presets: SongPreset[];
-  sortOrders: LiveRecord<'sort_order'>[];
-  packingChecks: LiveRecord<'packing_check'>[];
-};
+import { appendSongs, assertShowExists } from './songWrites';
 
 /** A cancelled show stays upcoming until its date has passed. The parameter is today's date. */
 const IS_UPCOMING = `(date >= ? AND data ->> '$.status' <> 'done')`;
-
-const getId = (record: { id: string }): string => record.id;
 
 export const getShowSchedule = async (
   reader: SqlReader,
@@ -68,15 +53,6 @@ export const getShowSchedule = async (
   };
 };
 
-const listPackingChecks = (
-  reader: SqlReader,
-  showId: string,
-): Promise<LiveRecord<'packing_check'>[]> =>
-  listRecords(reader, 'packing_check', {
-    where: 'show_id = ?',
-    parameters: [showId],
-  });
-
 /** Returns null for a show that is missing or deleted. */
 export const getShowPlan = async (
   reader: SqlReader,
@@ -85,7 +61,10 @@ export const getShowPlan = async (
   const [show, songs, packingChecks] = await Promise.all([
     getRecord(reader, 'show', showId),
     listSongs(reader, { kind: 'show', showId }),
-    listPackingChecks(reader, showId),
+    listRecords(reader, 'packing_check', {
+      where: 'show_id = ?',
+      parameters: [showId],
+    }),
   ]);
   const packedInstrumentIds = packingChecks
     .filter(check => check.packed)
@@ -110,41 +89,18 @@ export const duplicateShow = async (
   originalId: string,
   fields: ShowFields,
 ): Promise<string> => {
-  if ((await getRecord(transaction, 'show', originalId)) === null) {
-    throw new RecordNotFoundError('show', originalId);
-  }
+  await assertShowExists(transaction, originalId);
   const showId = await createShow(transaction, fields);
   const presets = await listSetlistPresets(transaction, originalId);
   await appendSongs(transaction, showId, presets);
   return showId;
 };
 
-/** Returns the deleted records, for `restoreShow`. */
-export const deleteShow = async (
+/** Leaves the setlist in place, for `purgeExpiredChildren`. */
+export const deleteShow = (
   transaction: Transaction,
   showId: string,
-): Promise<ShowRecords> => {
-  const shows = await listRecordsById(transaction, 'show', [showId]);
-  const sortOrders = await listRecordsById(transaction, 'sort_order', [showId]);
-  const presets = await listSetlistPresets(transaction, showId);
-  const packingChecks = await listPackingChecks(transaction, showId);
-
-  await deleteRecords(transaction, 'show', [showId]);
-  await deleteRecords(transaction, 'sort_order', [showId]);
-  await deleteRecords(transaction, 'song_preset', presets.map(getId));
-  await deleteRecords(transaction, 'packing_check', packingChecks.map(getId));
-  return { shows, sortOrders, presets, packingChecks };
-};
-
-export const restoreShow = async (
-  transaction: Transaction,
-  { shows, sortOrders, presets, packingChecks }: ShowRecords,
-): Promise<void> => {
-  await saveRecords(transaction, 'show', shows);
-  await saveRecords(transaction, 'sort_order', sortOrders);
-  await saveRecords(transaction, 'song_preset', presets);
-  await saveRecords(transaction, 'packing_check', packingChecks);
-};
+): Promise<void> => deleteRecords(transaction, 'show', [showId]);
 
 export const savePackingCheck = (
   transaction: Transaction,

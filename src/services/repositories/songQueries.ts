@@ -33,6 +33,10 @@ export const SONG_TABLES: Table[] = [
   'tuning',
 ];
 
+/** Excludes the presets of a deleted show, which stay in their table for 30 days. */
+export const IS_VISIBLE_PRESET =
+  '(show_id IS NULL OR show_id IN (SELECT id FROM show WHERE deleted = 0))';
+
 const MAX_RECENT_INSTRUMENT_COUNT = 5;
 
 const addTitleConditions = (
@@ -84,7 +88,7 @@ const listDistinctPresets = (
   searchText: string,
 ): Promise<SongPreset[]> => {
   const condition = {
-    sql: '(show_id IS NULL OR show_id IN (SELECT id FROM show WHERE deleted = 0 AND id <> ?))',
+    sql: `${IS_VISIBLE_PRESET} AND show_id IS NOT ?`,
     parameters: [excludedShowId],
   };
   const { sql, parameters } = addTitleConditions(condition, searchText);
@@ -150,6 +154,7 @@ export const listRecentInstruments = async (
   const ids = await queryIds(
     reader,
     `SELECT instrument_id AS id FROM song_preset
+     WHERE ${IS_VISIBLE_PRESET}
      GROUP BY instrument_id
      HAVING (SELECT status FROM instrument WHERE instrument.id = instrument_id) = 'owned'
      ORDER BY max(created_at) DESC, count(*) DESC, instrument_id

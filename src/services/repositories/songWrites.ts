@@ -3,7 +3,6 @@ import type {
   InstrumentReplacement,
   SongEdit,
   SongFields,
-  SongPreset,
 } from '@/types/shows';
 import { pickChangedFields } from '@/utils/changes';
 import { groupByKey } from '@/utils/collections';
@@ -27,6 +26,16 @@ import {
   listSetlistPresets,
 } from './songQueries';
 
+/** The presets of a deleted show stay for a while, and a write to them would be invisible. */
+export const assertShowExists = async (
+  transaction: Transaction,
+  showId: string,
+): Promise<void> => {
+  if ((await getRecord(transaction, 'show', showId)) === null) {
+    throw new RecordNotFoundError('show', showId);
+  }
+};
+
 export const saveSetlistOrder = (
   transaction: Transaction,
   showId: string,
@@ -40,9 +49,7 @@ export const appendSongs = async (
   showId: string,
   songs: SongFields[],
 ): Promise<void> => {
-  if ((await getRecord(transaction, 'show', showId)) === null) {
-    throw new RecordNotFoundError('show', showId);
-  }
+  await assertShowExists(transaction, showId);
   const currentPresets = await listSetlistPresets(transaction, showId);
   const newPresets = songs.map(song => ({
     ...song,
@@ -101,6 +108,9 @@ export const saveSong = async (
   { showId, initial, fields, saveToLibrary }: SongEdit,
 ): Promise<void> => {
   if (initial !== null) {
+    if (showId !== null) {
+      await assertShowExists(transaction, showId);
+    }
     const changes = pickChangedFields(initial, fields);
     await updateRecord(transaction, 'song_preset', initial.id, changes);
   } else if (showId === null) {
@@ -115,12 +125,12 @@ export const saveSong = async (
 
 /**
  * Changes the instrument of one show's songs. Each keeps its tuning if that fits `replacement`.
- * Returns the presets as they were before the change.
+ * Returns the number of songs.
  */
 export const replaceInstrument = async (
   transaction: Transaction,
   { showId, instrumentId, replacement }: InstrumentReplacement,
-): Promise<SongPreset[]> => {
+): Promise<number> => {
   const setlist = await listSetlistPresets(transaction, showId);
   const presets = setlist.filter(
     preset => preset.instrumentId === instrumentId,
@@ -140,5 +150,5 @@ export const replaceInstrument = async (
       }),
     );
   }
-  return presets;
+  return presets.length;
 };

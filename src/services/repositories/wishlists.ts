@@ -1,15 +1,13 @@
 import { DuplicateNameError } from '@/types/errors';
-import type { LiveRecord } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import type { WishlistItem, WishlistSummary } from '@/types/wishlist';
+import type { WishlistSummary } from '@/types/wishlist';
 import { indexById } from '@/utils/collections';
 import { getNameKey } from '@/utils/searchText';
 
-import { listRecords, listRecordsById } from '../database/recordQueries';
+import { listRecords } from '../database/recordQueries';
 import {
   createRecord,
   deleteRecords,
-  saveRecords,
   updateRecord,
   updateRecords,
 } from '../database/recordWrites';
@@ -45,11 +43,6 @@ const EMPTY_TOTALS = {
   boughtCount: 0,
   unpricedCount: 0,
   totalTargetCents: 0,
-};
-
-type DeletedRecords = {
-  wishlists: LiveRecord<'wishlist'>[];
-  items: WishlistItem[];
 };
 
 /** Oldest first. The default list is included when it has items or no other list exists. */
@@ -133,23 +126,12 @@ export const renameWishlist = async (
   return id;
 };
 
-/** Also deletes the list's items. Pass the result to `restoreWishlist` to undo. */
+/** Also deletes the list's items. */
 export const deleteWishlist = async (
   transaction: Transaction,
   id: string,
-): Promise<DeletedRecords> => {
+): Promise<void> => {
   const itemIds = await listItemIds(transaction, id);
-  const wishlists = await listRecordsById(transaction, 'wishlist', [id]);
-  const items = await listRecordsById(transaction, 'wishlist_item', itemIds);
   await deleteRecords(transaction, 'wishlist', [id]);
   await deleteRecords(transaction, 'wishlist_item', itemIds);
-  return { wishlists, items };
-};
-
-export const restoreWishlist = async (
-  transaction: Transaction,
-  { wishlists, items }: DeletedRecords,
-): Promise<void> => {
-  await saveRecords(transaction, 'wishlist', wishlists);
-  await saveRecords(transaction, 'wishlist_item', items);
 };

@@ -3,7 +3,7 @@ import type { PullPage } from '@/types/backend';
 import { getDeviceState, setDeviceState } from '../database/deviceState';
 import type { Transaction } from '../database/transaction';
 import { getCurrencyCode } from '../repositories/currency';
-import { purgeDeletedInstruments } from '../repositories/deletedInstruments';
+import { purgeExpiredChildren } from '../repositories/expiredChildren';
 import { refreshValueSnapshot } from '../repositories/valueSnapshots';
 
 import { acceptPulledCurrency, findCurrencyEnvelope } from './currencyConflict';
@@ -49,7 +49,7 @@ const finishPull = async (
   }
   const lastPurgeDate = await getDeviceState(transaction, 'lastPurgeDate');
   if (lastPurgeDate !== transaction.today) {
-    await purgeDeletedInstruments(transaction);
+    await purgeExpiredChildren(transaction);
     await setDeviceState(transaction, 'lastPurgeDate', transaction.today);
   }
   await setDeviceState(transaction, 'lastSyncAt', deviceTime);

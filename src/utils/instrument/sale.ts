@@ -5,7 +5,10 @@ import { calendarDateSchema } from '@/types/records/fields';
 
 import { createRequiredMoneySchema } from '../fieldSchemas';
 
-type SaleFields = Pick<Instrument, 'status' | 'soldPriceCents' | 'soldDate'>;
+export type SaleFields = Pick<
+  Instrument,
+  'status' | 'soldPriceCents' | 'soldDate'
+>;
 
 type SaleFormValues = { soldPriceCents: string; soldDate: string };
 
@@ -14,12 +17,6 @@ export const UNSOLD_FIELDS: SaleFields = {
   soldPriceCents: null,
   soldDate: null,
 };
-
-export const pickSaleFields = ({
-  status,
-  soldPriceCents,
-  soldDate,
-}: Instrument): SaleFields => ({ status, soldPriceCents, soldDate });
 
 export const createSaleFormSchema = (
   decimalSeparator: string,

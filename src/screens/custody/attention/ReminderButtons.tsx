@@ -42,9 +42,9 @@ export const LoanButtons = ({
 };
 
 export const BatteryButton = ({
-  reminder: { instrument, date },
+  reminder: { instrument },
 }: ReminderProps): ReactNode => {
-  const logBatteryChange = useLogBatteryChange(instrument.id, date);
+  const logBatteryChange = useLogBatteryChange(instrument.id);
 
   return (
     <Button

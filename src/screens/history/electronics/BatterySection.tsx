@@ -23,7 +23,7 @@ const BatteryStatus = ({ battery, onEdit }: BatteryStatusProps): ReactNode => {
   const { instrumentId, type, changedDate } = battery;
   const formatters = useFormatters();
   const today = useToday();
-  const logBatteryChange = useLogBatteryChange(instrumentId, changedDate);
+  const logBatteryChange = useLogBatteryChange(instrumentId);
   const isDue = isBatteryDue(changedDate, today);
   const age = formatElapsedTime(changedDate, today, formatters);
 

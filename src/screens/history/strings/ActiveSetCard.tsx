@@ -11,7 +11,6 @@ import { TuningNotes } from '@/components/records/TuningNotes';
 import { ActionSheet } from '@/components/sheets/ActionSheet';
 import { useRestring } from '@/hooks/history/useRestring';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRunAction } from '@/hooks/useRunAction';
 import { useToday } from '@/hooks/useToday';
 import { sizes, spacing } from '@/theme/theme';
 import type { StringSet } from '@/types/history';
@@ -38,7 +37,6 @@ export const ActiveSetCard = ({
 }: ActiveSetCardProps): ReactNode => {
   const formatters = useFormatters();
   const today = useToday();
-  const runAction = useRunAction();
   const restring = useRestring(stringSet);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = formatStringSetName(stringSet);
@@ -83,7 +81,7 @@ export const ActiveSetCard = ({
             label: 'Same set again',
             subtitle: joinWithDots([name, tuning?.name]),
             icon: 'refresh',
-            onPress: () => runAction(restring),
+            onPress: restring,
           },
           { label: 'A different set', icon: 'plus', onPress: onAdd },
         ]}

@@ -48,10 +48,6 @@ export const LabelManagerScreen = ({
       }));
     if (isConfirmed) {
       await deleteLabel(label);
-      showToast({
-        message: `“${label.name}” deleted`,
-        onUndo: () => saveLabel(label),
-      });
     }
   };
 

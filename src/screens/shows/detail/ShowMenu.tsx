@@ -6,10 +6,9 @@ import type { IconName } from '@/components/base/Icon';
 import { IconButton } from '@/components/base/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { useDeleteShow } from '@/hooks/shows/useDeleteShow';
-import { useUpdateShow } from '@/hooks/shows/useShows';
+import { useSaveShowStatus } from '@/hooks/shows/useShows';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRunAction } from '@/hooks/useRunAction';
-import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import { useServices } from '@/store/ServicesContext';
 import type { ShowPlan, ShowStatus } from '@/types/shows';
@@ -45,8 +44,7 @@ export const ShowMenu = ({ plan }: ShowMenuProps): ReactNode => {
   const formatters = useFormatters();
   const today = useToday();
   const runAction = useRunAction();
-  const showToast = useToast();
-  const updateShow = useUpdateShow(show.id);
+  const saveStatus = useSaveShowStatus(show.id);
   const deleteShow = useDeleteShow(show);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -55,14 +53,6 @@ export const ShowMenu = ({ plan }: ShowMenuProps): ReactNode => {
 
   const shareSetlist = () =>
     shareSheet.shareText(formatSetlistText(plan, formatters));
-
-  const saveStatus = async (status: ShowStatus) => {
-    await updateShow({ status });
-    showToast({
-      message: STATUS_ACTIONS[status].message,
-      onUndo: () => updateShow({ status: show.status }),
-    });
-  };
 
   const actions: SheetAction[] = [
     {
@@ -84,7 +74,8 @@ export const ShowMenu = ({ plan }: ShowMenuProps): ReactNode => {
     ...listStatusTransitions(show, today).map(status => ({
       label: STATUS_ACTIONS[status].label,
       icon: STATUS_ACTIONS[status].icon,
-      onPress: () => runAction(() => saveStatus(status)),
+      onPress: () =>
+        runAction(() => saveStatus(status, STATUS_ACTIONS[status].message)),
     })),
     {
       label: 'Delete show',
