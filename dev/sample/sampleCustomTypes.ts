@@ -7,10 +7,8 @@ export const loadSampleCustomTypes = ({
 }: AppServices): Promise<void> =>
   recordStore.write(async transaction => {
     const type = await saveCustomType(transaction, {
-      id: 'compressor',
-      name: 'Compressor',
-      category: 'studio',
-      isGuitarLike: false,
+      initial: null,
+      fields: { name: 'Compressor', category: 'studio', isGuitarLike: false },
     });
     await updateInstrument(transaction, 'dbx-160a', { typeId: type.id });
   });

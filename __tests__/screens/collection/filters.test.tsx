@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { saveRecord } from '@/services/database/recordWrites';
-
 import {
   expectModels,
   pressButton,
   renderCollection,
 } from '../../support/collection';
+import { insertLoan } from '../../support/insertCustody';
 import { restartApp } from '../../support/renderApp';
 
 const MODELS = /^(Jaguar|Firebird|AC15|Mustang)$/;
@@ -150,20 +149,7 @@ it('omits the On loan and Missing filters when no instrument is either', async (
 
 it('filters by On loan once an instrument is lent', async () => {
   const { services, user } = await renderThreeInstruments();
-  await act(() =>
-    services.recordStore.write(transaction =>
-      saveRecord(transaction, 'loan', {
-        id: 'loan',
-        instrumentId: 'jaguar',
-        kind: 'loan',
-        borrower: 'Sam',
-        lentDate: '2027-01-02',
-        dueDate: null,
-        returnedDate: null,
-        createdAt: 0,
-      }),
-    ),
-  );
+  await act(() => insertLoan(services, { instrumentId: 'jaguar' }));
 
   await pressButton(user, 'Filter and sort');
   await user.press(await screen.findByRole('switch', { name: 'On loan' }));

@@ -31,6 +31,13 @@ const openEditorRoute = async (
 };
 
 describe('duplicate', () => {
+  const duplicateStratocaster = async user => {
+    await pressButton(user, /Stratocaster/);
+    await pressButton(user, 'More actions');
+    await pressButton(user, 'Duplicate');
+    await saveEditor(user);
+  };
+
   it('copies the description into a second instrument', async () => {
     const services = await createTestServices();
     const fields = {
@@ -39,11 +46,9 @@ describe('duplicate', () => {
       purchasePriceCents: 80_000,
       tagNames: ['Vintage'],
     };
-    const instrumentId = await insertInstrument(services, fields);
+    await insertInstrument(services, fields);
 
-    await saveEditor(
-      await openEditorRoute(services, { mode: 'duplicate', instrumentId }),
-    );
+    await duplicateStratocaster(renderApp(services).user);
 
     expect(await listSavedInstruments(services)).toMatchObject([
       fields,
@@ -67,10 +72,10 @@ describe('duplicate', () => {
         createdAt: 0,
       }),
     );
+    const { user } = renderApp(services);
+    await pressButton(user, 'Show 1 sold item');
 
-    await saveEditor(
-      await openEditorRoute(services, { mode: 'duplicate', instrumentId }),
-    );
+    await duplicateStratocaster(user);
 
     const [, copy] = await listSavedInstruments(services);
     expect(copy).toMatchObject({

@@ -1,6 +1,7 @@
 import { BUILT_IN_TUNINGS } from '@/utils/builtInTunings';
 import {
   createStringSetFormSchema,
+  toStringSetFormValues,
   type StringSetFormValues,
 } from '@/utils/history/stringSetForm';
 
@@ -54,4 +55,33 @@ describe('the string set form', () => {
 
     expect(data?.tuning).toBe('guitar-6-open-g');
   });
+});
+
+it.each([
+  ['guitar-6-drop-d', 'guitar-6-drop-d'],
+  ['deleted', 'guitar-6-standard'],
+])('follows a set tuned to %s with a new one in %s', (tuningId, expected) => {
+  const activeSet = {
+    id: 'set',
+    instrumentId: 'guitar',
+    brand: '',
+    gauge: '',
+    stringCount: 6,
+    tuningId,
+    installedDate: '2026-12-23',
+    createdAt: 0,
+  };
+
+  const values = toStringSetFormValues(
+    {
+      instrumentId: 'guitar',
+      layout: { count: 6, family: 'guitar' },
+      tunings: BUILT_IN_TUNINGS,
+      activeSet,
+      editedSet: null,
+    },
+    '2027-01-15',
+  );
+
+  expect(values.tuningId).toBe(expected);
 });

@@ -18,7 +18,6 @@ import {
   customTypeFormSchema,
   type CustomTypeFormValues,
 } from '@/utils/editor/customTypeForm';
-import { createId } from '@/utils/ids';
 import { TYPE_CATEGORIES } from '@/utils/typeCategories';
 
 const CATEGORY_OPTIONS = typeCategorySchema.options.map(value => ({
@@ -37,7 +36,7 @@ type CustomTypeFormProps = {
 };
 
 const CustomTypeForm = ({
-  type,
+  type = null,
   initialName = '',
   initialCategory = 'other',
   onSaved,
@@ -57,8 +56,7 @@ const CustomTypeForm = ({
 
   const saveType = async (values: CustomTypeFormValues) => {
     try {
-      const id = type?.id ?? createId();
-      const savedType = await saveCustomType({ ...values, id });
+      const savedType = await saveCustomType({ initial: type, fields: values });
       onSaved?.(savedType);
       onClose();
     } catch (error) {

@@ -5,7 +5,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { usePreferences } from '@/store/PreferencesContext';
 import type { InstrumentFilter, InstrumentSort } from '@/types/instruments';
 import type { TabRouteProps } from '@/types/navigation';
-import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
+import { DEFAULT_FILTER } from '@/utils/instruments';
 
 export type CollectionCriteria = {
   filter: InstrumentFilter;
@@ -43,7 +43,7 @@ export const useCollectionCriteria = (): CollectionCriteria => {
 
   return {
     filter,
-    sort: preferences.collectionSort ?? DEFAULT_SORT,
+    sort: preferences.collectionSort,
     updateFilter: changes => setFilter(current => ({ ...current, ...changes })),
     resetFilter,
     setSort: collectionSort => updatePreferences({ collectionSort }),

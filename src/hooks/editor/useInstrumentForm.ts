@@ -5,7 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useToday } from '@/hooks/useToday';
 import { useServices } from '@/store/ServicesContext';
-import type { EditorFields, InstrumentDraft } from '@/types/editor';
+import type { EditorFields, EditorSource } from '@/types/editor';
 import {
   createInstrumentFormSchema,
   toInstrumentFormValues,
@@ -20,14 +20,20 @@ type InstrumentFormApi = UseFormReturn<
 
 export type EditorSectionProps = { form: InstrumentFormApi };
 
-export const useInstrumentForm = (
-  draft: InstrumentDraft,
-): InstrumentFormApi => {
+export const useInstrumentForm = ({
+  target,
+  draft,
+}: EditorSource): InstrumentFormApi => {
   const today = useToday();
   const { decimalSeparator } = useServices().locale;
+  const soldDate =
+    target.kind === 'existing' ? target.instrument.soldDate : null;
   const resolver = useMemo(
-    () => zodResolver(createInstrumentFormSchema(today, decimalSeparator)),
-    [today, decimalSeparator],
+    () =>
+      zodResolver(
+        createInstrumentFormSchema({ today, decimalSeparator, soldDate }),
+      ),
+    [today, decimalSeparator, soldDate],
   );
 
   return useForm({

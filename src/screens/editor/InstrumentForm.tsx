@@ -28,7 +28,7 @@ export const InstrumentForm = ({
   onSaved,
   onAddAnother,
 }: InstrumentFormProps): ReactNode => {
-  const form = useInstrumentForm(source.draft);
+  const form = useInstrumentForm(source);
   const saveFields = useSaveEditorFields(source);
 
   const saveInstrument = async (fields: EditorFields) => ({

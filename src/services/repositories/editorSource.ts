@@ -6,6 +6,7 @@ import {
   resolveGuitarSpecs,
   toInstrumentDraft,
 } from '@/utils/editor/instrumentDraft';
+import { toPhotoDraft } from '@/utils/editor/photoDrafts';
 import { findType } from '@/utils/editor/typeSearch';
 
 import { getRecord } from '../database/recordQueries';
@@ -28,9 +29,7 @@ const getEditSource = async (
   if (instrument === null || summary === null) {
     return null;
   }
-  const photos = (photosByInstrument.get(instrumentId) ?? []).map(
-    ({ id, mediaKey }) => ({ id, mediaKey, temporaryPath: null }),
-  );
+  const photos = photosByInstrument.get(instrumentId)?.map(toPhotoDraft) ?? [];
   return {
     target: { kind: 'existing', instrument },
     draft: { ...toInstrumentDraft(summary), photos },

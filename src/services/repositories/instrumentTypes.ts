@@ -1,9 +1,11 @@
 import { DuplicateNameError } from '@/types/errors';
 import type { InstrumentType } from '@/types/instruments';
-import type { LiveRecord } from '@/types/records';
+import type { LiveRecord, RecordData } from '@/types/records';
 import type { WithUsage } from '@/types/settings';
 import type { SqlReader } from '@/types/sql';
 import { BUILT_IN_TYPES, defineType } from '@/utils/builtInTypes';
+import { pickChangedFields } from '@/utils/changes';
+import { createId } from '@/utils/ids';
 import { getNameKey } from '@/utils/searchText';
 import { isInUse } from '@/utils/settings/usage';
 
@@ -11,6 +13,7 @@ import { listRecords } from '../database/recordQueries';
 import {
   deleteRecords,
   saveRecord,
+  updateRecord,
   updateRecords,
 } from '../database/recordWrites';
 import { queryIds } from '../database/sql';
@@ -46,21 +49,41 @@ export const listInstrumentTypes = async (
   return [...records.map(toInstrumentType), ...BUILT_IN_TYPES];
 };
 
-/** Creates or updates. Throws `DuplicateNameError` when another type has the name. */
+const assertUniqueName = async (
+  reader: SqlReader,
+  name: string,
+  typeId: string,
+): Promise<void> => {
+  const types = await listInstrumentTypes(reader);
+  const nameKey = getNameKey(name);
+  if (
+    types.some(type => type.id !== typeId && getNameKey(type.name) === nameKey)
+  ) {
+    throw new DuplicateNameError('instrument_type', name);
+  }
+};
+
+export type CustomTypeEdit = {
+  /** The type as it was when its sheet opened; null for a new one. */
+  initial: CustomType | null;
+  fields: RecordData<'instrument_type'>;
+};
+
+/** Throws `DuplicateNameError` when the edit sets a name that another type has. */
 export const saveCustomType = async (
   transaction: Transaction,
-  record: CustomType,
+  { initial, fields }: CustomTypeEdit,
 ): Promise<InstrumentType> => {
-  const types = await listInstrumentTypes(transaction);
-  const nameKey = getNameKey(record.name);
-  if (
-    types.some(
-      ({ id, name }) => id !== record.id && getNameKey(name) === nameKey,
-    )
-  ) {
-    throw new DuplicateNameError('instrument_type', record.name);
+  const record = { ...fields, id: initial?.id ?? createId() };
+  if (fields.name !== initial?.name) {
+    await assertUniqueName(transaction, fields.name, record.id);
   }
-  await saveRecord(transaction, 'instrument_type', record);
+  if (initial === null) {
+    await saveRecord(transaction, 'instrument_type', record);
+  } else {
+    const changes = pickChangedFields(initial, fields);
+    await updateRecord(transaction, 'instrument_type', initial.id, changes);
+  }
   return toInstrumentType(record);
 };
 

@@ -14,6 +14,7 @@ import {
   scaleLengthSchema,
   stringCountSchema,
 } from '@/utils/fieldSchemas';
+import { isPurchaseBeforeSale } from '@/utils/instrument/sale';
 import { formatMoneyInput } from '@/utils/money';
 
 export const MAX_PHOTO_COUNT = 12;
@@ -27,7 +28,17 @@ const guitarSpecsFormSchema = z.object({
   pickupConfiguration: optionalTextSchema,
 });
 
-const createFieldsSchema = (today: string, decimalSeparator: string) =>
+type FormContext = {
+  today: string;
+  decimalSeparator: string;
+  soldDate: string | null;
+};
+
+const createFieldsSchema = ({
+  today,
+  decimalSeparator,
+  soldDate,
+}: FormContext) =>
   z.object({
     photos: z.custom<PhotoDraft[]>(),
     typeId: z.string().nullable().pipe(z.string('Choose the type')),
@@ -37,7 +48,12 @@ const createFieldsSchema = (today: string, decimalSeparator: string) =>
     serial: optionalTextSchema,
     purchasePriceCents: createMoneySchema(decimalSeparator),
     estimatedValueCents: createMoneySchema(decimalSeparator),
-    purchaseDate: calendarDateSchema.nullable(),
+    purchaseDate: calendarDateSchema
+      .nullable()
+      .refine(
+        purchaseDate => isPurchaseBeforeSale(purchaseDate, soldDate),
+        'Choose a date on or before the sold date',
+      ),
     guitarSpecs: guitarSpecsFormSchema.nullable(),
     color: optionalTextSchema,
     condition: conditionSchema.nullable(),
@@ -59,15 +75,14 @@ export type InstrumentFormValues = Omit<
 
 /** Hidden guitar specs are neither validated nor saved. */
 export const createInstrumentFormSchema = (
-  today: string,
-  decimalSeparator: string,
+  context: FormContext,
 ): z.ZodType<EditorFields, InstrumentFormValues> =>
   z.preprocess(
     ({ hasGuitarSpecs, guitarSpecs, ...values }: InstrumentFormValues) => ({
       ...values,
       guitarSpecs: hasGuitarSpecs ? guitarSpecs : null,
     }),
-    createFieldsSchema(today, decimalSeparator),
+    createFieldsSchema(context),
   );
 
 export const toInstrumentFormValues = (

@@ -4,6 +4,7 @@ import type { Mod, ModFields } from '@/types/history';
 import type { PhotoDraft } from '@/types/photos';
 import { calendarDateSchema } from '@/types/records/fields';
 
+import { toPhotoDraft } from '../editor/photoDrafts';
 import {
   createMoneySchema,
   createRequiredTextSchema,
@@ -36,10 +37,5 @@ export const toModFormValues = (
   date: mod?.date ?? today,
   costCents: formatMoneyInput(mod?.costCents ?? null),
   description: mod?.description ?? '',
-  photos:
-    mod?.photos.map(({ id, mediaKey }) => ({
-      id,
-      mediaKey,
-      temporaryPath: null,
-    })) ?? [],
+  photos: mod?.photos.map(toPhotoDraft) ?? [],
 });

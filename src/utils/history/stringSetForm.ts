@@ -46,16 +46,19 @@ export const createStringSetFormSchema = (
 
 /** A new set keeps the active set's string count and tuning, or else starts from standard. */
 export const toStringSetFormValues = (
-  { layout, activeSet, editedSet }: StringSetEditorData,
+  { layout, tunings, activeSet, editedSet }: StringSetEditorData,
   today: string,
 ): StringSetFormValues => {
-  const baseSet = editedSet ?? activeSet;
+  const stringCount = (editedSet ?? activeSet)?.stringCount ?? layout.count;
+  const defaultTuning =
+    tunings.find(({ id }) => id === activeSet?.tuningId) ??
+    findStandardTuning({ ...layout, count: stringCount });
   return {
     brand: editedSet?.brand ?? '',
     gauge: editedSet?.gauge ?? '',
-    stringCount: baseSet?.stringCount ?? layout.count,
+    stringCount,
     installedDate: editedSet?.installedDate ?? today,
-    tuningId: baseSet?.tuningId ?? findStandardTuning(layout)?.id ?? null,
+    tuningId: editedSet?.tuningId ?? defaultTuning?.id ?? null,
     customTuning: { name: '', notes: [] },
   };
 };

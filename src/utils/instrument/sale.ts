@@ -18,6 +18,13 @@ export const UNSOLD_FIELDS: SaleFields = {
   soldDate: null,
 };
 
+/** Also true when the dates are equal, or either is unknown. */
+export const isPurchaseBeforeSale = (
+  purchaseDate: string | null,
+  soldDate: string | null,
+): boolean =>
+  purchaseDate === null || soldDate === null || purchaseDate <= soldDate;
+
 export const createSaleFormSchema = (
   decimalSeparator: string,
   purchaseDate: string | null,
@@ -29,7 +36,7 @@ export const createSaleFormSchema = (
         'Enter the sold price',
       ),
       soldDate: calendarDateSchema.refine(
-        soldDate => purchaseDate === null || soldDate >= purchaseDate,
+        soldDate => isPurchaseBeforeSale(purchaseDate, soldDate),
         'Choose a date on or after the purchase date',
       ),
     })

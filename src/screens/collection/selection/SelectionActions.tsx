@@ -25,7 +25,9 @@ export const SelectionActions = ({
         variant="text"
         label={areAllSelected ? 'Deselect all' : 'Select all'}
         disabled={!hasMatches}
-        onPress={() => selectIds(areAllSelected ? [] : matchingIds)}
+        onPress={() =>
+          selectIds(areAllSelected ? [] : [...(ids ?? []), ...matchingIds])
+        }
         style={styles.button}
       />
       <IconButton icon="close" label="End selection" onPress={endSelection} />

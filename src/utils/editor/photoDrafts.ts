@@ -1,0 +1,7 @@
+import type { Photo, PhotoDraft } from '@/types/photos';
+
+export const toPhotoDraft = ({ id, mediaKey }: Photo): PhotoDraft => ({
+  id,
+  mediaKey,
+  temporaryPath: null,
+});
