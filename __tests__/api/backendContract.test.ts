@@ -59,7 +59,8 @@ describe.each([
   });
   afterEach(() => controller.abort());
 
-  const pushRecords = records => syncApi.pushRecords(records, options);
+  const pushRecords = (records, since = null) =>
+    syncApi.pushRecords({ records, since }, options);
   const pullPage = (cursor = null) => syncApi.pullRecords(cursor, options);
   const uploadBytes = async (mediaKey, bytes) => {
     await fileStorage.writeBytes(PATH, bytes);
@@ -125,6 +126,15 @@ describe.each([
     ]);
   });
 
+  it('does not replace a version written after the cursor of the push', async () => {
+    const { cursor } = await pullPage();
+    await pushRecords([createTag()]);
+
+    await pushRecords([createTag({ updatedAt: 101 })], cursor);
+
+    expect((await pullPage()).records).toEqual([createTag()]);
+  });
+
   it('rejects a push of 501 records', async () => {
     await expectStatus(pushRecords(createTags(501, 'a')), 413);
   });
@@ -158,6 +168,13 @@ describe.each([
     await uploadBytes(JPEG_KEY, JPEG_BYTES);
 
     expect(await syncApi.hasMedia(JPEG_KEY, options)).toBe(true);
+  });
+
+  it('lists the keys of records whose file it lacks', async () => {
+    await pushRecords([createTag({ mediaKeys: [JPEG_KEY, 'a'.repeat(64)] })]);
+    await uploadBytes(JPEG_KEY, JPEG_BYTES);
+
+    expect(await syncApi.listMissingMedia(options)).toEqual(['a'.repeat(64)]);
   });
 
   it('rejects the download of a missing file', async () => {

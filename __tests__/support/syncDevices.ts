@@ -121,7 +121,7 @@ export const insertServerRecord = (
   };
   applyPush(
     getServerAccount(device),
-    [{ ...defaults, ...envelope }],
+    { records: [{ ...defaults, ...envelope }], since: null },
     () => undefined,
   );
 };

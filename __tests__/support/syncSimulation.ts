@@ -2,7 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { getEnvelopes } from '@/services/database/envelopes';
+import { listRecords } from '@/services/database/recordQueries';
 import { deleteRecords, saveRecord } from '@/services/database/recordWrites';
+import { requeueFailedItems } from '@/services/sync/failedItems';
 import type { RecordEnvelope } from '@/types/records';
 
 import type { Interceptor } from '../../dev/fakes/memoryBackend';
@@ -14,6 +16,7 @@ import {
   createOtherDevice,
   delayResponse,
   getInstrument,
+  insertJpegPhoto,
   loseResponse,
   rejectRequest,
   restartDevice,
@@ -37,6 +40,13 @@ const FAULTS = {
   lateRequest: deliverLate,
 };
 
+const FAULTY_REQUEST_NAMES = [
+  'pushRecords',
+  'pullRecords',
+  'uploadMedia',
+  'downloadMedia',
+];
+
 const defineStep = (weight: number, type: string, fields = {}) => ({
   weight,
   arbitrary: fc.record({
@@ -51,10 +61,16 @@ const recordId = fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f');
 export const stepArbitrary = fc.oneof(
   defineStep(10, 'saveInstrument', { id: recordId }),
   defineStep(2, 'deleteInstrument', { id: recordId }),
+  // Equal sizes give equal bytes, so some photos share a file.
+  defineStep(3, 'addPhoto', {
+    id: recordId,
+    byteCount: fc.integer({ min: 4, max: 12 }),
+  }),
+  defineStep(1, 'deletePhoto'),
   defineStep(10, 'advanceTime', { delayMs: fc.constantFrom(0, 400, 2_000) }),
   defineStep(3, 'setOnline', { isOnline: fc.boolean() }),
-  defineStep(3, 'setFault', {
-    requestName: fc.constantFrom('pushRecords', 'pullRecords'),
+  defineStep(5, 'setFault', {
+    requestName: fc.constantFrom(...FAULTY_REQUEST_NAMES),
     fault: fc.constantFrom('none', 'none', ...Object.keys(FAULTS)),
   }),
   defineStep(2, 'restartApp'),
@@ -79,13 +95,17 @@ export const createSimulation = async () => {
     await insertInstrument(firstDevice),
   );
   const writtenEnvelopes: RecordEnvelope[] = [];
+  /** The versions that a device held when it wrote another. */
+  const editedEnvelopes: RecordEnvelope[] = [];
   let restoreBackup = server.createBackup();
 
   const recordWrite = ({ recordStore }, id, write) =>
     recordStore.write(async transaction => {
+      const readEnvelopes = async () =>
+        (await getEnvelopes(transaction, 'instrument', [id])).values();
+      editedEnvelopes.push(...(await readEnvelopes()));
       await write(transaction);
-      const envelopes = await getEnvelopes(transaction, 'instrument', [id]);
-      writtenEnvelopes.push(...envelopes.values());
+      writtenEnvelopes.push(...(await readEnvelopes()));
     });
 
   const stepHandlers = {
@@ -101,6 +121,17 @@ export const createSimulation = async () => {
       recordWrite(device, id, transaction =>
         deleteRecords(transaction, 'instrument', [id]),
       ),
+    addPhoto: (device, { id, byteCount }) =>
+      insertJpegPhoto(device, id, byteCount),
+    deletePhoto: ({ recordStore }) =>
+      recordStore.write(async transaction => {
+        const photos = await listRecords(transaction, 'photo');
+        await deleteRecords(
+          transaction,
+          'photo',
+          photos.slice(0, 1).map(photo => photo.id),
+        );
+      }),
     advanceTime: (_device, { delayMs }) => {
       [server, ...devices].forEach(({ clock }) => clock.advanceBy(delayMs));
       return advanceSync(delayMs);
@@ -122,15 +153,19 @@ export const createSimulation = async () => {
   return {
     devices,
     writtenEnvelopes,
+    editedEnvelopes,
     runStep: step => stepHandlers[step.type](devices[step.deviceIndex], step),
-    /** Ends every fault, and leaves the rest to the engines' own triggers. */
+    /** Ends every fault, retries failed photos, and leaves the rest to the engines' own triggers. */
     recoverNetwork: async () => {
-      for (const { backend, networkMonitor } of devices) {
-        delete backend.interceptors.pushRecords;
-        delete backend.interceptors.pullRecords;
+      for (const { backend, networkMonitor, recordStore } of devices) {
+        FAULTY_REQUEST_NAMES.forEach(name => delete backend.interceptors[name]);
+        await recordStore.write(requeueFailedItems);
         networkMonitor.setOnline(true);
       }
-      await advanceSync(120_000);
+      await advanceSync(60_000);
+      // The server ends each connection when its access token expires.
+      server.connections.forEach(connection => connection.close());
+      await advanceSync(60_000);
     },
     stopDevices: () =>
       Promise.all(devices.map(device => device.syncEngine.stop())),

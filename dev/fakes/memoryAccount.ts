@@ -1,4 +1,9 @@
-import { ApiError, type PullPage, type RejectedRecord } from '@/types/backend';
+import {
+  ApiError,
+  type PullPage,
+  type PushBatch,
+  type RejectedRecord,
+} from '@/types/backend';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@/types/records';
 import { formatRecordKey } from '@/utils/account/recordKeys';
 import { createId } from '@/utils/ids';
@@ -49,10 +54,26 @@ const findRejectionCode = (record: RecordEnvelope): string | null => {
     : null;
 };
 
-const storeIfNewer = (account: MemoryAccount, envelope: RecordEnvelope) => {
+const resolveCursor = (account: MemoryAccount, cursor: string): number => {
+  const [sequence, nonce = ''] = cursor.split('.');
+  if (!account.nonces.includes(nonce)) {
+    throw new ApiError(410, 'unknown_cursor');
+  }
+  return Number(sequence);
+};
+
+const storeIfNewer = (
+  account: MemoryAccount,
+  envelope: RecordEnvelope,
+  pulledSequence: number,
+) => {
   const key = formatRecordKey(envelope);
   const stored = account.records.get(key);
-  if (stored === undefined || isNewerVersion(envelope, stored.envelope)) {
+  if (
+    stored === undefined ||
+    (stored.sequence <= pulledSequence &&
+      isNewerVersion(envelope, stored.envelope))
+  ) {
     account.lastSequence += 1;
     account.records.delete(key);
     account.records.set(key, { sequence: account.lastSequence, envelope });
@@ -61,7 +82,7 @@ const storeIfNewer = (account: MemoryAccount, envelope: RecordEnvelope) => {
 
 export const applyPush = (
   account: MemoryAccount,
-  records: RecordEnvelope[],
+  { records, since }: PushBatch,
   onChange: () => void,
 ): RejectedRecord[] => {
   if (
@@ -71,11 +92,13 @@ export const applyPush = (
     throw new ApiError(413, 'payload_too_large');
   }
   const previousSequence = account.lastSequence;
+  const pulledSequence =
+    since === null ? previousSequence : resolveCursor(account, since);
   const rejections: RejectedRecord[] = [];
   for (const record of copyThroughJson(records)) {
     const code = findRejectionCode(record);
     if (code === null) {
-      storeIfNewer(account, record);
+      storeIfNewer(account, record, pulledSequence);
     } else {
       rejections.push({ entity: record.entity, id: record.id, code });
     }
@@ -92,12 +115,9 @@ export const readPage = (
   cursor: string | null,
   pageSize: number,
 ): Omit<PullPage, 'serverTime'> => {
-  const [sequence, nonce = ''] = (cursor ?? '0.0').split('.');
-  if (!account.nonces.includes(nonce)) {
-    throw new ApiError(410, 'unknown_cursor');
-  }
+  const sequence = cursor === null ? 0 : resolveCursor(account, cursor);
   const unread = [...account.records.values()].filter(
-    record => record.sequence > Number(sequence),
+    record => record.sequence > sequence,
   );
   const page = unread.slice(0, pageSize);
   return {

@@ -30,19 +30,27 @@ const createSyncApi = (
   server: MemoryServer,
   fileStorage: FileStorage,
 ): SyncApi => {
-  const { authenticateToken, changeListeners } = server;
+  const { authenticateToken, connections } = server;
   const publishChange = ({ id }: MemoryAccount) =>
-    changeListeners.forEach(listener => listener(id));
+    [...connections]
+      .filter(connection => connection.accountId === id)
+      .forEach(connection => connection.sendEvent());
 
   return {
-    pushRecords: async (records, { accessToken }) => {
+    pushRecords: async (batch, { accessToken }) => {
       const account = authenticateToken(accessToken);
-      return applyPush(account, records, () => publishChange(account));
+      return applyPush(account, batch, () => publishChange(account));
     },
     pullRecords: async (cursor, { accessToken }) => ({
       ...readPage(authenticateToken(accessToken), cursor, server.pageSize),
       serverTime: server.clock.now(),
     }),
+    listMissingMedia: async ({ accessToken }) => {
+      const { records, media } = authenticateToken(accessToken);
+      return [...records.values()]
+        .flatMap(({ envelope }) => envelope.mediaKeys)
+        .filter(mediaKey => !media.has(mediaKey));
+    },
     hasMedia: async (mediaKey, { accessToken }) =>
       authenticateToken(accessToken).media.has(mediaKey),
     uploadMedia: async (mediaKey, path, { accessToken }) => {
@@ -66,17 +74,16 @@ const createSyncApi = (
     },
     watchChanges: (onChange, { accessToken, signal }) =>
       new Promise((_resolve, reject) => {
-        const account = authenticateToken(accessToken);
-        const listener = (accountId: string) => {
-          if (accountId === account.id) {
-            onChange();
-          }
+        const connection = {
+          accountId: authenticateToken(accessToken).id,
+          sendEvent: onChange,
+          close: () => {
+            connections.delete(connection);
+            reject(createNetworkError());
+          },
         };
-        changeListeners.add(listener);
-        signal.addEventListener('abort', () => {
-          changeListeners.delete(listener);
-          reject(createNetworkError());
-        });
+        connections.add(connection);
+        signal.addEventListener('abort', connection.close);
         onChange();
       }),
   };
@@ -120,6 +127,10 @@ export const createMemoryBackend = (
     syncApi: {
       pushRecords: wrapRequest('pushRecords', syncApi.pushRecords),
       pullRecords: wrapRequest('pullRecords', syncApi.pullRecords),
+      listMissingMedia: wrapRequest(
+        'listMissingMedia',
+        syncApi.listMissingMedia,
+      ),
       hasMedia: wrapRequest('hasMedia', syncApi.hasMedia),
       uploadMedia: wrapRequest('uploadMedia', syncApi.uploadMedia),
       downloadMedia: wrapRequest('downloadMedia', syncApi.downloadMedia),

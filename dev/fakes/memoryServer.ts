@@ -8,6 +8,12 @@ import {
   type MemoryAccount,
 } from './memoryAccount';
 
+type EventConnection = {
+  accountId: string;
+  sendEvent: () => void;
+  close: () => void;
+};
+
 /** The state that several devices share. `createMemoryBackend` connects one device to it. */
 export type MemoryServer = {
   clock: Clock;
@@ -17,10 +23,10 @@ export type MemoryServer = {
   /** The unused sign-in code of each email address. */
   codes: Map<string, string>;
   accounts: Map<string, MemoryAccount>;
-  changeListeners: Set<(accountId: string) => void>;
+  connections: Set<EventConnection>;
   authenticateToken: (accessToken: string) => MemoryAccount;
   expireAccessTokens: () => void;
-  /** Returns a function that restores the accounts to their current contents. */
+  /** Returns a function that restores the accounts to their current contents, and restarts the server. */
   createBackup: () => () => void;
 };
 
@@ -29,6 +35,7 @@ export const createMemoryServer = (clock: Clock): MemoryServer => {
   const accounts = new Map<string, MemoryAccount>();
   const accountsByAccessToken = new Map<string, MemoryAccount>();
   const accountsByRefreshToken = new Map<string, MemoryAccount>();
+  const connections = new Set<EventConnection>();
   let lastCode = 100_000;
 
   const requireAccount = (account: MemoryAccount | undefined) => {
@@ -82,17 +89,19 @@ export const createMemoryServer = (clock: Clock): MemoryServer => {
     pageSize: 500,
     codes,
     accounts,
-    changeListeners: new Set(),
+    connections,
     authenticateToken,
     expireAccessTokens: () => accountsByAccessToken.clear(),
     createBackup: () => {
       const backups = new Map(
         [...accounts.values()].map(account => [account, copyAccount(account)]),
       );
-      return () =>
+      return () => {
         backups.forEach((backup, account) =>
           Object.assign(account, copyAccount(backup)),
         );
+        connections.forEach(connection => connection.close());
+      };
     },
   };
 };

@@ -21,8 +21,8 @@ class Device:
     def send_request(self, method, path, headers=None, **options):
         return self.client.request(method, path, headers=self.headers | (headers or {}), **options)
 
-    def push_records(self, *records):
-        body = json.dumps({"records": records})
+    def push_records(self, *records, **fields):
+        body = json.dumps({"records": records, **fields})
         return self.send_request("POST", "/sync/push", JSON_HEADERS, content=body)
 
     def pull_page(self, since=None):

@@ -31,8 +31,7 @@ export const createSyncApi = (
   client: AxiosInstance,
   fileTransfer: FileTransfer,
 ): SyncApi => ({
-  pushRecords: async (records, options) => {
-    const body: Schemas['PushRequest'] = { records };
+  pushRecords: async (body: Schemas['PushRequest'], options) => {
     const { data } = await client.post<Schemas['PushResponse']>(
       '/sync/push',
       body,
@@ -48,6 +47,14 @@ export const createSyncApi = (
       params,
     });
     return data;
+  },
+
+  listMissingMedia: async options => {
+    const { data } = await client.get<Schemas['MissingMediaResponse']>(
+      '/media/missing',
+      { ...buildConfig(options), timeout: MEDIA_TIMEOUT_MS },
+    );
+    return data.mediaKeys;
   },
 
   hasMedia: async (mediaKey, options) => {

@@ -16,6 +16,12 @@ export type RequestOptions = { accessToken: string; signal: AbortSignal };
 
 export type RejectedRecord = { entity: string; id: string; code: string };
 
+export type PushBatch = {
+  records: RecordEnvelope[];
+  /** The device's cursor. The server replaces no version that was written after it. */
+  since: string | null;
+};
+
 export type PullPage = {
   records: RecordEnvelope[];
   cursor: string;
@@ -32,13 +38,15 @@ type MediaTransfer = (
 
 export type SyncApi = {
   pushRecords: (
-    records: RecordEnvelope[],
+    batch: PushBatch,
     options: RequestOptions,
   ) => Promise<RejectedRecord[]>;
   pullRecords: (
     cursor: string | null,
     options: RequestOptions,
   ) => Promise<PullPage>;
+  /** Returns the keys that the account's records list and that have no file. */
+  listMissingMedia: (options: RequestOptions) => Promise<string[]>;
   hasMedia: (mediaKey: string, options: RequestOptions) => Promise<boolean>;
   uploadMedia: MediaTransfer;
   downloadMedia: MediaTransfer;

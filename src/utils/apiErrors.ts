@@ -1,6 +1,6 @@
 import { ApiError } from '@/types/backend';
 
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 410, 429];
 
 export const createNetworkError = (): ApiError =>
   new ApiError(null, 'network_error');

@@ -1,9 +1,15 @@
 import fc from 'fast-check';
 
 import { parseEnvelopeRow } from '@/services/database/envelopes';
+import { listReplacedEdits } from '@/services/sync/replacedEdits';
 import { ENTITIES } from '@/types/records';
 
-import { getServerAccount, getServerEnvelope } from '../../support/syncDevices';
+import {
+  getServerAccount,
+  getServerEnvelope,
+  getSummary,
+  hasPhotoFile,
+} from '../../support/syncDevices';
 import { createSimulation, stepArbitrary } from '../../support/syncSimulation';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
@@ -13,7 +19,6 @@ const seeds = Array.from(
   { length: SEED_COUNT },
   (_, index) => FIRST_SEED + index,
 );
-const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 120, size: 'max' });
 
 jest.useFakeTimers();
 
@@ -43,39 +48,80 @@ const listGreatestVersions = envelopes =>
     ),
   );
 
-const checkConvergence = async steps => {
-  const simulation = await createSimulation();
-  const { devices, writtenEnvelopes } = simulation;
-  for (const step of steps) {
-    await simulation.runStep(step);
-  }
-  await simulation.recoverNetwork();
-  await simulation.stopDevices();
-
-  const serverRecords = [...getServerAccount(devices[0]).records.values()];
-  const serverReplica = indexByKey(
-    serverRecords.map(record => record.envelope),
-  );
+const expectConvergence = async ({ devices, writtenEnvelopes }) => {
+  const serverEnvelopes = [
+    ...getServerAccount(devices[0]).records.values(),
+  ].map(record => record.envelope);
   for (const device of devices) {
-    expect(await readReplica(device)).toEqual(serverReplica);
-    expect(await device.recordStore.query('SELECT * FROM sync_queue')).toEqual(
-      [],
-    );
+    expect(await readReplica(device)).toEqual(indexByKey(serverEnvelopes));
+    expect(await getSummary(device)).toMatchObject({
+      pendingRecordCount: 0,
+      pendingUploadCount: 0,
+      failedItemCount: 0,
+    });
+    for (const mediaKey of serverEnvelopes.flatMap(
+      envelope => envelope.mediaKeys,
+    )) {
+      expect(await hasPhotoFile(device, mediaKey)).toBe(true);
+    }
   }
   for (const envelope of listGreatestVersions(writtenEnvelopes)) {
     expect(getServerEnvelope(devices[0], 'instrument', envelope.id)).toEqual(
       envelope,
     );
   }
-  devices.forEach(device => device.database.close());
 };
 
-it.each(seeds)(
-  'leaves every replica with the greatest version of each record, for seed %i',
-  seed =>
-    fc.assert(fc.asyncProperty(stepsArbitrary, checkConvergence), {
+const expectNoSilentReplacement = async ({
+  devices,
+  writtenEnvelopes,
+  editedEnvelopes,
+}) => {
+  const replacedEdits = await Promise.all(
+    devices.map(device => listReplacedEdits(device.recordStore)),
+  );
+  const retainedChangeIds = [
+    ...listGreatestVersions(writtenEnvelopes),
+    ...editedEnvelopes,
+    ...replacedEdits.flat().map(edit => edit.envelope),
+  ].map(envelope => envelope.changeId);
+
+  expect(
+    writtenEnvelopes.filter(
+      ({ deleted, changeId }) =>
+        !deleted && !retainedChangeIds.includes(changeId),
+    ),
+  ).toEqual([]);
+};
+
+const assertProperty = (seed, arbitrary, expectOutcome) => {
+  const runSimulation = async steps => {
+    const simulation = await createSimulation();
+    for (const step of steps) {
+      await simulation.runStep(step);
+    }
+    await simulation.recoverNetwork();
+    await simulation.stopDevices();
+    await expectOutcome(simulation);
+    simulation.devices.forEach(device => device.database.close());
+  };
+  return fc.assert(
+    fc.asyncProperty(
+      fc.array(arbitrary, { maxLength: 120, size: 'max' }),
+      runSimulation,
+    ),
+    { seed, numRuns: 1, unbiased: true },
+  );
+};
+
+describe.each(seeds)('seed %i', seed => {
+  it('leaves every replica with the greatest version of each record, and its photos', () =>
+    assertProperty(seed, stepArbitrary, expectConvergence));
+
+  it('lists every edit that a concurrent one replaced, unless the server is restored', () =>
+    assertProperty(
       seed,
-      numRuns: 1,
-      unbiased: true,
-    }),
-);
+      stepArbitrary.filter(step => step.type !== 'restoreServer'),
+      expectNoSilentReplacement,
+    ));
+});

@@ -68,6 +68,24 @@ it.each([
   ]);
 });
 
+it('keeps an edit that the other device pushes between this device’s pull and push', async () => {
+  const { phone, tablet, id } = await createPairWithInstrument();
+  phone.backend.interceptors.pushRecords = async send => {
+    await editInstrument(tablet, id, { model: 'Tablet' });
+    await tablet.syncEngine.syncNow();
+    delete phone.backend.interceptors.pushRecords;
+    return send();
+  };
+  phone.clock.advanceBy(10_000);
+
+  await editInstrument(phone, id, { model: 'Phone' });
+  await advanceSync();
+
+  expect(await listReplacedEdits(phone.recordStore)).toMatchObject([
+    { envelope: { data: { model: 'Tablet' } } },
+  ]);
+});
+
 it('delivers a restored edit to the other device', async () => {
   const { phone, tablet } = await createConflict(
     { model: 'Phone' },

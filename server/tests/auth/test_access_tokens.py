@@ -20,6 +20,7 @@ def read_claims(device):
         ("DELETE", "/account"),
         ("POST", "/sync/push"),
         ("GET", "/sync/pull"),
+        ("GET", "/media/missing"),
         ("PUT", MEDIA_PATH),
         ("GET", MEDIA_PATH),
         ("HEAD", MEDIA_PATH),

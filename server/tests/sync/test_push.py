@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers import build_record
+from tests.helpers import build_record, get_error
 
 
 def test_pushed_record_is_pulled_unchanged(device):
@@ -93,6 +93,29 @@ def test_repeated_push_is_not_pulled_again(device):
     device.push_records(build_record())
 
     assert device.pull_records(cursor) == []
+
+
+def test_push_replaces_version_written_before_its_cursor(device):
+    device.push_records(build_record(updatedAt=1))
+
+    device.push_records(build_record(updatedAt=2), since=device.pull_cursor())
+
+    assert device.pull_records() == [build_record(updatedAt=2)]
+
+
+def test_push_ignores_only_the_record_written_after_its_cursor(device):
+    cursor = device.pull_cursor()
+    device.push_records(build_record(updatedAt=1))
+
+    device.push_records(build_record(updatedAt=2), build_record(id="bass"), since=cursor)
+
+    assert device.pull_records() == [build_record(updatedAt=1), build_record(id="bass")]
+
+
+def test_push_rejects_unknown_cursor(device):
+    response = device.push_records(build_record(), since="7.7.abc")
+
+    assert get_error(response) == (410, "unknown_cursor")
 
 
 def test_entities_can_share_an_id(device):

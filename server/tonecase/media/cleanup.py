@@ -3,13 +3,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tonecase.auth.models import Account
 from tonecase.media.models import MediaFile
+from tonecase.media.service import list_referenced_keys
 from tonecase.media.storage import MediaStorage
-from tonecase.sync.models import Record
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -22,8 +22,7 @@ async def delete_unreferenced_files(
         return
     await _register_untracked_files(session, storage, account)
 
-    key_query = select(func.unnest(Record.media_keys)).where(Record.account_id == account_id)
-    referenced_keys = set(await session.scalars(key_query))
+    referenced_keys = await list_referenced_keys(session, account_id)
     media_files = await session.scalars(select(MediaFile).where(MediaFile.account_id == account_id))
     for media_file in media_files:
         if media_file.key in referenced_keys:

@@ -15,7 +15,7 @@ from tonecase.errors import (
     describe_errors,
 )
 from tonecase.media import service
-from tonecase.media.schemas import MediaKey, MediaUpload
+from tonecase.media.schemas import MediaKey, MediaUpload, MissingMediaResponse
 
 MAX_MULTIPART_OVERHEAD_BYTES = 4 * 1024
 JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
@@ -32,6 +32,17 @@ media_router = APIRouter(
     route_class=MediaRoute,
     responses=describe_errors(UnauthorizedError, InvalidRequestError),
 )
+
+
+# Precedes `/{key}`, which would match its path.
+@media_router.get("/missing")
+async def list_missing_media(
+    account_id: AccountIdDep, context: ContextDep, session: SessionDep
+) -> MissingMediaResponse:
+    """Returns the keys that the account's records list and that have no file."""
+    stored_keys = await context.media_storage.list_keys(account_id)
+    referenced_keys = await service.list_referenced_keys(session, account_id)
+    return MissingMediaResponse(media_keys=sorted(referenced_keys - stored_keys))
 
 
 @media_router.put(

@@ -13,3 +13,7 @@ MediaKey = Annotated[str, StringConstraints(pattern=MEDIA_KEY_PATTERN)]
 
 class MediaUpload(ApiModel):
     file: UploadFile
+
+
+class MissingMediaResponse(ApiModel):
+    media_keys: list[str]

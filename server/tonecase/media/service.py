@@ -3,7 +3,7 @@ from collections.abc import AsyncIterator
 from uuid import UUID
 
 from fastapi import UploadFile
-from sqlalchemy import ARRAY, Text, any_, literal, update
+from sqlalchemy import ARRAY, Text, any_, func, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tonecase.auth.accounts import require_account
@@ -16,6 +16,7 @@ from tonecase.errors import (
 from tonecase.media.models import MediaFile
 from tonecase.media.storage import MediaStorage
 from tonecase.sync.events import publish_change
+from tonecase.sync.models import Record
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 HASH_CHUNK_BYTES = 256 * 1024
@@ -49,6 +50,11 @@ async def store_upload(
     await storage.write_file(account_id, key, _read_chunks(file, WRITE_CHUNK_BYTES))
     await publish_change(session, account_id)
     await session.commit()
+
+
+async def list_referenced_keys(session: AsyncSession, account_id: UUID) -> set[str]:
+    query = select(func.unnest(Record.media_keys)).where(Record.account_id == account_id)
+    return set(await session.scalars(query))
 
 
 async def mark_referenced(session: AsyncSession, account_id: UUID, keys: list[str]) -> None:

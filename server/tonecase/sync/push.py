@@ -1,5 +1,4 @@
 import secrets
-from collections.abc import Sequence
 from dataclasses import fields
 from functools import cache
 from uuid import UUID
@@ -24,28 +23,33 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tonecase.auth.accounts import require_account
 from tonecase.errors import PayloadTooLargeError, QuotaExceededError
 from tonecase.media.service import mark_referenced
+from tonecase.sync.cursor import resolve_cursor
 from tonecase.sync.events import publish_change
 from tonecase.sync.limits import MAX_PUSH_RECORD_COUNT
 from tonecase.sync.models import Push, Record
 from tonecase.sync.parsing import ParsedRecord, parse_record
-from tonecase.sync.schemas import RejectedRecord
+from tonecase.sync.schemas import PushRequest, RejectedRecord
 
 
 async def apply_push(
     session: AsyncSession,
     account_id: UUID,
-    raw_records: Sequence[object],
+    request: PushRequest,
     max_account_record_count: int,
 ) -> list[RejectedRecord]:
     """Stores each valid record that is newer than its stored version; returns the invalid ones."""
-    if len(raw_records) > MAX_PUSH_RECORD_COUNT:
+    if len(request.records) > MAX_PUSH_RECORD_COUNT:
         raise PayloadTooLargeError(
-            f"records has {len(raw_records)} items; the maximum is {MAX_PUSH_RECORD_COUNT}"
+            f"records has {len(request.records)} items; the maximum is {MAX_PUSH_RECORD_COUNT}"
         )
-    results = [parse_record(raw_record) for raw_record in raw_records]
+    results = [parse_record(raw_record) for raw_record in request.records]
     records = [result for result in results if isinstance(result, ParsedRecord)]
     await _store_records(
-        session, account_id, _select_newest_versions(records), max_account_record_count
+        session,
+        account_id,
+        _select_newest_versions(records),
+        request.since,
+        max_account_record_count,
     )
     return [result for result in results if isinstance(result, RejectedRecord)]
 
@@ -65,15 +69,20 @@ async def _store_records(
     session: AsyncSession,
     account_id: UUID,
     records: list[ParsedRecord],
+    since: str | None,
     max_account_record_count: int,
 ) -> None:
     # The row lock makes pushes commit in sequence order, so a pull never skips a record.
     account = await require_account(session, account_id, for_update=True)
+    pulled_sequence = account.last_sequence
+    if since is not None:
+        pulled_sequence = (await resolve_cursor(session, account_id, since)).record_sequence
     result = await session.execute(
         _build_upsert_statement(),
         {
             "account_id": account_id,
             "previous_sequence": account.last_sequence,
+            "pulled_sequence": pulled_sequence,
             "records_json": orjson.dumps(records).decode(),
         },
     )
@@ -96,7 +105,7 @@ async def _store_records(
 
 @cache
 def _build_upsert_statement() -> Select[int | None, int]:
-    """Selects the last sequence written (NULL if all records are stale) and the new row count."""
+    """Selects the last sequence written (NULL if no record was) and the new row count."""
     field_names = [field.name for field in fields(ParsedRecord)]
     incoming = (
         func.json_to_recordset(cast(bindparam("records_json", type_=Text), JSON))
@@ -109,14 +118,17 @@ def _build_upsert_statement() -> Select[int | None, int]:
         select(bindparam("account_id", type_=Record.account_id.type), sequence, incoming),
     )
     pushed = insertion.excluded
+    is_newer = tuple_(pushed.updated_at, pushed.change_id) > tuple_(
+        Record.updated_at, Record.change_id
+    )
+    is_pulled = Record.sequence <= bindparam("pulled_sequence")
     # PostgreSQL leaves the system column xmax at 0 on a row that the upsert did not update.
     is_inserted = literal_column("xmax = 0", Boolean).label("is_inserted")
     written = (
         insertion.on_conflict_do_update(
             index_elements=[Record.account_id, Record.entity, Record.id],
             set_={value.name: value for value in pushed if not value.primary_key},
-            where=tuple_(pushed.updated_at, pushed.change_id)
-            > tuple_(Record.updated_at, Record.change_id),
+            where=is_newer & is_pulled,
         )
         .returning(Record.sequence, is_inserted)
         .cte("written")

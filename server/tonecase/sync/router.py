@@ -22,15 +22,23 @@ pull_router = APIRouter(tags=["sync"], route_class=AuthenticatedRoute)
 @push_router.post(
     "/sync/push",
     responses=describe_errors(
-        UnauthorizedError, PayloadTooLargeError, QuotaExceededError, InvalidRequestError
+        UnauthorizedError,
+        UnknownCursorError,
+        PayloadTooLargeError,
+        QuotaExceededError,
+        InvalidRequestError,
     ),
 )
 async def push_records(
     body: PushRequest, account_id: AccountIdDep, context: ContextDep, session: SessionDep
 ) -> PushResponse:
-    """Applies last-write-wins by `(updatedAt, changeId)`. A stale record is ignored."""
+    """Applies last-write-wins by `(updatedAt, changeId)`. A stale record is ignored.
+
+    So is a record whose stored version was written after the cursor `since`: the client must pull
+    that version before it can replace it.
+    """
     rejected_records = await apply_push(
-        session, account_id, body.records, context.settings.max_account_record_count
+        session, account_id, body, context.settings.max_account_record_count
     )
     return PushResponse(rejected_records=rejected_records)
 

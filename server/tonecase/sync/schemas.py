@@ -28,6 +28,7 @@ class SyncRecord(ApiModel):
 class PushRequest(ApiModel):
     # `parse_record` validates each record separately, so that an invalid one fails alone.
     records: list[SkipValidation[SyncRecord]]
+    since: str | None = None
 
 
 class RejectedRecord(ApiModel):

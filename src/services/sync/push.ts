@@ -5,6 +5,7 @@ import type { RecordKey } from '@/utils/account/recordKeys';
 import { isPermanentFailure } from '@/utils/apiErrors';
 import { groupByKey, splitIntoChunks } from '@/utils/collections';
 
+import { getDeviceState } from '../database/deviceState';
 import { listEnvelopeRows } from '../database/envelopes';
 
 import { markRecordsFailed } from './failedItems';
@@ -42,6 +43,7 @@ export const listPendingKeys = async (
   );
 };
 
+/** A key has two rows when its latest version is unknown to this app. */
 const listRows = async (
   reader: SqlReader,
   keys: RecordKey[],
@@ -60,14 +62,18 @@ const listRows = async (
   return rows;
 };
 
-/** A row above the limit gets a batch of its own, so that it fails alone. */
+/** A row above the length limit gets a batch of its own, so that it fails alone. */
 const splitIntoBatches = (rows: EntityRow[]): EntityRow[][] => {
   const batches: EntityRow[][] = [];
   let dataLength = 0;
   for (const row of rows) {
     const batch = batches.at(-1);
     dataLength += row.data.length;
-    if (batch !== undefined && dataLength <= MAX_BATCH_DATA_LENGTH) {
+    if (
+      batch !== undefined &&
+      batch.length < MAX_BATCH_RECORD_COUNT &&
+      dataLength <= MAX_BATCH_DATA_LENGTH
+    ) {
       batch.push(row);
     } else {
       batches.push([row]);
@@ -78,11 +84,14 @@ const splitIntoBatches = (rows: EntityRow[]): EntityRow[][] => {
 };
 
 const sendBatch = async (
-  { callApi }: SyncContext,
+  { callApi, recordStore }: SyncContext,
   envelopes: RecordEnvelope[],
 ): Promise<RejectedRecord[]> => {
+  const since = await getDeviceState(recordStore, 'syncCursor');
   try {
-    return await callApi((api, options) => api.pushRecords(envelopes, options));
+    return await callApi((api, options) =>
+      api.pushRecords({ records: envelopes, since }, options),
+    );
   } catch (error) {
     if (error instanceof ApiError && isPermanentFailure(error)) {
       const { code } = error;

@@ -1,3 +1,4 @@
+import { requeueLostUploads } from './lostUploads';
 import { hasPendingRecords } from './push';
 import { calculateBackoffMs, throwIfAborted, waitForDelay } from './scheduling';
 import type { SyncContext } from './syncContext';
@@ -6,7 +7,7 @@ const EDIT_DEBOUNCE_MS = 300;
 
 /** Keeps an event connection open until `signal` aborts. */
 const watchServerChanges = async (
-  { callApi }: SyncContext,
+  context: SyncContext,
   onChange: () => void,
   signal: AbortSignal,
 ): Promise<void> => {
@@ -18,7 +19,9 @@ const watchServerChanges = async (
 
   while (!signal.aborted) {
     try {
-      await callApi((api, options) => {
+      // A server restore ends every connection. The next one's first event starts the uploads.
+      await requeueLostUploads(context);
+      await context.callApi((api, options) => {
         throwIfAborted(signal);
         return api.watchChanges(handleEvent, { ...options, signal });
       });
