@@ -12,6 +12,9 @@ import {
 } from './sync/accountService';
 import { createSyncEngine, type SyncEngine } from './sync/syncEngine';
 
+/** SQLite's default of 2 MB is smaller than the search index of a large collection. */
+const PAGE_CACHE_KIB = 16 * 1024;
+
 export type AppServices = PlatformServices & {
   recordStore: RecordStore;
   syncEngine: SyncEngine;
@@ -37,6 +40,7 @@ export const createAppServices = async (
 ): Promise<AppServices> => {
   const { database, clock, locale, fileStorage } = platform;
   await migrateDatabase(database);
+  await database.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await deleteTemporaryFiles(fileStorage);
 
   const recordStore = createRecordStore({

@@ -22,18 +22,10 @@ const createCondition = (
 const matchIds = (column: string, ids: (string | null)[]): SqlFragment =>
   createCondition(`instrument.${column} ${IN_JSON_ARRAY}`, JSON.stringify(ids));
 
-const matchStatus = (
-  status: InstrumentFilter['status'],
-  hasOtherConditions: boolean,
-): SqlFragment => {
-  if (status === 'all') {
-    return createCondition('instrument.deleted = 0');
-  }
-  // Nearly all rows are owned, and a table scan reads them faster than the index, which `+` disables.
-  return status === 'owned' && hasOtherConditions
-    ? createCondition('+instrument.status = ?', status)
+const matchStatus = (status: InstrumentFilter['status']): SqlFragment =>
+  status === 'all'
+    ? createCondition("instrument.status IN ('owned', 'sold')")
     : createCondition('instrument.status = ?', status);
-};
 
 const matchTags = (tagIds: string[]): SqlFragment =>
   createCondition(
@@ -79,12 +71,12 @@ const matchSearchWord = async (
   types: InstrumentType[],
   word: string,
 ): Promise<SqlFragment> => {
-  // `instr` has no wildcards, so `%` and `_` need no escaping.
+  // `sort_name` is the brand and the search text. `instr` has no wildcards to escape.
   const alternatives = [
-    createCondition('instr(instrument.search_text, ?)', word),
+    createCondition('instr(instrument.sort_name, ?)', word),
     matchTypes(types, type => normalizeSearchText(type.name).includes(word)),
   ];
-  for (const entity of ['brand', 'location', 'tag'] as const) {
+  for (const entity of ['location', 'tag'] as const) {
     const ids = await queryIds(
       reader,
       `SELECT id FROM ${entity} WHERE instr(search_text, ?)`,
@@ -113,6 +105,7 @@ export const buildFilterCondition = async (
   );
 
   const conditions = [
+    matchStatus(filter.status),
     filter.favoritesOnly && createCondition('instrument.favorite = 1'),
     filter.minimumRating > 0 &&
       createCondition('instrument.rating >= ?', filter.minimumRating),
@@ -134,6 +127,5 @@ export const buildFilterCondition = async (
       ),
     ...wordConditions,
   ].filter(condition => condition !== false);
-  const statusCondition = matchStatus(filter.status, conditions.length > 0);
-  return joinConditions([statusCondition, ...conditions], 'AND');
+  return joinConditions(conditions, 'AND');
 };

@@ -18,7 +18,7 @@ type InstrumentSearch = {
 const ALL_ROWS = { limit: -1, offset: 0 };
 
 const SORT_EXPRESSIONS: Record<InstrumentSort['field'], string> = {
-  name: "coalesce(brand.search_text || ' ', '') || instrument.search_text",
+  name: 'instrument.sort_name',
   purchaseDate: 'instrument.purchase_date',
   value: 'instrument.value_cents',
   rating: 'nullif(instrument.rating, 0)',
@@ -31,14 +31,9 @@ export const searchInstrumentIds = async (
 ): Promise<string[]> => {
   const condition = await buildFilterCondition(reader, filter);
   const direction = sort.direction === 'ascending' ? 'ASC' : 'DESC';
-  // No index has these orders, so they read every row, which a table scan does fastest.
-  const indexClause = ['name', 'rating'].includes(sort.field)
-    ? 'NOT INDEXED'
-    : '';
   return queryIds(
     reader,
-    `SELECT instrument.id FROM instrument ${indexClause}
-     LEFT JOIN brand ON brand.id = instrument.brand_id AND brand.deleted = 0
+    `SELECT instrument.id FROM instrument
      WHERE ${condition.sql}
      ORDER BY ${SORT_EXPRESSIONS[sort.field]} ${direction} NULLS LAST,
               ${SORT_EXPRESSIONS.name}, instrument.id

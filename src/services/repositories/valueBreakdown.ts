@@ -58,7 +58,8 @@ export const listValueBreakdown = async (
     indexGroupsByRecordId(reader, dimension),
     reader.query<Subtotal>(
       `SELECT ${dimension}_id AS id, count(*) AS itemCount, total(value_cents) AS valueCents
-       FROM instrument WHERE status = 'owned' GROUP BY ${dimension}_id`,
+       FROM instrument INDEXED BY instrument_by_${dimension}
+       WHERE status = 'owned' GROUP BY ${dimension}_id`,
     ),
   ]);
   const entries = subtotals.map(({ id, ...amounts }) => ({

@@ -35,6 +35,17 @@ const defineInstrumentChildTable = (
   `CREATE INDEX ${table}_by_instrument ON ${table} (instrument_id)`,
 ];
 
+// Records are written with REPLACE, so an edit or a deletion fires an insert trigger too.
+const defineSortNameTrigger = (table: string, idColumn: string): string =>
+  `CREATE TRIGGER ${table}_updates_sort_name AFTER INSERT ON ${table} BEGIN
+    UPDATE instrument
+    SET sort_name = coalesce(
+      (SELECT brand.search_text || ' ' FROM brand WHERE brand.id = brand_id AND brand.deleted = 0),
+      ''
+    ) || search_text
+    WHERE ${idColumn} = NEW.id;
+  END`;
+
 const NAME: GeneratedColumns = { name: ['TEXT', 'name'] };
 const DATE: GeneratedColumns = { date: ['TEXT', 'date'] };
 const CREATED_AT: GeneratedColumns = { created_at: ['INTEGER', 'createdAt'] };
@@ -65,9 +76,18 @@ const CATALOG_TABLES = [
   `ALTER TABLE instrument ADD COLUMN value_cents INTEGER AS (
     iif(status = 'sold', sold_price_cents, coalesce(estimated_value_cents, purchase_price_cents))
   )`,
-  'CREATE INDEX instrument_by_value ON instrument (status, value_cents, purchase_price_cents)',
-  'CREATE INDEX instrument_by_purchase_date ON instrument (status, purchase_date)',
-  'CREATE INDEX instrument_by_type ON instrument (type_id, status)',
+  // The name includes the brand's, and a generated column cannot read another table.
+  'ALTER TABLE instrument ADD COLUMN sort_name TEXT',
+  defineSortNameTrigger('instrument', 'id'),
+  defineSortNameTrigger('brand', 'brand_id'),
+  // Holds every column that a filter, a sort or a total reads, so that none loads `data`.
+  `CREATE INDEX instrument_by_value ON instrument (
+    status, value_cents DESC, sort_name, id, purchase_price_cents, purchase_date, rating,
+    favorite, estimated_value_updated_at, type_id, brand_id, location_id, tag_ids
+  )`,
+  'CREATE INDEX instrument_by_type ON instrument (type_id, status, value_cents)',
+  'CREATE INDEX instrument_by_brand ON instrument (brand_id, status, value_cents)',
+  'CREATE INDEX instrument_by_location ON instrument (location_id, status, value_cents)',
   ...defineInstrumentChildTable('photo', {
     customization_id: ['TEXT', 'customizationId'],
     media_key: ['TEXT', 'mediaKey'],
