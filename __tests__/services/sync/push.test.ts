@@ -75,6 +75,30 @@ it('sends an edit made while an earlier version was being pushed', async () => {
   expect(await listModels(tablet)).toEqual(['Jaguar']);
 });
 
+it('empties a queue that takes several confirming pulls', async () => {
+  const phone = await createSignedInDevice();
+
+  await phone.recordStore.write(transaction =>
+    saveRecords(transaction, 'tag', createTags(3_200)),
+  );
+  await advanceSync();
+
+  expect(await getSummary(phone)).toMatchObject({ pendingRecordCount: 0 });
+});
+
+it('keeps only the unconfirmed records queued when a long push fails', async () => {
+  const phone = await createSignedInDevice();
+  phone.backend.interceptors.pushRecords = send =>
+    countRequests(phone, 'pushRecords') > 6 ? rejectRequest(500)(send) : send();
+
+  await phone.recordStore.write(transaction =>
+    saveRecords(transaction, 'tag', createTags(3_200)),
+  );
+  await advanceSync();
+
+  expect(await getSummary(phone)).toMatchObject({ pendingRecordCount: 200 });
+});
+
 it.each([
   ['count', createTags(1_200)],
   ['size', createTags(30, '漢'.repeat(60_000))],

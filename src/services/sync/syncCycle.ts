@@ -1,5 +1,7 @@
 import type { SyncProgress } from '@/types/sync';
+import type { RecordKey } from '@/utils/account/recordKeys';
 import { hasStatus } from '@/utils/apiErrors';
+import { splitIntoChunks } from '@/utils/collections';
 
 import { checkAccountCurrency, pullChanges } from './pull';
 import { listPendingKeys, pushRecords } from './push';
@@ -7,6 +9,24 @@ import type { SyncContext } from './syncContext';
 import { resetSyncState } from './syncReset';
 
 type ProgressListener = (progress: SyncProgress) => void;
+
+const RECORDS_PER_CONFIRMATION = 3_000;
+
+/** A long queue goes in chunks, and the pull that confirms one overlaps the push of the next. */
+const pushAndConfirm = async (
+  context: SyncContext,
+  keys: RecordKey[],
+  countRecords: (recordCount: number) => void,
+): Promise<void> => {
+  let pull = Promise.resolve();
+  for (const chunk of splitIntoChunks(keys, RECORDS_PER_CONFIRMATION)) {
+    const tasks = [pull, pushRecords(context, chunk, countRecords)];
+    // A failure waits for the other task, which must not run into the next cycle.
+    await Promise.all(tasks).finally(() => Promise.allSettled(tasks));
+    pull = pullChanges(context, countRecords);
+  }
+  await pull;
+};
 
 const exchangeRecords = async (
   context: SyncContext,
@@ -24,12 +44,9 @@ const exchangeRecords = async (
   await pullChanges(context, createCounter(null));
 
   const pendingKeys = await listPendingKeys(context.recordStore);
-  if (pendingKeys.length > 0) {
-    // Each record counts twice: when it is pushed, and when the pull confirms it.
-    const countRecords = createCounter(pendingKeys.length * 2);
-    await pushRecords(context, pendingKeys, countRecords);
-    await pullChanges(context, countRecords);
-  }
+  // Each record counts twice: when it is pushed, and when a pull confirms it.
+  const countRecords = createCounter(pendingKeys.length * 2);
+  await pushAndConfirm(context, pendingKeys, countRecords);
 };
 
 /** Pulls, pushes, and pulls again to confirm the push. */
