@@ -66,26 +66,41 @@ const recordValuations = (
     ),
   );
 
-/** Also creates the brands, locations and tags that `inputs` name. */
-export const createInstruments = async (
+type LabelResolvers = Record<
+  'getBrandId' | 'getLocationId' | 'getTagId',
+  (name: string) => string
+>;
+
+/** Creates the brands, locations and tags that `inputs` name. It reads every existing label. */
+export const ensureInstrumentLabels = async (
   transaction: Transaction,
   inputs: NewInstrument[],
-): Promise<void> => {
-  const getBrandId = await ensureLabels(
+): Promise<LabelResolvers> => ({
+  getBrandId: await ensureLabels(
     transaction,
     'brand',
     inputs.flatMap(input => input.brandName ?? []),
-  );
-  const getLocationId = await ensureLabels(
+  ),
+  getLocationId: await ensureLabels(
     transaction,
     'location',
     inputs.flatMap(input => input.locationName ?? []),
-  );
-  const getTagId = await ensureLabels(
+  ),
+  getTagId: await ensureLabels(
     transaction,
     'tag',
     inputs.flatMap(input => input.tagNames ?? []),
-  );
+  ),
+});
+
+/** A caller that writes in chunks passes `resolvers`, so that the labels are read once. */
+export const createInstruments = async (
+  transaction: Transaction,
+  inputs: NewInstrument[],
+  resolvers?: LabelResolvers,
+): Promise<void> => {
+  const { getBrandId, getLocationId, getTagId } =
+    resolvers ?? (await ensureInstrumentLabels(transaction, inputs));
 
   const instruments = inputs.map(
     ({

@@ -6,7 +6,10 @@ import type { AppServices } from '../appServices';
 import { forEachChunk, type Progress } from '../chunkedWork';
 import type { Transaction } from '../database/transaction';
 import { getCurrencyCode } from '../repositories/currency';
-import { createInstruments } from '../repositories/instruments';
+import {
+  createInstruments,
+  ensureInstrumentLabels,
+} from '../repositories/instruments';
 import { listInstrumentTypes } from '../repositories/instrumentTypes';
 
 import type { ImportContext } from './buildPreview';
@@ -29,13 +32,16 @@ export const loadImportContext = async ({
 });
 
 /** Aborting `progress.signal` rejects, which rolls `transaction` back. */
-export const importItems = (
+export const importItems = async (
   transaction: Transaction,
   items: ImportItem[],
   progress: Progress = {},
-): Promise<void> =>
-  forEachChunk(
-    items.map(item => item.instrument),
-    instruments => createInstruments(transaction, instruments),
+): Promise<void> => {
+  const instruments = items.map(item => item.instrument);
+  const resolvers = await ensureInstrumentLabels(transaction, instruments);
+  await forEachChunk(
+    instruments,
+    chunk => createInstruments(transaction, chunk, resolvers),
     progress,
   );
+};
