@@ -117,7 +117,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],
+    files: ['App.tsx', '{src,dev,bench}/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {

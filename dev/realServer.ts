@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-const SERVER_DIRECTORY = join(__dirname, '../server');
+export const SERVER_DIRECTORY = join(__dirname, '../server');
 const POLL_INTERVAL_MS = 50;
 const POLL_TIMEOUT_MS = 120_000;
 
@@ -16,6 +16,9 @@ const POLL_TIMEOUT_MS = 120_000;
 export type RealServer = {
   apiUrl: string;
   databaseUrl: string;
+  pythonPath: string;
+  /** The environment variables that configure the process. */
+  settings: Record<string, string>;
   /** Waits for an unread email to `email`, and returns its sign-in code. */
   readSignInCode: (email: string) => Promise<string>;
   /** Lets an address request another code without waiting a minute. */
@@ -34,7 +37,7 @@ const runCommand = async (file: string, values: string[]) => {
   return stdout.trim();
 };
 
-const findFreePort = async () => {
+export const findFreePort = async (): Promise<number> => {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   // A TCP server's address is never a pipe name.
@@ -43,7 +46,7 @@ const findFreePort = async () => {
   return port;
 };
 
-const pollForValue = async <Value>(
+export const pollForValue = async <Value>(
   description: string,
   readValue: () => Promise<Value | undefined>,
 ): Promise<Value> => {
@@ -135,6 +138,8 @@ export const startRealServer = async (): Promise<RealServer> => {
   return {
     apiUrl,
     databaseUrl: databaseUrl.href,
+    pythonPath: python,
+    settings,
     readSignInCode: email =>
       pollForValue(`an email to ${email}`, () =>
         consumeSignInCode(settings.MAIL_DIRECTORY, email),
