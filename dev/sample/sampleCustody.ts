@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
 import type { AppServices } from '@/services/appServices';
-import { saveLoan, saveMissingReport } from '@/services/repositories/custody';
+import { saveEntry } from '@/services/repositories/historyEntries';
 import {
   listValuations,
   updateValuation,
@@ -48,10 +48,14 @@ export const loadSampleCustody = ({
         returnedDate:
           returnedDaysAgo === null ? null : getDate(returnedDaysAgo),
       };
-      await saveLoan(transaction, { instrumentId, initial: null, fields });
+      await saveEntry(transaction, 'loan', {
+        instrumentId,
+        initial: null,
+        fields,
+      });
     }
 
-    await saveMissingReport(transaction, {
+    await saveEntry(transaction, 'missing_report', {
       instrumentId: 'big-muff',
       initial: null,
       fields: {

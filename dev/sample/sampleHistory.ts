@@ -4,7 +4,8 @@ import type { AppServices } from '@/services/appServices';
 import { saveRecord, saveRecords } from '@/services/database/recordWrites';
 import type { Transaction } from '@/services/database/transaction';
 import { createPhotoDraft } from '@/services/files/photoFiles';
-import { saveBattery, savePickup } from '@/services/repositories/electronics';
+import { saveBattery } from '@/services/repositories/electronics';
+import { saveEntry } from '@/services/repositories/historyEntries';
 import { saveMod } from '@/services/repositories/mods';
 import { toCalendarDate } from '@/utils/dates';
 import { createId } from '@/utils/ids';
@@ -36,7 +37,11 @@ const loadStrings = async (transaction: Transaction) => {
 const loadElectronics = async (transaction: Transaction) => {
   for (const [instrumentId, position, make, model, active] of SAMPLE_PICKUPS) {
     const fields = { position, make, model, active: active ?? false };
-    await savePickup(transaction, { instrumentId, initial: null, fields });
+    await saveEntry(transaction, 'pickup', {
+      instrumentId,
+      initial: null,
+      fields,
+    });
   }
   for (const { instrumentId, type, daysAgo } of SAMPLE_BATTERIES) {
     const fields = { type, changedDate: getPastDate(transaction, daysAgo) };

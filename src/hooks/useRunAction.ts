@@ -7,7 +7,7 @@ import { useToast } from './useToast';
 const SAVE_FAILURE_MESSAGE =
   'Couldn’t save. Check your free storage, then try again.';
 
-type RunAction = (
+export type RunAction = (
   action: () => Promise<unknown>,
   failureMessage?: string,
 ) => void;

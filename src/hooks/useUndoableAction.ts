@@ -1,6 +1,4 @@
-import { useRef } from 'react';
-
-import { useRunAction } from './useRunAction';
+import { useExclusiveAction } from './useExclusiveAction';
 import { useUndoableWrite, type UndoableWrite } from './useUndoableWrite';
 
 /** Returns a press handler that commits `write` with Undo, and shows a failure in a toast. */
@@ -8,18 +6,7 @@ export const useUndoableAction = <Result>(
   write: UndoableWrite<Result>,
 ): (() => void) => {
   const writeWithUndo = useUndoableWrite();
-  const runAction = useRunAction();
   // A double press would write twice and replace the first write's Undo.
-  const isWritingRef = useRef(false);
-
-  return () => {
-    if (!isWritingRef.current) {
-      isWritingRef.current = true;
-      runAction(() =>
-        writeWithUndo(write).finally(() => {
-          isWritingRef.current = false;
-        }),
-      );
-    }
-  };
+  const { runAction } = useExclusiveAction();
+  return () => runAction(() => writeWithUndo(write));
 };

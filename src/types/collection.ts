@@ -48,6 +48,8 @@ export type BulkEdit =
   | { kind: 'setFavorite'; favorite: boolean };
 
 export type SelectionSummary = {
+  /** The items that a sync or an import deleted after their selection. */
+  deletedIds: string[];
   areAllFavorites: boolean;
   /** The tags that at least one selected item has. */
   tagNames: string[];

@@ -1,4 +1,3 @@
-import type { EntryEdit, EntryFields } from './history';
 import type { InstrumentSummary } from './instruments';
 import type { LiveRecord } from './records';
 
@@ -6,12 +5,6 @@ export type CustodyEntity = 'loan' | 'missing_report';
 
 export type Loan = LiveRecord<'loan'>;
 export type MissingReport = LiveRecord<'missing_report'>;
-
-export type LoanEdit = EntryEdit<Loan, EntryFields<'loan'>>;
-export type MissingReportEdit = EntryEdit<
-  MissingReport,
-  EntryFields<'missing_report'>
->;
 
 /** Each list is newest first. */
 export type Custody = { loans: Loan[]; missingReports: MissingReport[] };

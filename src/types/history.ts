@@ -15,6 +15,20 @@ export type EntryEdit<Entry, Fields> = {
   fields: Fields;
 };
 
+/** The entities whose records have a generated id, `instrumentId` and `createdAt`. */
+export type EntryEntity =
+  | 'string_set'
+  | 'pickup'
+  | 'customization'
+  | 'valuation'
+  | 'loan'
+  | 'missing_report';
+
+export type RecordEntryEdit<E extends Entity> = EntryEdit<
+  LiveRecord<E>,
+  EntryFields<E>
+>;
+
 export type StringSet = LiveRecord<'string_set'>;
 export type CustomTuning = LiveRecord<'tuning'>;
 export type Pickup = LiveRecord<'pickup'>;
@@ -36,8 +50,7 @@ export type StringSetFields = Omit<EntryFields<'string_set'>, 'tuningId'> & {
 };
 
 export type StringSetEdit = EntryEdit<StringSet, StringSetFields>;
-export type PickupEdit = EntryEdit<Pickup, EntryFields<'pickup'>>;
-export type BatteryEdit = EntryEdit<Battery, EntryFields<'battery'>>;
+export type BatteryEdit = RecordEntryEdit<'battery'>;
 
 export type ModFields = EntryFields<'customization'> & { photos: PhotoDraft[] };
 export type ModEdit = EntryEdit<Mod, ModFields>;

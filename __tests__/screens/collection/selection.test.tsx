@@ -2,6 +2,8 @@ import { BackHandler, Platform } from 'react-native';
 
 import { act, screen } from '@testing-library/react-native';
 
+import { deleteRecords } from '@/services/database/recordWrites';
+
 import {
   expectModels,
   pressButton,
@@ -78,7 +80,7 @@ it('removes a tag from only the selected items', async () => {
   await pressButton(user, 'Remove a tag');
   await user.press(await screen.findByRole('radio', { name: 'Touring' }));
 
-  await screen.findByText(/^“Touring” removed/);
+  await screen.findByText('“Touring” removed from 1 item');
   await user.paste(screen.getByRole('searchbox'), 'touring');
   await expectModels(MODELS, ['Mustang']);
 });
@@ -111,6 +113,18 @@ it('counts the selected items that a filter hides', async () => {
   expect(
     await screen.findByText('2 selected · 1 hidden by filters'),
   ).toBeOnTheScreen();
+});
+
+it('drops a selected item that another device deletes', async () => {
+  const { services } = await renderWithSelection();
+
+  await act(() =>
+    services.recordStore.write(transaction =>
+      deleteRecords(transaction, 'instrument', ['firebird']),
+    ),
+  );
+
+  expect(await screen.findByText('1 selected')).toBeOnTheScreen();
 });
 
 it('adds the matches to the selection on Select all', async () => {

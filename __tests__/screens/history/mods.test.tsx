@@ -84,4 +84,18 @@ describe('the Mods tab', () => {
     expect(await screen.findByText('No mods yet')).toBeOnTheScreen();
     expect(await listRecords(services.recordStore, 'photo')).toEqual([]);
   });
+
+  it('restores a deleted mod and its photo on Undo', async () => {
+    const { pressButton } = await addModWithPhoto();
+    await pressButton(/^Refret/);
+    await pressButton('Delete mod');
+    await pressButton('Delete');
+    await screen.findByText('No mods yet');
+
+    await pressButton('Undo');
+
+    expect(
+      await screen.findByRole('button', { name: 'View photo of Refret' }),
+    ).toBeOnTheScreen();
+  });
 });

@@ -56,4 +56,19 @@ describe('value history', () => {
 
     expect(await screen.findByLabelText('Value, $800')).toBeOnTheScreen();
   });
+
+  it('restores a deleted valuation and the estimate on Undo', async () => {
+    const { pressButton } = await openValuedGuitar();
+    await pressButton('$950, Jan 15, 2027');
+    await pressButton('Delete valuation');
+    await pressButton('Delete');
+    await screen.findByLabelText('Value, $800');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText('Value, $950')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('$950, Jan 15, 2027'),
+    ).toBeOnTheScreen();
+  });
 });

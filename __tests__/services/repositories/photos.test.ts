@@ -68,6 +68,7 @@ it('deletes the file of a removed photo at cleanup', async () => {
   const draft = await createDraft('front');
   await saveDrafts([], [draft]);
   await saveDrafts(['front'], []);
+  services.clock.advanceBy(120_000);
 
   await deleteUnusedPhotoFiles(services.recordStore, services.fileStorage);
 
@@ -78,10 +79,24 @@ it('keeps a file that another photo lists', async () => {
   const copy = await createDraft('copy', 'same bytes');
   await saveDrafts([], [await createDraft('original', 'same bytes'), copy]);
   await saveDrafts(['original', 'copy'], [copy]);
+  services.clock.advanceBy(120_000);
 
   await deleteUnusedPhotoFiles(services.recordStore, services.fileStorage);
 
   expect(await findPhotoFile(services, copy.mediaKey, 'full')).toContain(
     copy.mediaKey,
+  );
+});
+
+it('keeps the file of a photo whose deletion can still be undone', async () => {
+  const draft = await createDraft('front');
+  await saveDrafts([], [draft]);
+  await saveDrafts(['front'], []);
+  services.clock.advanceBy(7000);
+
+  await deleteUnusedPhotoFiles(services.recordStore, services.fileStorage);
+
+  expect(await findPhotoFile(services, draft.mediaKey, 'full')).toContain(
+    draft.mediaKey,
   );
 });

@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import { Button } from '@/components/base/Button';
 import { MoneyField } from '@/components/form/MoneyField';
-import { ListRow } from '@/components/layout/ListRow';
 import { BottomSheet, type SheetProps } from '@/components/sheets/BottomSheet';
 import { useRevalueInstrument } from '@/hooks/instrument/useRevalueInstrument';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
@@ -17,7 +16,7 @@ import type { InstrumentSummary } from '@/types/instruments';
 import { toCalendarDate } from '@/utils/dates';
 import { createValueSchema } from '@/utils/history/valuationForm';
 
-import { InstrumentThumbnail } from './InstrumentThumbnail';
+import { InstrumentListRow } from './InstrumentListRow';
 
 type UpdateValueFormProps = {
   instrument: InstrumentSummary;
@@ -53,15 +52,13 @@ const UpdateValueForm = ({
 
   return (
     <>
-      <ListRow
-        strong
-        title={instrument.name}
+      <InstrumentListRow
+        instrument={instrument}
         subtitle={
           estimatedValueUpdatedAt === null
             ? 'Not valued yet'
             : `Last valued ${formatDate(toCalendarDate(estimatedValueUpdatedAt))}`
         }
-        leading={<InstrumentThumbnail instrument={instrument} />}
       />
       <MoneyField
         autoFocus

@@ -28,6 +28,9 @@ export const useBulkEdit = (
   return edit =>
     writeWithUndo({
       apply: transaction => applyBulkEdit(transaction, ids, edit),
-      message: itemCount => describeEdit(edit, formatCount(itemCount, 'item')),
+      message: changedCount =>
+        changedCount === 0
+          ? 'Nothing to change'
+          : describeEdit(edit, formatCount(changedCount, 'item')),
     });
 };

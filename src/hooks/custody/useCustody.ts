@@ -1,9 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  useRecordMutation,
-  type RecordMutation,
-} from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { useUndoableAction } from '@/hooks/useUndoableAction';
 import { getRecord } from '@/services/database/recordQueries';
@@ -12,8 +8,6 @@ import {
   endMissingReports,
   getCustody,
   listBorrowers,
-  saveLoan,
-  saveMissingReport,
 } from '@/services/repositories/custody';
 import {
   getInstrumentSummary,
@@ -24,8 +18,6 @@ import type {
   CustodyEditorData,
   CustodyEntity,
   Loan,
-  LoanEdit,
-  MissingReportEdit,
 } from '@/types/custody';
 
 export const useCustody = (instrumentId: string): UseQueryResult<Custody> =>
@@ -60,12 +52,6 @@ export const useCustodyEditorData = <E extends CustodyEntity>(
       return instrument && entry && { instrument, entry };
     },
   });
-
-export const useSaveLoan = (): RecordMutation<LoanEdit> =>
-  useRecordMutation(saveLoan);
-
-export const useSaveMissingReport = (): RecordMutation<MissingReportEdit> =>
-  useRecordMutation(saveMissingReport);
 
 export const useMarkReturned = (instrumentId: string): (() => void) =>
   useUndoableAction({

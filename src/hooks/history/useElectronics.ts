@@ -10,9 +10,8 @@ import { updateRecord } from '@/services/database/recordWrites';
 import {
   getElectronics,
   saveBattery,
-  savePickup,
 } from '@/services/repositories/electronics';
-import type { BatteryEdit, Electronics, PickupEdit } from '@/types/history';
+import type { BatteryEdit, Electronics } from '@/types/history';
 
 export const useElectronics = (
   instrumentId: string,
@@ -22,9 +21,6 @@ export const useElectronics = (
     tables: ['pickup', 'battery'],
     read: reader => getElectronics(reader, instrumentId),
   });
-
-export const useSavePickup = (): RecordMutation<PickupEdit> =>
-  useRecordMutation(savePickup);
 
 export const useSaveBattery = (): RecordMutation<BatteryEdit> =>
   useRecordMutation(saveBattery);

@@ -5,6 +5,7 @@ import {
   type RecordMutation,
 } from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { deleteMod, listMods, saveMod } from '@/services/repositories/mods';
 import { useServices } from '@/store/ServicesContext';
 import type { Mod, ModEdit } from '@/types/history';
@@ -39,5 +40,11 @@ export const useSaveMod = (): RecordMutation<ModEdit> => {
   );
 };
 
-export const useDeleteMod = (): RecordMutation<Mod> =>
-  useRecordMutation(deleteMod);
+export const useDeleteMod = (): ((mod: Mod) => Promise<void>) => {
+  const writeWithUndo = useUndoableWrite();
+  return mod =>
+    writeWithUndo({
+      apply: transaction => deleteMod(transaction, mod),
+      message: 'Mod deleted',
+    });
+};

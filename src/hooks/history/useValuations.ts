@@ -5,6 +5,7 @@ import {
   type RecordMutation,
 } from '@/hooks/useRecordMutation';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import {
   deleteValuation,
   listValuations,
@@ -28,5 +29,13 @@ export const useUpdateValuation = (
     updateValuation(transaction, initial, fields),
   );
 
-export const useDeleteValuation = (): RecordMutation<Valuation> =>
-  useRecordMutation(deleteValuation);
+export const useDeleteValuation = (): ((
+  valuation: Valuation,
+) => Promise<void>) => {
+  const writeWithUndo = useUndoableWrite();
+  return valuation =>
+    writeWithUndo({
+      apply: transaction => deleteValuation(transaction, valuation),
+      message: 'Valuation deleted',
+    });
+};

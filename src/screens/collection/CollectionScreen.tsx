@@ -47,7 +47,7 @@ const PopulatedCollection = ({
       />
       {selectedIds && (
         <SelectionToolbar
-          ids={[...selectedIds]}
+          selectedIds={[...selectedIds]}
           filter={criteria.filter}
           onDone={selection.endSelection}
         />

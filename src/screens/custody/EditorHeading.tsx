@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '@/components/layout/ListRow';
-import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
+import { InstrumentListRow } from '@/components/records/InstrumentListRow';
 import type { InstrumentSummary } from '@/types/instruments';
 import { joinWithDots } from '@/utils/text';
 
@@ -10,13 +9,11 @@ type EditorHeadingProps = { instrument: InstrumentSummary };
 export const EditorHeading = ({
   instrument,
 }: EditorHeadingProps): ReactNode => (
-  <ListRow
-    strong
-    title={instrument.name}
+  <InstrumentListRow
+    instrument={instrument}
     subtitle={joinWithDots([
       instrument.type.name,
       instrument.serial && `Serial ${instrument.serial}`,
     ])}
-    leading={<InstrumentThumbnail instrument={instrument} />}
   />
 );

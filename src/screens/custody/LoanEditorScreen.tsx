@@ -9,13 +9,10 @@ import { EditorContent } from '@/components/form/EditorContent';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SuggestionField } from '@/components/form/SuggestionField';
-import {
-  useBorrowers,
-  useCustodyEditorData,
-  useSaveLoan,
-} from '@/hooks/custody/useCustody';
+import { useBorrowers, useCustodyEditorData } from '@/hooks/custody/useCustody';
 import { useDependentValidation } from '@/hooks/custody/useDependentValidation';
 import { useDeleteEntry } from '@/hooks/history/useDeleteEntry';
+import { useSaveEntry } from '@/hooks/history/useSaveEntry';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import type { CustodyEditorData } from '@/types/custody';
@@ -41,7 +38,7 @@ const LoanForm = ({
 }: CustodyEditorData<'loan'>): ReactNode => {
   const today = useToday();
   const showToast = useToast();
-  const saveLoan = useSaveLoan();
+  const saveLoan = useSaveEntry('loan');
   const deleteLoan = useDeleteEntry('loan', 'Removed from the history');
   const form = useForm({
     resolver: zodResolver(loanFormSchema),

@@ -11,12 +11,10 @@ import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import {
-  useCustodyEditorData,
-  useSaveMissingReport,
-} from '@/hooks/custody/useCustody';
+import { useCustodyEditorData } from '@/hooks/custody/useCustody';
 import { useDependentValidation } from '@/hooks/custody/useDependentValidation';
 import { useDeleteEntry } from '@/hooks/history/useDeleteEntry';
+import { useSaveEntry } from '@/hooks/history/useSaveEntry';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import type { CustodyEditorData } from '@/types/custody';
@@ -39,7 +37,7 @@ const MissingReportForm = ({
 }: CustodyEditorData<'missing_report'>): ReactNode => {
   const today = useToday();
   const showToast = useToast();
-  const saveReport = useSaveMissingReport();
+  const saveReport = useSaveEntry('missing_report');
   const deleteReport = useDeleteEntry('missing_report', 'Report deleted');
   const form = useForm({
     resolver: zodResolver(missingReportFormSchema),

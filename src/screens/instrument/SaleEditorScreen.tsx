@@ -9,8 +9,7 @@ import { EditorContent } from '@/components/form/EditorContent';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoneyField } from '@/components/form/MoneyField';
-import { ListRow } from '@/components/layout/ListRow';
-import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
+import { InstrumentListRow } from '@/components/records/InstrumentListRow';
 import { useSaveSale } from '@/hooks/instrument/useSaveSale';
 import { useInstrument } from '@/hooks/records/useInstrument';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -50,15 +49,13 @@ const SaleForm = ({ instrument }: SaleFormProps): ReactNode => {
       // Status, price and date are valid only together, so all three are written.
       onSave={sale => saveSale(sale, isSold ? 'Sale saved' : 'Marked as sold')}
     >
-      <ListRow
-        strong
-        title={instrument.name}
+      <InstrumentListRow
+        instrument={instrument}
         subtitle={
           estimatedValueCents === null
             ? instrument.type.name
             : `Valued at ${formatMoney(estimatedValueCents)}`
         }
-        leading={<InstrumentThumbnail instrument={instrument} />}
       />
       <FieldRow>
         <MoneyField

@@ -3,6 +3,7 @@ import { ENTITIES } from '@/types/records';
 
 import type { RecordStore } from '../database/recordStore';
 import { queryIds } from '../database/sql';
+import type { Transaction } from '../database/transaction';
 
 import {
   getPhotoDirectory,
@@ -23,6 +24,20 @@ export const LISTED_MEDIA_KEYS_QUERY = [
   )
   .join(' UNION ');
 
+/** Longer than a toast offers Undo. */
+const UNDO_TIMEOUT_MS = 60_000;
+
+const hasUndoablePhotoDeletion = async (
+  transaction: Transaction,
+): Promise<boolean> => {
+  const rows = await transaction.query(
+    'SELECT 1 FROM photo WHERE deleted = 1 AND abs(updated_at - ?) < ? LIMIT 1',
+    [transaction.now, UNDO_TIMEOUT_MS],
+  );
+  return rows.length > 0;
+};
+
+/** Deletes nothing while Undo could restore a photo; the next call deletes those files. */
 export const deleteUnusedPhotoFiles = async (
   recordStore: RecordStore,
   fileStorage: FileStorage,
@@ -31,6 +46,9 @@ export const deleteUnusedPhotoFiles = async (
 
   // The transaction keeps a concurrent save from listing a file between the check and the deletion.
   await recordStore.write(async transaction => {
+    if (await hasUndoablePhotoDeletion(transaction)) {
+      return;
+    }
     const mediaKeys = await queryIds(transaction, LISTED_MEDIA_KEYS_QUERY);
     const usedFileNames = new Set(mediaKeys.map(getPhotoFileName));
     for (const file of files.filter(({ name }) => !usedFileNames.has(name))) {

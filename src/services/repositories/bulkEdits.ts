@@ -1,6 +1,7 @@
 import type { BulkEdit, SelectionSummary } from '@/types/collection';
 import type { Instrument } from '@/types/instruments';
 import type { SqlReader } from '@/types/sql';
+import { pickChangedFields } from '@/utils/changes';
 import { getNameKey } from '@/utils/searchText';
 
 import { updateRecords } from '../database/recordWrites';
@@ -56,19 +57,22 @@ const prepareEdit = async (
   }
 };
 
-/** Skips ids that are missing or deleted. Returns the number of the others. */
+/** Skips ids that are missing or deleted. Returns the number of instruments that changed. */
 export const applyBulkEdit = async (
   transaction: Transaction,
   ids: string[],
   edit: BulkEdit,
 ): Promise<number> => {
-  const getChanges = await prepareEdit(transaction, edit);
-  let itemCount = 0;
+  const getFields = await prepareEdit(transaction, edit);
+  let changedCount = 0;
   await updateRecords(transaction, 'instrument', ids, instrument => {
-    itemCount += 1;
-    return getChanges(instrument);
+    const changes = pickChangedFields(instrument, getFields(instrument));
+    if (Object.keys(changes).length > 0) {
+      changedCount += 1;
+    }
+    return changes;
   });
-  return itemCount;
+  return changedCount;
 };
 
 export const summarizeSelection = async (
@@ -76,22 +80,30 @@ export const summarizeSelection = async (
   ids: string[],
 ): Promise<SelectionSummary> => {
   const parameters = [JSON.stringify(ids)];
-  const [{ minimumFavorite }, usedTagIds, tags] = await Promise.all([
-    queryRow<{ minimumFavorite: number | null }>(
-      reader,
-      `SELECT min(favorite) AS minimumFavorite FROM instrument WHERE id ${IN_JSON_ARRAY}`,
-      parameters,
-    ),
-    queryIds(
-      reader,
-      `SELECT DISTINCT tag_id.value AS id
+  const [{ minimumFavorite }, usedTagIds, tags, deletedIds] = await Promise.all(
+    [
+      queryRow<{ minimumFavorite: number | null }>(
+        reader,
+        `SELECT min(favorite) AS minimumFavorite FROM instrument WHERE id ${IN_JSON_ARRAY}`,
+        parameters,
+      ),
+      queryIds(
+        reader,
+        `SELECT DISTINCT tag_id.value AS id
        FROM instrument, json_each(instrument.tag_ids) AS tag_id
        WHERE instrument.id ${IN_JSON_ARRAY}`,
-      parameters,
-    ),
-    listLabels(reader, 'tag'),
-  ]);
+        parameters,
+      ),
+      listLabels(reader, 'tag'),
+      queryIds(
+        reader,
+        `SELECT id FROM instrument WHERE id ${IN_JSON_ARRAY} AND deleted = 1`,
+        parameters,
+      ),
+    ],
+  );
   return {
+    deletedIds,
     areAllFavorites: minimumFavorite === 1,
     tagNames: tags
       .filter(tag => tag.ids.some(id => usedTagIds.includes(id)))

@@ -1,18 +1,8 @@
-import type {
-  Custody,
-  Loan,
-  LoanEdit,
-  MissingReportEdit,
-} from '@/types/custody';
+import type { Custody, Loan } from '@/types/custody';
 import type { SqlReader } from '@/types/sql';
-import { pickChangedFields } from '@/utils/changes';
 
 import { listRecords } from '../database/recordQueries';
-import {
-  createRecord,
-  updateRecord,
-  updateRecords,
-} from '../database/recordWrites';
+import { updateRecords } from '../database/recordWrites';
 import { queryIds } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
@@ -49,38 +39,6 @@ export const listBorrowers = async (
     [kind],
   );
   return mergeEqualNames(rows).map(borrower => borrower.name);
-};
-
-export const saveLoan = async (
-  transaction: Transaction,
-  { instrumentId, initial, fields }: LoanEdit,
-): Promise<void> => {
-  if (initial === null) {
-    await createRecord(transaction, 'loan', {
-      ...fields,
-      instrumentId,
-      createdAt: transaction.now,
-    });
-  } else {
-    const changes = pickChangedFields(initial, fields);
-    await updateRecord(transaction, 'loan', initial.id, changes);
-  }
-};
-
-export const saveMissingReport = async (
-  transaction: Transaction,
-  { instrumentId, initial, fields }: MissingReportEdit,
-): Promise<void> => {
-  if (initial === null) {
-    await createRecord(transaction, 'missing_report', {
-      ...fields,
-      instrumentId,
-      createdAt: transaction.now,
-    });
-  } else {
-    const changes = pickChangedFields(initial, fields);
-    await updateRecord(transaction, 'missing_report', initial.id, changes);
-  }
 };
 
 /** An entry from a device in another time zone can start after `today`. */

@@ -1,15 +1,13 @@
-import type { BatteryEdit, Electronics, PickupEdit } from '@/types/history';
+import type { BatteryEdit, Electronics } from '@/types/history';
 import type { SqlReader } from '@/types/sql';
 import { pickChangedFields } from '@/utils/changes';
 import { comparePickupPositions } from '@/utils/history/electronics';
 
 import { getRecord, listRecords } from '../database/recordQueries';
-import {
-  createRecord,
-  saveRecord,
-  updateRecord,
-} from '../database/recordWrites';
+import { saveRecord, updateRecord } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
+
+import { assertInstrumentExists } from './historyEntries';
 
 export const getElectronics = async (
   reader: SqlReader,
@@ -26,39 +24,16 @@ export const getElectronics = async (
   };
 };
 
-export const savePickup = async (
-  transaction: Transaction,
-  { instrumentId, initial, fields }: PickupEdit,
-): Promise<void> => {
-  if (initial === null) {
-    await createRecord(transaction, 'pickup', {
-      ...fields,
-      instrumentId,
-      createdAt: transaction.now,
-    });
-  } else {
-    await updateRecord(
-      transaction,
-      'pickup',
-      initial.id,
-      pickChangedFields(initial, fields),
-    );
-  }
-};
-
-export const saveBattery = (
+export const saveBattery = async (
   transaction: Transaction,
   { instrumentId, initial, fields }: BatteryEdit,
-): Promise<void> =>
-  initial === null
-    ? saveRecord(transaction, 'battery', {
-        ...fields,
-        id: instrumentId,
-        instrumentId,
-      })
-    : updateRecord(
-        transaction,
-        'battery',
-        initial.id,
-        pickChangedFields(initial, fields),
-      );
+): Promise<void> => {
+  await assertInstrumentExists(transaction, instrumentId);
+  if (initial === null) {
+    const battery = { ...fields, id: instrumentId, instrumentId };
+    await saveRecord(transaction, 'battery', battery);
+  } else {
+    const changes = pickChangedFields(initial, fields);
+    await updateRecord(transaction, 'battery', initial.id, changes);
+  }
+};

@@ -1,19 +1,14 @@
 import type { FileStorage } from '@/types/files';
 import type { Mod, ModEdit } from '@/types/history';
 import type { SqlReader } from '@/types/sql';
-import { pickChangedFields } from '@/utils/changes';
 import { groupByKey } from '@/utils/collections';
-import { createId } from '@/utils/ids';
 
 import { listRecords } from '../database/recordQueries';
-import {
-  deleteRecords,
-  saveRecord,
-  updateRecord,
-} from '../database/recordWrites';
+import { deleteRecords } from '../database/recordWrites';
 import { queryIds } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
+import { saveEntry } from './historyEntries';
 import { savePhotos } from './photos';
 
 /** Returns the instrument's customizations with their photos, newest first. */
@@ -45,22 +40,11 @@ export const saveMod = async (
   { instrumentId, initial, fields }: ModEdit,
 ): Promise<void> => {
   const { photos, ...data } = fields;
-  const id = initial?.id ?? createId();
-  if (initial === null) {
-    await saveRecord(transaction, 'customization', {
-      ...data,
-      id,
-      instrumentId,
-      createdAt: transaction.now,
-    });
-  } else {
-    await updateRecord(
-      transaction,
-      'customization',
-      id,
-      pickChangedFields(initial, data),
-    );
-  }
+  const id = await saveEntry(transaction, 'customization', {
+    instrumentId,
+    initial,
+    fields: data,
+  });
   await savePhotos(transaction, fileStorage, {
     instrumentId,
     customizationId: id,

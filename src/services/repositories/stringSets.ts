@@ -4,12 +4,13 @@ import type {
   StringSuggestions,
 } from '@/types/history';
 import type { SqlReader } from '@/types/sql';
-import { pickChangedFields } from '@/utils/changes';
 import { removeDuplicates } from '@/utils/collections';
 
 import { listRecords } from '../database/recordQueries';
-import { createRecord, updateRecord } from '../database/recordWrites';
+import { createRecord } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
+
+import { saveEntry } from './historyEntries';
 
 const RECENT_SET_COUNT = 100;
 
@@ -64,20 +65,9 @@ export const saveStringSet = async (
     typeof tuning === 'string'
       ? tuning
       : await createRecord(transaction, 'tuning', tuning);
-  const data = { ...setFields, tuningId };
-
-  if (initial === null) {
-    return createRecord(transaction, 'string_set', {
-      ...data,
-      instrumentId,
-      createdAt: transaction.now,
-    });
-  }
-  await updateRecord(
-    transaction,
-    'string_set',
-    initial.id,
-    pickChangedFields(initial, data),
-  );
-  return initial.id;
+  return saveEntry(transaction, 'string_set', {
+    instrumentId,
+    initial,
+    fields: { ...setFields, tuningId },
+  });
 };

@@ -1,15 +1,13 @@
 import type { EntryFields, Valuation } from '@/types/history';
 import type { SqlReader } from '@/types/sql';
-import { isSameJson, pickChangedFields } from '@/utils/changes';
+import { isSameJson } from '@/utils/changes';
 import { toLocalDate } from '@/utils/dates';
 
 import { listRecords } from '../database/recordQueries';
-import {
-  deleteRecords,
-  updateRecord,
-  updateRecords,
-} from '../database/recordWrites';
+import { deleteRecords, updateRecords } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
+
+import { saveEntry } from './historyEntries';
 
 /** Returns the instrument's valuations, newest first. */
 export const listValuations = (
@@ -37,7 +35,7 @@ const toEstimate = (valuation: Valuation | undefined) => ({
 const writeValuations = async (
   transaction: Transaction,
   instrumentId: string,
-  write: () => Promise<void>,
+  write: () => Promise<unknown>,
 ): Promise<void> => {
   const [latestBefore] = await listValuations(transaction, instrumentId);
   await write();
@@ -59,12 +57,11 @@ export const updateValuation = (
   fields: EntryFields<'valuation'>,
 ): Promise<void> =>
   writeValuations(transaction, initial.instrumentId, () =>
-    updateRecord(
-      transaction,
-      'valuation',
-      initial.id,
-      pickChangedFields(initial, fields),
-    ),
+    saveEntry(transaction, 'valuation', {
+      instrumentId: initial.instrumentId,
+      initial,
+      fields,
+    }),
   );
 
 export const deleteValuation = (

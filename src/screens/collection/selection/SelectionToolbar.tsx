@@ -7,8 +7,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useBulkEdit } from '@/hooks/collection/useBulkEdit';
 import { useSelectionSummary } from '@/hooks/collection/useSelectionSummary';
 import { useDeleteInstruments } from '@/hooks/records/useDeleteInstruments';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRunAction } from '@/hooks/useRunAction';
 import type { BulkEdit } from '@/types/collection';
 import type { InstrumentFilter } from '@/types/instruments';
 
@@ -18,35 +18,33 @@ import { ToolbarButton, type ToolbarAction } from './ToolbarButton';
 import { ToolbarFrame } from './ToolbarFrame';
 
 type SelectionToolbarProps = {
-  ids: string[];
+  selectedIds: string[];
   filter: InstrumentFilter;
   /** Called after an action succeeds. A failed or cancelled one keeps the selection. */
   onDone: () => void;
 };
 
 export const SelectionToolbar = ({
-  ids,
+  selectedIds,
   filter,
   onDone,
 }: SelectionToolbarProps): ReactNode => {
   const navigation = useNavigation();
   const { formatCount } = useFormatters();
-  const runAction = useRunAction();
-  const [isWriting, setIsWriting] = useState(false);
+  const { isRunning, runAction } = useExclusiveAction();
+  const {
+    areAllFavorites = false,
+    tagNames = [],
+    deletedIds,
+  } = useSelectionSummary(selectedIds).data ?? {};
+  const deletedIdSet = new Set(deletedIds);
+  const ids = selectedIds.filter(id => !deletedIdSet.has(id));
   const editSelection = useBulkEdit(ids);
   const deleteInstruments = useDeleteInstruments();
-  const { areAllFavorites = false, tagNames = [] } =
-    useSelectionSummary(ids).data ?? {};
   const [sheet, setSheet] = useState<BulkEditSheetName | null>(null);
 
-  const runWrite = (write: () => Promise<void>) => {
-    setIsWriting(true);
-    runAction(() =>
-      write()
-        .then(onDone)
-        .finally(() => setIsWriting(false)),
-    );
-  };
+  const runWrite = (write: () => Promise<void>) =>
+    runAction(() => write().then(onDone));
   const runEdit = (edit: BulkEdit) => runWrite(() => editSelection(edit));
   const deleteSelection = () => {
     const name = formatCount(ids.length, 'item');
@@ -91,7 +89,7 @@ export const SelectionToolbar = ({
           <ToolbarButton
             key={action.label}
             {...action}
-            disabled={ids.length === 0 || isWriting}
+            disabled={ids.length === 0 || isRunning}
           />
         ))}
       </View>

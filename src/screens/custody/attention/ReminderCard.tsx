@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '@/components/layout/Card';
-import { ListRow } from '@/components/layout/ListRow';
-import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
+import { InstrumentListRow } from '@/components/records/InstrumentListRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useToday } from '@/hooks/useToday';
@@ -31,11 +30,10 @@ export const ReminderCard = ({
   return (
     <Card padded={false} style={[styles.card, isWide && styles.wideCard]}>
       <View style={isWide && styles.pane}>
-        <ListRow
-          strong
-          title={instrument.name}
+        <InstrumentListRow
+          instrument={instrument}
           subtitle={describeReminder(reminder, today, formatters)}
-          leading={<InstrumentThumbnail instrument={instrument} />}
+
           chevron={!isWide}
           onPress={() =>
             navigation.navigate('InstrumentDetail', {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/base/Button';
+import { AddRow } from '@/components/layout/AddRow';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { SectionHeader } from '@/components/layout/SectionHeader';
@@ -72,12 +73,10 @@ export const BatterySection = ({
         {battery ? (
           <BatteryStatus battery={battery} onEdit={openEditor} />
         ) : (
-          <ListRow
+          <AddRow
             title="Add battery"
             subtitle="A badge reminds you after 6 months"
-            icon="plus"
-            iconColor="accent"
-            chevron={false}
+
             onPress={openEditor}
           />
         )}

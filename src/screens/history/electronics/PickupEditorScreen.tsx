@@ -9,7 +9,7 @@ import { SuggestionField } from '@/components/form/SuggestionField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useDeleteEntry } from '@/hooks/history/useDeleteEntry';
-import { useSavePickup } from '@/hooks/history/useElectronics';
+import { useSaveEntry } from '@/hooks/history/useSaveEntry';
 import { useToast } from '@/hooks/useToast';
 import type { EntryFields, Pickup } from '@/types/history';
 import type { StackRouteProps } from '@/types/navigation';
@@ -39,7 +39,7 @@ type PickupFormProps = { instrumentId: string; pickup?: Pickup };
 
 const PickupForm = ({ instrumentId, pickup }: PickupFormProps): ReactNode => {
   const showToast = useToast();
-  const savePickup = useSavePickup();
+  const savePickup = useSaveEntry('pickup');
   const deletePickup = useDeleteEntry('pickup', 'Pickup deleted');
   const form = useForm({
     resolver: zodResolver(pickupFormSchema),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 
+import { AddRow } from '@/components/layout/AddRow';
 import { ListRow } from '@/components/layout/ListRow';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { SectionHeader } from '@/components/layout/SectionHeader';
@@ -37,11 +38,9 @@ export const PickupsSection = ({
             onPress={() => openEditor(pickup.id)}
           />
         ))}
-        <ListRow
+        <AddRow
           title="Add pickup"
-          icon="plus"
-          iconColor="accent"
-          chevron={false}
+
           onPress={openEditor}
         />
       </RowGroup>

@@ -50,14 +50,11 @@ const ModForm = ({ instrumentId, mod }: ModFormProps): ReactNode => {
             title: `Delete ${mod.title}?`,
             message:
               mod.photos.length > 0
-                ? 'This mod and its photo are removed for good.'
-                : 'This mod is removed for good.',
+                ? 'This mod and its photo are removed from the history.'
+                : 'This mod is removed from the history.',
             confirmLabel: 'Delete',
           },
-          onDelete: async () => {
-            await deleteMod(mod);
-            showToast({ message: 'Mod deleted' });
-          },
+          onDelete: () => deleteMod(mod),
         }
       }
     >

@@ -54,10 +54,7 @@ const ValuationForm = ({ valuation }: ValuationFormProps): ReactNode => {
             'The estimated value follows the latest valuation that remains.',
           confirmLabel: 'Delete',
         },
-        onDelete: async () => {
-          await deleteValuation(valuation);
-          showToast({ message: 'Valuation deleted' });
-        },
+        onDelete: () => deleteValuation(valuation),
       }}
     >
       <FieldRow>

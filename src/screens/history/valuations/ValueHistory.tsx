@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { GainText } from '@/components/display/GainText';
+import { AddRow } from '@/components/layout/AddRow';
 import { ListRow } from '@/components/layout/ListRow';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { SectionHeader } from '@/components/layout/SectionHeader';
@@ -67,11 +68,9 @@ export const ValueHistory = ({
             {visibleValuations => (
               <RowGroup>
                 {isOwned && (
-                  <ListRow
+                  <AddRow
                     title="Update value"
-                    icon="plus"
-                    iconColor="accent"
-                    chevron={false}
+
                     onPress={onUpdateValue}
                   />
                 )}
