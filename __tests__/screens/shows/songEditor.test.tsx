@@ -96,6 +96,54 @@ it('keeps a saved tuning that fits the new instrument', async () => {
   expect(screen.getByLabelText('Tuning, Open G')).toBeOnTheScreen();
 });
 
+it('keeps the prefilled tuning when the same instrument is chosen again', async () => {
+  const { user } = await renderShow([{ tuningId: 'guitar-6-open-g' }]);
+  await startNewSong(user, 'Low Tide');
+
+  await chooseInstrument(user, 'Stratocaster');
+  await pressButton(user, 'Save');
+
+  await expectSetlist([
+    '1. Northbound, Stratocaster · Open G',
+    '2. Low Tide, Stratocaster · Open G',
+  ]);
+});
+
+describe('a custom tuning', () => {
+  const createTuning = async notes => {
+    const { user } = await renderSongEditor({
+      instrumentId: 'bass',
+      tuningId: null,
+    });
+    await pressButton(user, 'Tuning, Not set');
+    await pressButton(user, 'Custom tuning');
+    for (const note of notes) {
+      await pressButton(user, note);
+    }
+    await pressButton(user, 'Create tuning');
+    return user;
+  };
+
+  it('becomes the tuning of the song', async () => {
+    const user = await createTuning(['C', 'G', 'D', 'A']);
+    await screen.findByLabelText('Tuning, CGDA');
+
+    await pressButton(user, 'Save');
+
+    await expectSetlist(['1. Northbound, Precision · CGDA']);
+  });
+
+  it('needs one note per string', async () => {
+    await createTuning(['C']);
+
+    expect(
+      await screen.findByText(
+        'Needs 4 notes, one per string. This tuning has 1.',
+      ),
+    ).toBeOnTheScreen();
+  });
+});
+
 it('clears the tuning and capo for an instrument without strings', async () => {
   const { user, saveSong } = await renderSongEditor({ capo: 2 });
 

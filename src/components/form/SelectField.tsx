@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import type { FieldValues } from 'react-hook-form';
 
+import { Button, type ButtonAction } from '@/components/base/Button';
 import { OptionSheet, type SheetOption } from '@/components/sheets/OptionSheet';
 
 import type { BoundFieldProps } from './fieldTypes';
@@ -18,6 +19,8 @@ type SelectFieldProps<Input extends FieldValues, Output> = BoundFieldProps<
   emptyMessage?: string;
   /** Lets the user reset the value to null. */
   clearable?: boolean;
+  /** A button below the options. It runs after the sheet has closed, so that it can present another. */
+  footerAction?: ButtonAction;
 };
 
 export const SelectField = <Input extends FieldValues, Output>({
@@ -26,6 +29,7 @@ export const SelectField = <Input extends FieldValues, Output>({
   options,
   emptyMessage,
   clearable = false,
+  footerAction,
   ...boxProps
 }: SelectFieldProps<Input, Output>): ReactNode => {
   const { value, error, onChange } = useBoundField<
@@ -34,6 +38,19 @@ export const SelectField = <Input extends FieldValues, Output>({
     string | null
   >({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const isActionChosenRef = useRef(false);
+
+  const chooseAction = () => {
+    isActionChosenRef.current = true;
+    setIsOpen(false);
+  };
+
+  const runChosenAction = () => {
+    if (isActionChosenRef.current) {
+      isActionChosenRef.current = false;
+      footerAction?.onPress();
+    }
+  };
 
   return (
     <>
@@ -51,7 +68,17 @@ export const SelectField = <Input extends FieldValues, Output>({
         selectedValues={value === null ? [] : [value]}
         onSelect={onChange}
         onClear={clearable ? () => onChange(null) : undefined}
+        footer={
+          footerAction && (
+            <Button
+              {...footerAction}
+              variant="secondary"
+              onPress={chooseAction}
+            />
+          )
+        }
         onClose={() => setIsOpen(false)}
+        onClosed={runChosenAction}
       />
     </>
   );

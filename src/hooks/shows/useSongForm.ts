@@ -41,6 +41,9 @@ export const useSongForm = (
   });
 
   const applyInstrument = async (instrument: InstrumentSummary) => {
+    if (instrument.id === form.getValues('instrumentId')) {
+      return;
+    }
     const currentId = form.getValues('tuningId');
     const chosenId =
       currentId === defaultTuningIdRef.current ? null : currentId;

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Banner } from '@/components/feedback/Banner';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
+import { NotePickerField } from '@/components/records/NotePickerField';
 import { useDeleteEntry } from '@/hooks/history/useDeleteEntry';
 import { useUpdateTuning } from '@/hooks/history/useStrings';
 import { useToast } from '@/hooks/useToast';
@@ -18,8 +19,6 @@ import {
 } from '@/utils/history/tuningForm';
 
 import { EntryLoader } from '../EntryLoader';
-
-import { NotePickerField } from './NotePickerField';
 
 type TuningFormProps = { tuning: CustomTuning };
 

@@ -6,6 +6,7 @@ import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Button } from '@/components/base/Button';
 import { SelectBox } from '@/components/form/SelectBox';
 import { TextField } from '@/components/form/TextField';
+import { NotePickerField } from '@/components/records/NotePickerField';
 import { TuningNotes } from '@/components/records/TuningNotes';
 import { OptionSheet } from '@/components/sheets/OptionSheet';
 import type { StringSetFields } from '@/types/history';
@@ -16,8 +17,6 @@ import {
   findStandardTuning,
   formatNotes,
 } from '@/utils/tunings';
-
-import { NotePickerField } from './NotePickerField';
 
 type TuningFieldsProps = {
   form: UseFormReturn<StringSetFormValues, unknown, StringSetFields>;

@@ -6,10 +6,11 @@ import { IconButton } from '@/components/base/IconButton';
 import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
-import { NoteGrid } from '@/components/records/NoteGrid';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
 import { CHROMATIC_SCALES, formatNote } from '@/utils/tunings';
+
+import { NoteGrid } from './NoteGrid';
 
 const SPELLING_OPTIONS = [
   { value: 'sharps', label: 'Sharps ♯', 'aria-label': 'Sharps' },

@@ -9,11 +9,11 @@ import { Typography } from '@/components/base/Typography';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import type { BoundFieldProps } from '@/components/form/fieldTypes';
 import { useBoundField } from '@/components/form/useBoundField';
-import { NoteGrid } from '@/components/records/NoteGrid';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
 import { formatNote } from '@/utils/tunings';
 
+import { NoteGrid } from './NoteGrid';
 import { NoteKeypad } from './NoteKeypad';
 
 type NotePickerFieldProps<Input extends FieldValues, Output> = BoundFieldProps<
