@@ -1,20 +1,32 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
-import { AppState } from 'react-native';
+import { endOfDay } from 'date-fns/endOfDay';
 
 import { useServices } from '@/store/ServicesContext';
-import type { Unsubscribe } from '@/types/platform';
 import { toCalendarDate } from '@/utils/dates';
 
-const subscribeToAppState = (onChange: () => void): Unsubscribe => {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-};
+/** Keeps a timer that fires slightly early from reading the old date. */
+const MIDNIGHT_MARGIN_MS = 1000;
 
-/** Returns the calendar date, read again when the app returns to the foreground. */
+/** Returns the calendar date, read again at midnight and when the app returns to the foreground. */
 export const useToday = (): string => {
-  const { clock } = useServices();
-  return useSyncExternalStore(subscribeToAppState, () =>
-    toCalendarDate(clock.now()),
-  );
+  const { clock, foregroundMonitor } = useServices();
+  const [today, setToday] = useState(() => toCalendarDate(clock.now()));
+
+  // `today` is a dependency so that each new day schedules the next timer.
+  useEffect(() => {
+    const updateToday = () => setToday(toCalendarDate(clock.now()));
+    const now = clock.now();
+    const timer = setTimeout(
+      updateToday,
+      endOfDay(now).getTime() - now + MIDNIGHT_MARGIN_MS,
+    );
+    const unsubscribe = foregroundMonitor.subscribe(updateToday);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [clock, foregroundMonitor, today]);
+
+  return today;
 };

@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { saveRecord, updateRecord } from '@/services/database/recordWrites';
 
 import { pressButton } from '../../support/collection';
+import { insertLoan, insertMissingReport } from '../../support/insertCustody';
 import { restartApp } from '../../support/renderApp';
 import {
   expectSetlist,
@@ -87,6 +88,20 @@ it('warns about a sold instrument', async () => {
   expect(
     await screen.findByText('You sold this instrument.'),
   ).toBeOnTheScreen();
+});
+
+it.each([
+  ['Out on loan.', services => insertLoan(services, { instrumentId: 'strat' })],
+  [
+    'Reported lost or stolen.',
+    services => insertMissingReport(services, { instrumentId: 'strat' }),
+  ],
+])('warns "%s"', async (expected, insertEntry) => {
+  const { services } = await renderPackingList([{}]);
+
+  await act(() => insertEntry(services));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('replaces a removed instrument in all of its songs', async () => {

@@ -54,11 +54,15 @@ it('renames a show', async () => {
   ).toBeOnTheScreen();
 });
 
-it('lists a planned show as done after its date', async () => {
+it('lists a planned show as done from midnight', async () => {
   const services = await createShowServices();
+  services.clock.setTime(new Date(2027, 0, 14, 23, 59));
   await insertShow(services, { date: '2027-01-14' });
-
   await renderShowsTab(services);
+  await screen.findByLabelText(/^Winter tour, .*, Planned,/);
+
+  services.clock.advanceBy(61_000);
+  await act(async () => jest.advanceTimersByTime(61_000));
 
   expect(
     await screen.findByLabelText(/^Winter tour, .*, Done,/),

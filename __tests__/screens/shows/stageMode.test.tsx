@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteRecords } from '@/services/database/recordWrites';
 import { listSetlistPresets } from '@/services/repositories/songQueries';
+import { saveSetlistOrder } from '@/services/repositories/songWrites';
 
 import { pressButton } from '../../support/collection';
 import { renderShow } from '../../support/showActions';
@@ -81,4 +82,17 @@ it('moves to the last song when the current one is deleted', async () => {
   );
 
   expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+});
+
+it('stays on the current song when the setlist is reordered', async () => {
+  const { services, showId } = await renderStageMode();
+
+  await act(() =>
+    services.recordStore.write(async transaction => {
+      const [first, second] = await listSetlistPresets(transaction, showId);
+      await saveSetlistOrder(transaction, showId, [second.id, first.id]);
+    }),
+  );
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
 });

@@ -61,6 +61,14 @@ describe('the default list', () => {
     expect(await listModels(10)).toEqual(['Jaguar']);
   });
 
+  it('reserves its name while it is listed', async () => {
+    await insertWishlistItem(services);
+
+    await expect(insertWishlist(services, 'My wishlist')).rejects.toThrow(
+      DuplicateNameError,
+    );
+  });
+
   it('keeps its items when it is renamed', async () => {
     await insertWishlistItem(services);
 

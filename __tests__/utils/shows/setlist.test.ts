@@ -81,10 +81,10 @@ describe('describeChange', () => {
 
 describe('describeStageChange', () => {
   it.each([
-    [0, 0, 'Same instrument and tuning'],
-    [2, 2, 'Same instrument and tuning'],
-    [0, 2, 'Same instrument and tuning · Capo 2'],
-    [2, 0, 'Same instrument and tuning · Capo off'],
+    [0, 0, 'Same instrument · Standard'],
+    [2, 2, 'Same instrument · Standard'],
+    [0, 2, 'Same instrument · Standard · Capo 2'],
+    [2, 0, 'Same instrument · Standard · Capo off'],
   ])('describes capo %i followed by capo %i', (first, second, expected) => {
     const [, entry] = buildSetlist([
       createSong('SG', STANDARD, { capo: first }),

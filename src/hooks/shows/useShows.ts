@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   useRecordMutation,
@@ -32,6 +32,7 @@ export const useShowSchedule = (): UseQueryResult<ShowSchedule> => {
     queryKey: ['showSchedule', today],
     tables: ['show', 'song_preset'],
     read: reader => getShowSchedule(reader, today),
+    placeholderData: keepPreviousData,
   });
 };
 

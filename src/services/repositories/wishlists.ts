@@ -81,7 +81,7 @@ const assertNameIsUnused = async (
   name: string,
   renamedId?: string,
 ): Promise<void> => {
-  const wishlists = await listRecords(reader, 'wishlist');
+  const wishlists = await listWishlists(reader);
   const isUsed = wishlists.some(
     wishlist =>
       wishlist.id !== renamedId &&

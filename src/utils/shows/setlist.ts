@@ -73,9 +73,8 @@ export const describeChange = ({
 /** Also covers the capo, and says so when nothing changes. */
 export const describeStageChange = (entry: SetlistEntry): string => {
   const { tuning, capo } = entry.song;
-  const unchangedText = tuning
-    ? 'Same instrument and tuning'
-    : 'Same instrument';
+  // The previous song may have no tuning, so this one's is named and not called the same.
+  const unchangedText = joinWithDots(['Same instrument', tuning?.name]);
   return joinWithDots([
     describeChange(entry) ?? unchangedText,
     entry.isCapoChange && (capo === 0 ? 'Capo off' : formatCapo(capo)),

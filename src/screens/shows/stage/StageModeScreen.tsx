@@ -25,10 +25,18 @@ type StagePagerProps = { songs: Song[] };
 const StagePager = ({ songs }: StagePagerProps): ReactNode => {
   const navigation = useNavigation();
   const { Pager } = useServices();
-  const [selectedIndex, setSelectedIndex] = useState(0);
-  // A pull can shorten the setlist while it is open.
-  const pageIndex = Math.min(selectedIndex, songs.length - 1);
+  const [selection, setSelection] = useState({
+    index: 0,
+    songId: songs[0]?.id,
+  });
+  // A pull can move the selected song, or delete it.
+  const songIndex = songs.findIndex(song => song.id === selection.songId);
+  const pageIndex =
+    songIndex === -1 ? Math.min(selection.index, songs.length - 1) : songIndex;
   const nextEntry = buildSetlist(songs)[pageIndex + 1];
+
+  const selectPage = (index: number) =>
+    setSelection({ index, songId: songs[index]?.id });
 
   return (
     <StackScreen
@@ -41,14 +49,14 @@ const StagePager = ({ songs }: StagePagerProps): ReactNode => {
           <IconButton
             icon="skip-previous-outline"
             label="Previous song"
-            onPress={() => setSelectedIndex(pageIndex - 1)}
+            onPress={() => selectPage(pageIndex - 1)}
           />
         )
       }
     >
       <Pager
         pageIndex={pageIndex}
-        onPageChange={setSelectedIndex}
+        onPageChange={selectPage}
         style={screenStyles.fill}
       >
         {songs.map((song, index) => (
@@ -65,7 +73,7 @@ const StagePager = ({ songs }: StagePagerProps): ReactNode => {
       <NextSongButton
         entry={nextEntry}
         onPress={() =>
-          nextEntry ? setSelectedIndex(pageIndex + 1) : navigation.goBack()
+          nextEntry ? selectPage(pageIndex + 1) : navigation.goBack()
         }
       />
     </StackScreen>
