@@ -85,7 +85,7 @@ describe('DateField', () => {
 });
 
 it('stores a picked time as HH:mm', async () => {
-  const { getPickerProps, submitValue } = renderField(TimeField, null);
+  const { getPickerProps, submitValue } = renderField(TimeField, '20:00');
 
   await pressButton('Field, Choose');
   act(() => getPickerProps().onConfirm(new Date(2027, 0, 8, 21, 5)));

@@ -36,6 +36,8 @@ export type Formatters = {
     calendarDate: string,
     style?: Exclude<DateStyle, 'time'>,
   ) => string;
+  /** `month` is `YYYY-MM`. */
+  formatMonth: (month: string, style?: 'monthAndYear' | 'month') => string;
   /** `time` is `HH:mm`. */
   formatTime: (time: string) => string;
 };
@@ -114,6 +116,8 @@ export const createFormatters = (
     formatSignedPercent: percent => formatWithSign(percent, formatPercent),
     formatDate: (calendarDate, style = 'medium') =>
       getDateFormat(style).format(new Date(`${calendarDate}T00:00:00Z`)),
+    formatMonth: (month, style = 'monthAndYear') =>
+      getDateFormat(style).format(new Date(`${month}-01T00:00:00Z`)),
     formatTime: time =>
       getDateFormat('time').format(new Date(`2000-01-01T${time}:00Z`)),
   };

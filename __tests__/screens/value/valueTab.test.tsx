@@ -6,6 +6,7 @@ import {
   createTestServices,
   type TestServices,
 } from '../../support/createTestServices';
+import { insertMissingReport } from '../../support/insertCustody';
 import { insertInstrument } from '../../support/insertInstrument';
 import { insertInstruments } from '../../support/insertInstruments';
 import { insertRecords } from '../../support/insertRecords';
@@ -88,24 +89,11 @@ describe('totals', () => {
       { id: 'stolen', estimatedValueCents: 95_000 },
       { id: 'recovered', estimatedValueCents: 40_000 },
     );
-    const report = {
-      kind: 'stolen',
-      date: '2027-01-02',
-      lastSeenLocation: '',
-      policeReference: '',
-      distinguishingMarks: '',
-      contact: '',
-      createdAt: 0,
-    } as const;
-    await insertRecords(services, 'missing_report', [
-      { ...report, id: 'a', instrumentId: 'stolen', recoveredDate: null },
-      {
-        ...report,
-        id: 'b',
-        instrumentId: 'recovered',
-        recoveredDate: '2027-01-05',
-      },
-    ]);
+    await insertMissingReport(services, { instrumentId: 'stolen' });
+    await insertMissingReport(services, {
+      instrumentId: 'recovered',
+      recoveredDate: '2027-01-05',
+    });
 
     await openValueTab(services);
 

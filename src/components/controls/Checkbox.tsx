@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
-import { Typography } from '@/components/base/Typography';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
 
@@ -24,11 +23,12 @@ export const CheckboxIndicator = ({
 };
 
 type CheckboxProps = {
+  /** Read by screen readers; not displayed. */
   label: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
-  /** Displayed instead of `label`. Must contain no control. */
-  children?: ReactNode;
+  /** Must contain no control. */
+  children: ReactNode;
 };
 
 export const Checkbox = ({
@@ -48,9 +48,7 @@ export const Checkbox = ({
       style={styles.row}
     >
       <CheckboxIndicator checked={checked} />
-      <View style={styles.content}>
-        {children ?? <Typography>{label}</Typography>}
-      </View>
+      <View style={styles.content}>{children}</View>
     </Touchable>
   );
 };

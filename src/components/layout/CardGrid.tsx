@@ -23,9 +23,11 @@ type CardGridProps<Item> = {
   /** Items with the same title form a section. A null title has no heading. */
   getSectionTitle: (item: Item) => string | null;
   /** Cells are recycled among items of one type. */
-  getItemType: (item: Item) => string;
+  getItemType?: (item: Item) => string;
   renderCard: (item: Item) => ReactNode;
-  onEndReached: () => void;
+  /** Spans all columns, above the first section. */
+  header?: ReactNode;
+  onEndReached?: () => void;
 };
 
 /** A virtualized list of cards in sections. */
@@ -33,8 +35,9 @@ export const CardGrid = <Item extends { id: string }>({
   items,
   columnCount = 1,
   getSectionTitle,
-  getItemType,
+  getItemType = () => 'card',
   renderCard,
+  header,
   onEndReached,
 }: CardGridProps<Item>): ReactNode => {
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
@@ -70,6 +73,9 @@ export const CardGrid = <Item extends { id: string }>({
           )}
         </View>
       )}
+      ListHeaderComponent={
+        header ? <View style={styles.cell}>{header}</View> : null
+      }
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       // By default, a new first item would be scrolled out of view.

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
 import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/theme';
+import { joinWithCommas } from '@/utils/text';
 
 const MAX_INLINE_FONT_SCALE = 1.35;
 
@@ -84,7 +85,7 @@ export const ListRow = ({
   return (
     <Touchable
       role={role}
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={joinWithCommas([title, subtitle, value])}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onPress()}

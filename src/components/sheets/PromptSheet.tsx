@@ -8,7 +8,6 @@ import { DuplicateNameError } from '@/types/errors';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 
 type PromptFormProps = {
-  label?: string;
   initialValue?: string;
   placeholder?: string;
   maxLength?: number;
@@ -19,7 +18,6 @@ type PromptFormProps = {
 };
 
 const PromptForm = ({
-  label = 'Name',
   initialValue = '',
   placeholder,
   maxLength,
@@ -58,7 +56,7 @@ const PromptForm = ({
     <>
       <LabeledInput
         autoFocus
-        label={label}
+        label="Name"
         value={text}
         error={errorMessage}
         placeholder={placeholder}

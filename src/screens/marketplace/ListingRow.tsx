@@ -13,6 +13,7 @@ import type { Theme } from '@/theme/theme';
 import type { Artwork } from '@/types/illustrations';
 import type { Listing } from '@/types/marketplace';
 import { getPriceCents } from '@/utils/marketplace/priceStatistics';
+import { joinWithCommas } from '@/utils/text';
 
 type ListingRowProps = {
   listing: Listing;
@@ -34,7 +35,7 @@ export const ListingRow = ({
   return (
     <Touchable
       role="link"
-      aria-label={[title, price, condition].filter(Boolean).join(', ')}
+      aria-label={joinWithCommas([title, price, condition])}
       onPress={() =>
         runAction(() => Linking.openURL(url), 'Couldn’t open this listing.')
       }

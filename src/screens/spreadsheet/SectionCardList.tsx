@@ -11,6 +11,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { ColorName } from '@/theme/colors';
 import type { Theme } from '@/theme/theme';
+import { joinWithCommas } from '@/utils/text';
 
 const TITLE_ROW_INDEX = -1;
 
@@ -67,7 +68,7 @@ export const SectionCardList = ({
 
   const renderTitle = (section: Section) => (
     <Touchable
-      aria-label={[section.title, section.subtitle].filter(Boolean).join(', ')}
+      aria-label={joinWithCommas([section.title, section.subtitle])}
       aria-expanded={isExpanded(section)}
       onPress={() =>
         setExpansionByKey({

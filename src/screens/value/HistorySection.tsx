@@ -35,7 +35,7 @@ const ChangeLine = ({
   change,
   rangeMonthCount,
 }: ChangeLineProps): ReactNode => {
-  const { formatDate, formatSignedMoney } = useFormatters();
+  const { formatMonth, formatSignedMoney } = useFormatters();
   if (change === null) {
     return (
       <Typography color="textMuted">Your history starts this month</Typography>
@@ -45,7 +45,7 @@ const ChangeLine = ({
     rangeMonthCount === 12 ? 'year' : `${rangeMonthCount} months`;
   const period = change.coversRange
     ? `in the past ${rangeName}`
-    : `since ${formatDate(`${change.startMonth}-01`, 'monthAndYear')}`;
+    : `since ${formatMonth(change.startMonth)}`;
 
   return (
     <Typography color="textMuted">

@@ -13,6 +13,7 @@ import { Card } from '@/components/layout/Card';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/theme';
 import type { WishlistItemSummary } from '@/types/wishlist';
+import { joinWithCommas } from '@/utils/text';
 import { PRIORITY_LABELS } from '@/utils/wishlist/wishlistText';
 
 import { ItemThumbnail } from './ItemThumbnail';
@@ -39,9 +40,11 @@ export const OpenItemCard = ({ item }: OpenItemCardProps): ReactNode => {
   return (
     <Card padded={false} style={styles.card}>
       <Touchable
-        aria-label={[name, priorityText, targetPrice && `target ${targetPrice}`]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinWithCommas([
+          name,
+          priorityText,
+          targetPrice && `target ${targetPrice}`,
+        ])}
         onPress={() =>
           navigation.navigate('WishlistItemEditor', {
             wishlistId,

@@ -8,6 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 import type { InstrumentSummary } from '@/types/instruments';
 import { getInstrumentValueCents } from '@/utils/gain';
+import { joinWithCommas } from '@/utils/text';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'select', label: 'Select' }];
 
@@ -48,7 +49,7 @@ export const InstrumentTouchable = ({
   return (
     <Touchable
       role={isSelecting ? 'checkbox' : 'button'}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinWithCommas(labelParts)}
       aria-checked={isSelected}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={toggleSelected}

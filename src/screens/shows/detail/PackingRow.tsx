@@ -17,7 +17,7 @@ import {
   listPackingWarnings,
   type PackingWarning,
 } from '@/utils/shows/packingList';
-import { joinWithDots } from '@/utils/text';
+import { joinWithCommas, joinWithDots } from '@/utils/text';
 
 const WARNING_BANNERS: Record<PackingWarning, ComponentProps<typeof Banner>> = {
   removed: { variant: 'error', message: 'Its songs need another instrument.' },
@@ -57,9 +57,7 @@ export const PackingRow = ({
       <View style={styles.row}>
         <View style={screenStyles.fill}>
           <Checkbox
-            label={[instrumentLabel, tuningText, detailText]
-              .filter(Boolean)
-              .join(', ')}
+            label={joinWithCommas([instrumentLabel, tuningText, detailText])}
             checked={item.isPacked}
             onChange={onPackedChange}
           >

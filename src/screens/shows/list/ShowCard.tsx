@@ -13,7 +13,7 @@ import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/theme';
 import type { ShowStatus, ShowSummary } from '@/types/shows';
 import { getShowStatus, SHOW_STATUS_LABELS } from '@/utils/shows/showStatus';
-import { joinWithDots } from '@/utils/text';
+import { joinWithCommas, joinWithDots } from '@/utils/text';
 
 import { DateTile } from '../DateTile';
 
@@ -46,9 +46,13 @@ export const ShowCard = ({
 
   return (
     <Card
-      aria-label={[show.title, dateText, show.venue, statusLabel, songCountText]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinWithCommas([
+        show.title,
+        dateText,
+        show.venue,
+        statusLabel,
+        songCountText,
+      ])}
       onPress={() => navigation.navigate('ShowDetail', { showId: show.id })}
       style={styles.card}
     >

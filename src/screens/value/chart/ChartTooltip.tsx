@@ -14,7 +14,7 @@ type ChartTooltipProps = { point: PlotPoint };
 /** Occupies the half of the plot that `point` is not in. Its spacers keep it inside the edges. */
 export const ChartTooltip = ({ point }: ChartTooltipProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatMonth, formatMoney } = useFormatters();
 
   return (
     <View
@@ -27,7 +27,7 @@ export const ChartTooltip = ({ point }: ChartTooltipProps): ReactNode => {
           color="background"
           maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
         >
-          {formatDate(`${point.month}-01`, 'monthAndYear')}
+          {formatMonth(point.month)}
         </Typography>
         <Typography
           variant="bodyStrong"

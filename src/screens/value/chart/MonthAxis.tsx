@@ -16,7 +16,7 @@ const LABEL_WIDTHS = { month: 56, monthAndYear: 88 };
 type MonthAxisProps = { plot: Plot };
 
 export const MonthAxis = ({ plot }: MonthAxisProps): ReactNode => {
-  const { formatDate } = useFormatters();
+  const { formatMonth } = useFormatters();
   const dateStyle =
     plot.points.length > MAX_POINT_COUNT_WITHOUT_YEAR
       ? 'monthAndYear'
@@ -47,7 +47,7 @@ export const MonthAxis = ({ plot }: MonthAxisProps): ReactNode => {
                 { width, left: isCentered ? centeredLeft : PLOT_INSET },
               ]}
             >
-              {formatDate(`${month}-01`, dateStyle)}
+              {formatMonth(month, dateStyle)}
             </Typography>
           );
         })}

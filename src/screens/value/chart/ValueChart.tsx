@@ -27,7 +27,7 @@ export const ValueChart = ({ points }: ValueChartProps): ReactNode => {
   const plot = { width, height, points: toPlotPoints(points, ticks) };
   const figures = points.map(
     ({ month, totalValueCents }) =>
-      `${formatters.formatDate(`${month}-01`, 'monthAndYear')}, ${formatters.formatMoney(totalValueCents)}`,
+      `${formatters.formatMonth(month)}, ${formatters.formatMoney(totalValueCents)}`,
   );
 
   return (
