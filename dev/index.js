@@ -8,6 +8,7 @@ import { createDeviceServices } from '@/platform/deviceServices';
 import { App } from '../App';
 import { name as appName } from '../app.json';
 
+import { closeStaleConnection } from './closeStaleConnection';
 import { createFakeMarketplaceApi } from './fakes/fakeMarketplaceApi';
 
 // The Android emulator reaches its host's loopback interface at 10.0.2.2.
@@ -15,6 +16,8 @@ const DEV_SERVER_URL = Platform.select({
   android: 'http://10.0.2.2:8000',
   ios: 'http://localhost:8000',
 });
+
+closeStaleConnection();
 
 const deviceServices = createDeviceServices(
   buildSettings.apiUrl ?? DEV_SERVER_URL,

@@ -27,7 +27,7 @@ const setUpDatabase = () => {
   };
 };
 
-it('enables write-ahead logging once, before the first statement', async () => {
+it('configures the connection once, before the first statement', async () => {
   const { database, getStatements } = setUpDatabase();
 
   await database.query('SELECT 1');
@@ -35,6 +35,7 @@ it('enables write-ahead logging once, before the first statement', async () => {
 
   expect(getStatements()).toEqual([
     'PRAGMA journal_mode = WAL',
+    'PRAGMA temp_store = MEMORY',
     'SELECT 1',
     'SELECT 2',
   ]);
@@ -77,7 +78,7 @@ it('runs an outer statement only after the running transaction commits', async (
   });
   await outerQuery;
 
-  expect(getStatements().slice(1)).toEqual([
+  expect(getStatements().slice(2)).toEqual([
     'BEGIN TRANSACTION',
     'INSERT',
     'COMMIT',

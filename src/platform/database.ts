@@ -6,12 +6,14 @@ import {
 
 import type { SqlDatabase, SqlExecutor, SqlValue } from '@/types/sql';
 
-const DATABASE_FILE_NAME = 'tonecase.sqlite';
+export const DATABASE_FILE_NAME = 'tonecase.sqlite';
 
 const openConnection = (): NitroSQLiteConnection => {
   const connection = open({ name: DATABASE_FILE_NAME });
   try {
     connection.execute('PRAGMA journal_mode = WAL');
+    // Before Android 13 SQLite finds no temporary directory, so large sorts and VACUUM would fail.
+    connection.execute('PRAGMA temp_store = MEMORY');
   } catch (error) {
     connection.close();
     throw error;
