@@ -1,11 +1,7 @@
 import { API_URL, MARKETPLACE_URL } from '@env';
 
-import { parseUrlSetting } from './urlSetting';
-
-const options = { requireHttps: !__DEV__ };
-
-/** A setting is null when the build does not define it. */
+/** A setting is null when it is unset or empty. babel.config.js validates the values. */
 export const buildSettings = {
-  apiUrl: parseUrlSetting('API_URL', API_URL, options),
-  marketplaceUrl: parseUrlSetting('MARKETPLACE_URL', MARKETPLACE_URL, options),
+  apiUrl: API_URL || null,
+  marketplaceUrl: MARKETPLACE_URL || null,
 };
