@@ -4,6 +4,7 @@ import ImageCropPicker from 'react-native-image-crop-picker';
 
 import { imageResizer } from '@/platform/imageResizer';
 import { cropPhoto } from '@/platform/photoCropper';
+import { PermissionDeniedError } from '@/types/errors';
 
 jest.mock('react-native-fs', () => ({ exists: async () => false }));
 jest.mock('react-native-image-crop-picker', () => ({ openCropper: jest.fn() }));
@@ -63,6 +64,16 @@ it('returns null when the cropper is cancelled', async () => {
   ImageCropPicker.openCropper.mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
 
   expect(await cropPhoto('/photos/a.jpg')).toBeNull();
+});
+
+it('rejects with PermissionDeniedError when storage access is denied', async () => {
+  ImageCropPicker.openCropper.mockRejectedValue({
+    code: 'E_NO_LIBRARY_PERMISSION',
+  });
+
+  await expect(cropPhoto('/photos/a.jpg')).rejects.toBeInstanceOf(
+    PermissionDeniedError,
+  );
 });
 
 it('rethrows any other cropper error', async () => {

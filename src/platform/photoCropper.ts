@@ -3,6 +3,7 @@ import { Image, Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
 
 import { darkColors } from '@/theme/colors';
+import { PermissionDeniedError } from '@/types/errors';
 
 import { fileStorage } from './fileStorage';
 import { getFilePath, getFileUri } from './fileUri';
@@ -62,6 +63,10 @@ export const cropPhoto = async (path: string): Promise<string | null> => {
   } catch (error) {
     if (hasErrorCode(error, 'E_PICKER_CANCELLED')) {
       return null;
+    }
+    // On Android 10 and older, the library requests this permission before it opens.
+    if (hasErrorCode(error, 'E_NO_LIBRARY_PERMISSION')) {
+      throw new PermissionDeniedError('WRITE_EXTERNAL_STORAGE');
     }
     throw error;
   }

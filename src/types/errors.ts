@@ -21,3 +21,9 @@ export class DuplicateNameError extends Error {
     super(`Another ${entity} record already has name "${name}"`);
   }
 }
+
+export class PermissionDeniedError extends Error {
+  constructor(permission: string) {
+    super(`The user denied permission "${permission}"`);
+  }
+}

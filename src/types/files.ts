@@ -88,7 +88,10 @@ export type PhotoPickResult =
 export type PhotoPicker = {
   /** The returned files are temporary. The camera returns one. */
   pickPhotos: (source: PhotoSource, limit: number) => Promise<PhotoPickResult>;
-  /** Returns the path of a temporary cropped copy, or null when cancelled. */
+  /**
+   * Returns the path of a temporary cropped copy, or null when cancelled.
+   * Rejects with `PermissionDeniedError` when the cropper lacks storage access.
+   */
   cropPhoto: (path: string) => Promise<string | null>;
   openSystemSettings: () => Promise<void>;
 };

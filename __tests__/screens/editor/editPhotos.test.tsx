@@ -5,6 +5,7 @@ import {
   listPhotosByInstrument,
   savePhotos,
 } from '@/services/repositories/photos';
+import { PermissionDeniedError } from '@/types/errors';
 
 import { writeTemporaryFile } from '../../../dev/fakes/writeTemporaryFile';
 import { createTestServices } from '../../support/createTestServices';
@@ -105,6 +106,19 @@ describe('cropping', () => {
     await pressSheetButton(user, 'Crop');
 
     expect(await saveAndListPhotos()).toEqual(['first', 'second', 'third']);
+  });
+
+  it('explains how to allow storage access', async () => {
+    const { services, user } = await openEditorWithThreePhotos();
+    services.photoPicker.cropPhoto = () =>
+      Promise.reject(new PermissionDeniedError('WRITE_EXTERNAL_STORAGE'));
+
+    await pressButton(user, 'Photo 2 of 3');
+    await pressSheetButton(user, 'Crop');
+
+    expect(
+      await screen.findByText(/allow Storage for Tonecase/),
+    ).toBeOnTheScreen();
   });
 
   it('explains that a photo has not been downloaded', async () => {

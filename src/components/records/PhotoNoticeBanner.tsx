@@ -26,6 +26,31 @@ const SOURCE_MESSAGES = {
   },
 };
 
+type PermissionNoticeProps = { title: string; message: string };
+
+const PermissionNotice = ({
+  title,
+  message,
+}: PermissionNoticeProps): ReactNode => {
+  const { photoPicker } = useServices();
+  const runAction = useRunAction();
+
+  const openSettings = () =>
+    runAction(photoPicker.openSystemSettings, 'Couldn’t open your settings.');
+
+  return (
+    <>
+      <Banner variant="warning" title={title} message={message} />
+      <Button
+        label="Open settings"
+        icon="cog-outline"
+        variant="secondary"
+        onPress={openSettings}
+      />
+    </>
+  );
+};
+
 type PhotoNoticeBannerProps = {
   notice: PhotoNotice;
   onCrop: (draft: PhotoDraft) => void;
@@ -35,12 +60,6 @@ export const PhotoNoticeBanner = ({
   notice,
   onCrop,
 }: PhotoNoticeBannerProps): ReactNode => {
-  const { photoPicker } = useServices();
-  const runAction = useRunAction();
-
-  const openSettings = () =>
-    runAction(photoPicker.openSystemSettings, 'Couldn’t open your settings.');
-
   switch (notice.kind) {
     // The cropper waits for a tap, because iOS cannot present it while the picker is closing.
     case 'cropOffer':
@@ -57,19 +76,17 @@ export const PhotoNoticeBanner = ({
       );
     case 'denied':
       return (
-        <>
-          <Banner
-            variant="warning"
-            title={SOURCE_MESSAGES[notice.source].deniedTitle}
-            message={SOURCE_MESSAGES[notice.source].denied}
-          />
-          <Button
-            label="Open settings"
-            icon="cog-outline"
-            variant="secondary"
-            onPress={openSettings}
-          />
-        </>
+        <PermissionNotice
+          title={SOURCE_MESSAGES[notice.source].deniedTitle}
+          message={SOURCE_MESSAGES[notice.source].denied}
+        />
+      );
+    case 'cropDenied':
+      return (
+        <PermissionNotice
+          title="Storage access is off"
+          message="To crop photos, allow Storage for Tonecase in your system settings. Your photo is still here as it was."
+        />
       );
     case 'unavailable':
     case 'pickFailed':

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { createPhotoDraft, findPhotoFile } from '@/services/files/photoFiles';
 import { useServices } from '@/store/ServicesContext';
+import { PermissionDeniedError } from '@/types/errors';
 import type { PhotoSource } from '@/types/files';
 import type { PhotoDraft } from '@/types/photos';
 
@@ -10,7 +11,7 @@ export type PhotoNotice =
   | { kind: 'cropOffer'; draft: PhotoDraft }
   | { kind: 'denied' | 'unavailable' | 'pickFailed'; source: PhotoSource }
   | { kind: 'unreadable'; failedCount: number; totalCount: number }
-  | { kind: 'cropFailed' | 'notDownloaded' };
+  | { kind: 'cropDenied' | 'cropFailed' | 'notDownloaded' };
 
 export type PhotoProgress = { finishedCount: number; totalCount: number };
 
@@ -99,8 +100,11 @@ export const usePhotoDrafts = (
         );
       }
       return true;
-    } catch {
-      setNotice({ kind: 'cropFailed' });
+    } catch (error) {
+      setNotice({
+        kind:
+          error instanceof PermissionDeniedError ? 'cropDenied' : 'cropFailed',
+      });
       return false;
     } finally {
       setProgress(null);
