@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
+import { fileStorage } from '@/platform/fileStorage';
 import { photoPicker } from '@/platform/photoPicker';
 
 jest.mock('react-native-image-picker', () => ({
@@ -13,6 +14,12 @@ jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
 );
 jest.mock('@/platform/photoCropper', () => ({}));
+jest.mock('@/platform/fileStorage', () => ({
+  fileStorage: { cacheDirectory: '/cache', moveFile: jest.fn() },
+}));
+jest.mock('@/services/files/temporaryFiles', () => ({
+  createTemporaryDirectory: async () => '/cache/temporary',
+}));
 
 beforeEach(() => {
   request.mockResolvedValue('granted');
@@ -32,7 +39,7 @@ afterEach(() => {
 it('returns the path of a camera photo', async () => {
   expect(await photoPicker.pickPhotos('camera', 12)).toEqual({
     status: 'picked',
-    paths: ['/tmp/new photo.jpg'],
+    paths: ['/cache/temporary/new photo.jpg'],
   });
 });
 
@@ -68,14 +75,31 @@ it('picks from the library while the camera permission is blocked', async () => 
 
   expect(await photoPicker.pickPhotos('library', 12)).toEqual({
     status: 'picked',
-    paths: ['/tmp/a.jpg', '/tmp/b.jpg'],
+    paths: ['/cache/temporary/a.jpg', '/cache/temporary/b.jpg'],
+  });
+});
+
+it('moves the library’s copy into the directory that the next launch deletes', async () => {
+  await photoPicker.pickPhotos('library', 1);
+
+  expect(fileStorage.moveFile.mock.calls).toEqual([
+    ['/tmp/a.jpg', '/cache/temporary/a.jpg'],
+  ]);
+});
+
+it('does not move a file outside the cache on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  expect(await photoPicker.pickPhotos('library', 1)).toEqual({
+    status: 'picked',
+    paths: ['/tmp/a.jpg'],
   });
 });
 
 it('drops photos beyond the limit', async () => {
   expect(await photoPicker.pickPhotos('library', 1)).toEqual({
     status: 'picked',
-    paths: ['/tmp/a.jpg'],
+    paths: ['/cache/temporary/a.jpg'],
   });
 });
 

@@ -12,15 +12,32 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 
+import { createTemporaryDirectory } from '@/services/files/temporaryFiles';
 import type { PhotoPicker, PhotoPickResult } from '@/types/files';
 
+import { fileStorage } from './fileStorage';
 import { getFilePath } from './fileUri';
 import { cropPhoto } from './photoCropper';
 
-const mapPickerResponse = (
+/** The library never deletes its copies, which hold the photo's location metadata. */
+const moveToTemporaryDirectory = async (path: string): Promise<string> => {
+  // For a `file://` selection, Android returns the user's own file instead of a copy.
+  if (
+    Platform.OS === 'android' &&
+    !path.startsWith(`${fileStorage.cacheDirectory}/`)
+  ) {
+    return path;
+  }
+  const directory = await createTemporaryDirectory(fileStorage);
+  const targetPath = `${directory}/${path.split('/').pop()}`;
+  await fileStorage.moveFile(path, targetPath);
+  return targetPath;
+};
+
+const mapPickerResponse = async (
   { assets = [], errorCode, errorMessage }: ImagePickerResponse,
   limit: number,
-): PhotoPickResult => {
+): Promise<PhotoPickResult> => {
   if (errorCode === 'permission') {
     return { status: 'denied' };
   }
@@ -34,9 +51,13 @@ const mapPickerResponse = (
   const paths = assets
     .slice(0, limit)
     .flatMap(({ uri }) => (uri ? [getFilePath(uri)] : []));
-  return paths.length > 0
-    ? { status: 'picked', paths }
-    : { status: 'cancelled' };
+  if (paths.length === 0) {
+    return { status: 'cancelled' };
+  }
+  return {
+    status: 'picked',
+    paths: await Promise.all(paths.map(moveToTemporaryDirectory)),
+  };
 };
 
 const takePhoto = async (): Promise<PhotoPickResult> => {
