@@ -55,3 +55,11 @@ it('stops the native download when the signal aborts', async () => {
   await expect(download).rejects.toThrow('aborted');
   expect(RNFS.stopDownload).toHaveBeenCalledWith(7);
 });
+
+it('rejects when iOS reports an interrupted download as resumable', async () => {
+  const download = startDownload(createUnsettledPromise());
+
+  jest.mocked(RNFS.downloadFile).mock.lastCall[0].resumable();
+
+  await expect(download).rejects.toThrow('lost its connection');
+});

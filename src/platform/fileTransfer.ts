@@ -17,6 +17,7 @@ const downloadFile = ({
       fromUrl: url,
       toFile: targetPath,
       headers,
+      resumable: () => stopDownload(),
     });
     const removeListeners = () => {
       clearTimeout(timeoutId);
@@ -26,7 +27,9 @@ const downloadFile = ({
       removeListeners();
       RNFS.stopDownload(jobId);
       reject(
-        new Error(`The download of url "${url}" timed out or was aborted`),
+        new Error(
+          `The download of url "${url}" timed out, was aborted or lost its connection`,
+        ),
       );
     };
     const timeoutId = setTimeout(stopDownload, timeoutMs);
