@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DragHandle } from '@/components/reorder/DragHandle';
 import { ReorderableList } from '@/components/reorder/ReorderableList';
+import { ScrollLockContext } from '@/components/screen/ScrollLockContext';
 
 import { finishAnimations, renderComponent } from './renderComponent';
 
@@ -81,4 +82,19 @@ it('restores the saved order when onReorder rejects', async () => {
 
   expect(listRows()).toEqual(['1. A', '2. B', '3. C']);
   expect(screen.getByText('Couldn’t save the new order.')).toBeOnTheScreen();
+});
+
+it('locks the enclosing scroll view while a handle is pressed', async () => {
+  const setIsScrollLocked = jest.fn();
+  renderComponent(
+    <ScrollLockContext value={setIsScrollLocked}>
+      <SongList />
+    </ScrollLockContext>,
+  );
+
+  fireEvent(screen.getByLabelText('Reorder A'), 'pressIn');
+  fireEvent(screen.getByLabelText('Reorder A'), 'pressOut');
+
+  expect(setIsScrollLocked.mock.calls).toEqual([[true], [false]]);
+  await finishAnimations();
 });

@@ -12,6 +12,7 @@ export type DragProps = Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 > & {
   onPressIn?: () => void;
+  onPressOut: () => void;
   onLongPress?: () => void;
   delayLongPress?: number;
 };

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 
 import {
   AccessibilityInfo,
@@ -11,6 +11,7 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 
+import { ScrollLockContext } from '@/components/screen/ScrollLockContext';
 import { createId } from '@/utils/ids';
 
 import type { DragProps } from './DragHandle';
@@ -64,6 +65,7 @@ export const ReorderableList = <Item,>({
 }: ReorderableListProps<Item>): ReactNode => {
   const { orderedItems, saveMove } = usePendingOrder(items, getKey, onReorder);
   const autoscrollProps = useAutoscroll<Cell<Item>>();
+  const setIsScrollLocked = useContext(ScrollLockContext);
   const [cellKeys, setCellKeys] = useState<Record<string, string>>({});
   const cells = orderedItems.map((item, index) => ({
     key: cellKeys[getKey(item)] ?? getKey(item),
@@ -81,6 +83,7 @@ export const ReorderableList = <Item,>({
   };
 
   const finishDrag = (move: ItemMove) => {
+    setIsScrollLocked(false);
     remountCells(move);
     if (move.fromIndex !== move.toIndex) {
       void saveMove(move);
@@ -99,10 +102,16 @@ export const ReorderableList = <Item,>({
     drag,
     isActive,
   }: RenderItemParams<Cell<Item>>) => {
+    // An enclosing scroll view would take the touch before it has moved ACTIVATION_DISTANCE.
+    const startDrag = () => {
+      setIsScrollLocked(true);
+      drag();
+    };
     const dragProps: DragProps = {
       ...(horizontal
-        ? { onLongPress: drag, delayLongPress: LONG_PRESS_DELAY_MS }
-        : { onPressIn: drag }),
+        ? { onLongPress: startDrag, delayLongPress: LONG_PRESS_DELAY_MS }
+        : { onPressIn: startDrag }),
+      onPressOut: () => setIsScrollLocked(false),
       accessibilityActions: [
         ...(index > 0 ? [MOVE_UP_ACTION] : []),
         ...(index < cells.length - 1 ? [MOVE_DOWN_ACTION] : []),

@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenFooter } from './ScreenFooter';
 import { screenStyles } from './screenStyles';
+import { ScrollLockContext } from './ScrollLockContext';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
 
 // Leaves room under the caret for the field's border and its error or suggestions.
@@ -38,6 +39,7 @@ export const StackScreen = ({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrollLocked, setIsScrollLocked] = useState(false);
 
   const widthStyle = !fullWidth && screenStyles.capped;
   const frameStyle = {
@@ -56,13 +58,16 @@ export const StackScreen = ({
       {scrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          scrollEnabled={!isScrollLocked}
           bottomOffset={footerHeight + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={screenStyles.fill}
           contentContainerStyle={screenStyles.scrollContainer}
         >
           <View style={[screenStyles.scrollContent, widthStyle]}>
-            {children}
+            <ScrollLockContext value={setIsScrollLocked}>
+              {children}
+            </ScrollLockContext>
           </View>
         </KeyboardAwareScrollView>
       ) : (
