@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { FieldFrame } from './FieldFrame';
 import { FieldRegistryContext } from './fieldRegistry';
+import { useAutoFocus } from './useAutoFocus';
 import { useFieldStyles } from './useFieldStyles';
 
 export type LabeledInputProps = TextInputProps & {
@@ -30,6 +31,7 @@ export const LabeledInput = ({
   prefix,
   suffix,
   accessory,
+  autoFocus = false,
   multiline,
   onFocus,
   onBlur,
@@ -39,6 +41,7 @@ export const LabeledInput = ({
   const styles = useFieldStyles();
   const registry = useContext(FieldRegistryContext);
   const inputRef = useRef<TextInput>(null);
+  const nativeAutoFocus = useAutoFocus(inputRef, autoFocus);
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(error);
   // A FormScreen announces only its first error.
@@ -74,6 +77,7 @@ export const LabeledInput = ({
             ref={inputRef}
             aria-label={label}
             accessibilityHint={error ?? hint}
+            autoFocus={nativeAutoFocus}
             multiline={multiline}
             onFocus={event => {
               setIsFocused(true);
