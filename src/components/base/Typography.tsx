@@ -40,6 +40,7 @@ export const Typography = ({
         align && styles[align],
         tabular && styles.tabular,
         style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
       ]}
       {...textProps}
     />
@@ -49,5 +50,7 @@ export const Typography = ({
 const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
+  // iOS scales only the font, so a line height that exceeds the rounded frame shrinks it to 4 points.
+  fitted: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });
