@@ -45,6 +45,36 @@ const restrictionsByLayer = {
   ],
 };
 
+const NON_TEXT_ELEMENT =
+  'JSXElement[openingElement.name.name!=/^Typography$|Text$/]';
+
+/** Code that works in the browser preview and in Jest, but not on a device. */
+const deviceRestrictions = [
+  {
+    selector: `${NON_TEXT_ELEMENT} > JSXText[value=/\\S|^ +$/]`,
+    message: 'React Native renders text only inside a text component.',
+  },
+  {
+    selector: `${NON_TEXT_ELEMENT} > JSXExpressionContainer > :matches(Literal, TemplateLiteral)`,
+    message: 'React Native renders text only inside a text component.',
+  },
+  {
+    selector:
+      ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"] > ' +
+      '.left:matches([name=/(Cents|Count|Index)$/], [property.name=/^(length|size)$|(Cents|Count|Index)$/])',
+    message:
+      'Compare the number explicitly: `0 && …` renders 0 outside a text component.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'Use LiveText: iOS and every native Text ignore aria-live.',
+  },
+  {
+    selector: 'ImportDeclaration[source.value="date-fns"]',
+    message: 'Import a subpath of date-fns: Metro has no tree shaking.',
+  },
+];
+
 const restrictImports = (files, patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -127,6 +157,10 @@ export default defineConfig(
       globals: { __dirname: 'readonly', process: 'readonly' },
     },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-syntax': ['error', ...deviceRestrictions] },
   },
   restrictImports(['index.js'], [devRestriction]),
   restrictImports(['App.tsx'], [devRestriction, platformRestriction]),

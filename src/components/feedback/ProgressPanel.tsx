@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { Typography } from '@/components/base/Typography';
 import { Card } from '@/components/layout/Card';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme/theme';
 
@@ -25,14 +26,13 @@ export const ProgressPanel = ({
   onCancel,
 }: ProgressPanelProps): ReactNode => {
   const { colors } = useTheme();
+  useAnnouncement(title);
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <View style={styles.texts}>
-          <Typography variant="bodyStrong" aria-live="polite">
-            {title}
-          </Typography>
+          <Typography variant="bodyStrong">{title}</Typography>
           {detail ? (
             <Typography variant="caption" color="textMuted" tabular>
               {detail}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { max, min } from 'date-fns';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import type { FieldValues } from 'react-hook-form';
 
 import { useFormatters } from '@/hooks/useFormatters';

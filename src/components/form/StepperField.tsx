@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { FieldValues } from 'react-hook-form';
 
 import { IconButton } from '@/components/base/IconButton';
-import { Typography } from '@/components/base/Typography';
+import { LiveText } from '@/components/feedback/LiveText';
 
 import { FieldFrame } from './FieldFrame';
 import type { BoundFieldProps } from './fieldTypes';
@@ -51,14 +51,9 @@ export const StepperField = <Input extends FieldValues, Output>({
           disabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <Typography
-          aria-live="polite"
-          align="center"
-          tabular
-          style={styles.value}
-        >
+        <LiveText align="center" tabular style={styles.value}>
           {formatValue(value)}
-        </Typography>
+        </LiveText>
         <IconButton
           icon="plus"
           label={`Increase ${label.toLowerCase()}`}

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { lightFormat, parseISO } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import type { FieldValues } from 'react-hook-form';
 
 import { useFormatters } from '@/hooks/useFormatters';

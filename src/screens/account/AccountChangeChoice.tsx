@@ -57,7 +57,9 @@ export const AccountChangeChoice = ({
         title="This is a different account"
         message={`The collection on this device belongs to ${previousOwner}. Nothing is sent until you choose.`}
       />
-      {errorMessage && <Banner variant="error" message={errorMessage} />}
+      {errorMessage !== undefined && (
+        <Banner variant="error" message={errorMessage} />
+      )}
       {isRunning ? (
         <ProgressPanel title="Signing in…" fraction={null} />
       ) : (

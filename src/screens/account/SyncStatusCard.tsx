@@ -37,7 +37,7 @@ export const SyncStatusCard = (): ReactNode => {
           <Typography variant="caption" color="textMuted">
             {detail}
           </Typography>
-          {reviewLabel && (
+          {reviewLabel !== false && (
             <Badge label={reviewLabel} tone="warning" style={styles.badge} />
           )}
         </View>

@@ -82,7 +82,7 @@ export const DeleteDataScreen = ({
       title="Delete all data"
       footer={
         <>
-          {failureMessage && (
+          {failureMessage !== null && (
             <Banner variant="error" message={failureMessage} />
           )}
           <Button

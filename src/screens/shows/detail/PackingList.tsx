@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Typography } from '@/components/base/Typography';
 import { Badge } from '@/components/display/Badge';
+import { LiveText } from '@/components/feedback/LiveText';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { EmptyState } from '@/components/states/EmptyState';
@@ -59,9 +59,9 @@ export const PackingList = ({ plan, items }: PackingListProps): ReactNode => {
         ListHeaderComponent={
           items.length > 0 ? (
             <View style={styles.progress}>
-              <Typography aria-live="polite" variant="label" color="textMuted">
+              <LiveText variant="label" color="textMuted">
                 {describePackingProgress(items)}
-              </Typography>
+              </LiveText>
               <ProgressBar
                 label="Packing progress"
                 fraction={countPackedItems(items) / items.length}
