@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,7 +11,7 @@ import { pressButton, renderComponent } from './renderComponent';
 
 const schema = z.object({ model: z.string().trim().min(1, 'Enter a model') });
 
-const ModelForm = ({ onSave = jest.fn(), onDelete = jest.fn() }) => {
+const ModelForm = ({ onSave = jest.fn(), onDelete = jest.fn(), onSaved }) => {
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { model: '' },
@@ -21,6 +21,7 @@ const ModelForm = ({ onSave = jest.fn(), onDelete = jest.fn() }) => {
       title="Instrument"
       form={form}
       onSave={onSave}
+      onSaved={onSaved}
       secondaryAction={{
         label: 'Save and add another',
         onSaved: () => form.reset(),
@@ -76,6 +77,25 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(onSave).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not navigate again when the form was closed during the save', async () => {
+    let finishSave;
+    const onSaved = jest.fn();
+    renderEditedForm({
+      onSave: () =>
+        new Promise(resolve => {
+          finishSave = resolve;
+        }),
+      onSaved,
+    });
+    await pressButton('Save');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await act(async () => finishSave());
+
+    expect(onSaved).not.toHaveBeenCalled();
   });
 
   it('reports a failed save and keeps the typed text', async () => {

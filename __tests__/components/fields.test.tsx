@@ -87,7 +87,7 @@ describe('DateField', () => {
 it('stores a picked time as HH:mm', async () => {
   const { getPickerProps, submitValue } = renderField(TimeField, '20:00');
 
-  await pressButton('Field, Choose');
+  await pressButton(/^Field, 8:00/);
   act(() => getPickerProps().onConfirm(new Date(2027, 0, 8, 21, 5)));
 
   expect(await submitValue()).toBe('21:05');

@@ -44,7 +44,7 @@ export const advanceTime = (durationMs: number) =>
 
 export const finishAnimations = () => advanceTime(300);
 
-export const pressButton = async (name: string) => {
+export const pressButton = async (name: string | RegExp) => {
   fireEvent.press(screen.getByRole('button', { name }));
   await finishAnimations();
 };

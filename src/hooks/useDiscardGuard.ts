@@ -1,19 +1,28 @@
 import { useRef } from 'react';
 
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 
 import { useConfirm } from './useConfirm';
 
 type DiscardGuard = {
-  /** Runs `navigate` without the confirmation, for use after a save or delete. */
+  /** Runs `navigate` without the confirmation, after a save or delete, unless the screen has closed. */
   runUnguarded: (navigate: () => void) => void;
 };
 
 /** Asks for confirmation before any action removes the screen while `hasChanges` is true. */
 export const useDiscardGuard = (hasChanges: boolean): DiscardGuard => {
   const navigation = useNavigation();
+  const { key } = useRoute();
   const confirm = useConfirm();
   const isSuspendedRef = useRef(false);
+
+  // An action from a screen that has closed would remove the screen below it.
+  const isOpen = () =>
+    navigation.getState()?.routes.some(route => route.key === key);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isSuspendedRef.current) {
@@ -27,13 +36,16 @@ export const useDiscardGuard = (hasChanges: boolean): DiscardGuard => {
       cancelLabel: 'Keep editing',
       destructive: true,
     }).then(isConfirmed => {
-      if (isConfirmed) {
+      if (isConfirmed && isOpen()) {
         navigation.dispatch(action);
       }
     });
   });
 
   const runUnguarded = (navigate: () => void) => {
+    if (!isOpen()) {
+      return;
+    }
     isSuspendedRef.current = true;
     try {
       navigate();

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { CancelledError } from '@/types/errors';
+import { describeFailure } from '@/utils/failureMessages';
 
 import { useToast } from './useToast';
 
@@ -20,7 +21,10 @@ export const useRunAction = (): RunAction => {
     (action, failureMessage = SAVE_FAILURE_MESSAGE) => {
       action().catch((error: unknown) => {
         if (!(error instanceof CancelledError)) {
-          showToast({ message: failureMessage, variant: 'error' });
+          showToast({
+            message: describeFailure(error, failureMessage),
+            variant: 'error',
+          });
         }
       });
     },

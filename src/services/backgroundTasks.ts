@@ -13,7 +13,7 @@ const cleanUpStorage = async ({
   recordStore,
   fileStorage,
 }: AppServices): Promise<void> => {
-  // With an account, only a finished pull shows that no other device restored an instrument.
+  // With an account, only a finished pull shows that no other device restored a deleted parent.
   if ((await getDeviceState(recordStore, 'accountId')) === null) {
     await recordStore.write(purgeExpiredChildren);
   }

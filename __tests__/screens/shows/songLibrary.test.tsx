@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { deleteShow } from '@/services/repositories/shows';
+
 import { pressButton } from '../../support/collection';
 import {
   createShowServices,
@@ -70,6 +72,22 @@ it('copies all songs of an earlier show in setlist order', async () => {
     '1. Zenith, Stratocaster · Standard',
     '2. Anchor, Stratocaster · Standard',
   ]);
+});
+
+it('says that the show was deleted while its songs were being chosen', async () => {
+  const { services, showId, user } = await renderShow();
+  await act(() => insertLibrarySong(services));
+  await openCopySongs(user);
+  await selectSong(user, /^Northbound/);
+  await act(() =>
+    services.recordStore.write(transaction => deleteShow(transaction, showId)),
+  );
+
+  await pressButton(user, 'Add 1 song');
+
+  expect(
+    await screen.findByText(/this was deleted on another device/),
+  ).toBeOnTheScreen();
 });
 
 it('saves a show’s song to the library', async () => {

@@ -3,6 +3,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { mergeBackup } from '@/services/backup/mergeBackup';
 import { getEnvelopes } from '@/services/database/envelopes';
 import { queryIds } from '@/services/database/sql';
+import { deleteShow } from '@/services/repositories/shows';
 import { CancelledError } from '@/types/errors';
 
 import {
@@ -18,6 +19,7 @@ import {
 } from '../../support/backups';
 import { createTestServices } from '../../support/createTestServices';
 import { insertInstrument } from '../../support/insertInstrument';
+import { insertShow } from '../../support/insertShow';
 import { editInstrument, listModels } from '../../support/syncDevices';
 
 const CHOICES = { restoresDeleted: false, currencyCode: 'USD' };
@@ -70,6 +72,21 @@ describe('the preview', () => {
       instrument: 1,
       photo: 1,
     });
+  });
+
+  it('does not count the songs of a show that stays deleted', async () => {
+    const source = await createTestServices();
+    const showId = await insertShow(source, {}, [{}]);
+    await source.recordStore.write(transaction =>
+      deleteShow(transaction, showId),
+    );
+
+    const { preview } = await openZip(
+      await createTestServices(),
+      await exportZip(source),
+    );
+
+    expect(preview.outcomes.new.countsByEntity).toEqual({});
   });
 
   it('finds no change in a backup that was already imported', async () => {

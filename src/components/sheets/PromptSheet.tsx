@@ -4,6 +4,7 @@ import { Button } from '@/components/base/Button';
 import { LabeledInput } from '@/components/form/LabeledInput';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { DuplicateNameError } from '@/types/errors';
+import { describeFailure } from '@/utils/failureMessages';
 
 import { BottomSheet, type SheetProps } from './BottomSheet';
 
@@ -42,7 +43,7 @@ const PromptForm = ({
       setErrorMessage(
         error instanceof DuplicateNameError
           ? `“${name}” already exists`
-          : 'Couldn’t save. Try again.',
+          : describeFailure(error, 'Couldn’t save. Try again.'),
       );
     }
   };

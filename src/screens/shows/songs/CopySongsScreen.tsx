@@ -10,7 +10,7 @@ import { StackScreen } from '@/components/screen/StackScreen';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useShowPlan } from '@/hooks/shows/useShows';
 import { useCopySongs, useSongSearch } from '@/hooks/shows/useSongs';
-import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToast } from '@/hooks/useToast';
 import { spacing } from '@/theme/theme';
@@ -29,7 +29,7 @@ export const CopySongsScreen = ({
   const { formatCount } = useFormatters();
   const showToast = useToast();
   const copySongs = useCopySongs(showId);
-  const { isRunning, runTask } = useExclusiveTask();
+  const { isRunning, runAction } = useExclusiveAction();
   const [source, setSource] = useState<SongSource>({
     kind: 'all',
     excludedShowId: showId,
@@ -54,15 +54,11 @@ export const CopySongsScreen = ({
   };
 
   const copySelection = async () => {
-    try {
-      await copySongs([...selectedIds]);
-      showToast({ message: `${selectionText} added` });
+    await copySongs([...selectedIds]);
+    showToast({ message: `${selectionText} added` });
+    // The user can close the screen during the write.
+    if (navigation.isFocused()) {
       navigation.goBack();
-    } catch {
-      showToast({
-        message: 'Couldn’t add the songs. Try again.',
-        variant: 'error',
-      });
     }
   };
 
@@ -102,7 +98,9 @@ export const CopySongsScreen = ({
           label={selectedIds.size > 0 ? `Add ${selectionText}` : 'Add songs'}
           disabled={selectedIds.size === 0}
           busy={isRunning}
-          onPress={() => runTask(copySelection)}
+          onPress={() =>
+            runAction(copySelection, 'Couldn’t add the songs. Try again.')
+          }
         />
       }
     >
