@@ -68,10 +68,26 @@ it('takes a description as the name when no column is a model', async () => {
   ]);
 });
 
-it('does not take an item number as the name', async () => {
+it.each([
+  'Item,Description,Value\n17,Jaguar,900',
+  'Item #,Description,Value\nG-001,Jaguar,900',
+  'Item,Description,Value\n1,Jaguar,900\nTotal,,900',
+])('does not take an item number as the name in %j', async content => {
+  expect(await readInstruments(content)).toMatchObject([{ model: 'Jaguar' }]);
+});
+
+it('tells repeated headers apart by the merged cells above them', async () => {
   expect(
-    await readInstruments('Item #,Description,Value\n1,Jaguar,900'),
-  ).toMatchObject([{ model: 'Jaguar' }]);
+    await listTargets(
+      ',Sale,,Purchase,\nModel,Date,Price,Date,Price\nJaguar,,950,,800',
+    ),
+  ).toEqual([
+    'model',
+    'soldDate',
+    'soldPrice',
+    'purchaseDate',
+    'purchasePrice',
+  ]);
 });
 
 it('takes an Instrument column beside a model as the type', async () => {

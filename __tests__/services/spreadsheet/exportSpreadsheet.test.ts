@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { createInstruments } from '@/services/repositories/instruments';
 import { exportSpreadsheet } from '@/services/spreadsheet/exportSpreadsheet';
+import { CancelledError } from '@/types/errors';
 import type { NewInstrument } from '@/types/instruments';
 import { conditionSchema } from '@/types/records/catalog';
 import { MAX_AMOUNT_CENTS } from '@/types/records/fields';
@@ -10,6 +11,11 @@ import { BUILT_IN_TYPES } from '@/utils/builtInTypes';
 import { UNSOLD_FIELDS } from '@/utils/instrument/sale';
 import { getNameKey } from '@/utils/searchText';
 
+import {
+  createDeviceWithPhotos,
+  createProgress,
+  listFilePaths,
+} from '../../support/backups';
 import { createTestServices } from '../../support/createTestServices';
 import { previewContent } from '../../support/spreadsheets';
 
@@ -47,6 +53,16 @@ it('shares a CSV file that is named after the date', async () => {
     name: 'tonecase-2027-01-15.csv',
     mimeType: 'text/csv',
   });
+});
+
+it('leaves no file when it is cancelled', async () => {
+  const device = await createDeviceWithPhotos();
+
+  await expect(exportSpreadsheet(device, createProgress(0))).rejects.toThrow(
+    CancelledError,
+  );
+
+  expect(await listFilePaths(device, '/cache/temporary')).toEqual([]);
 });
 
 it('starts with a UTF-8 byte order mark', async () => {

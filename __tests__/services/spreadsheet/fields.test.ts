@@ -38,6 +38,8 @@ it.each([
   ['Still owned', 'No', { status: 'sold' }],
   ['Status', 'Sold to Dave', { status: 'sold', notes: 'Status: Sold to Dave' }],
   ['Status', 'On loan', { status: 'owned', notes: 'Status: On loan' }],
+  ['Location', 'Sold', { status: 'sold' }],
+  ['Estado', 'Vendido', { status: 'sold' }],
   ['Sold date', '2021', { status: 'sold', soldDate: null }],
   ['Sold date', '0001-01-01', { status: 'owned' }],
 ])('reads %s: %s', async (header, cell, expected) => {

@@ -15,6 +15,9 @@ it.each([
   ',Amps total,600,',
   ',Studio total,1500,',
   'Summe,,1500,',
+  'TOTAL,2 guitars,1500,as of March',
+  'Signature:,,,',
+  ',,$0.00,FALSE',
   ',,1500,',
   'Total,,=SUM(C2:C3),',
   'BRAND,MODEL,PRICE,NOTES',
@@ -65,6 +68,29 @@ it('takes the type of an item from the heading above it', async () => {
   expect(await readInstruments(content)).toMatchObject([
     { typeId: 'bass' },
     { typeId: 'amp' },
+  ]);
+});
+
+it.each([
+  ['GUITARS', 'electric-guitar'],
+  ['Bass amps', 'bass-amp'],
+  ['My guitars and amps', 'other'],
+])('with %s above the header, gives the type %s', async (title, typeId) => {
+  expect(
+    await readInstruments(`${title}\nBrand,Model\nFender,Mustang`),
+  ).toMatchObject([{ typeId }]);
+});
+
+it('reads the items from a Sold heading to the next heading as sold', async () => {
+  const { items } = await previewLastRow(
+    'SOLD,,,\nBoss,DS-1\nAmps,,,\nVox,AC30',
+  );
+
+  expect(items.map(item => item.instrument.status)).toEqual([
+    'owned',
+    'owned',
+    'sold',
+    'owned',
   ]);
 });
 

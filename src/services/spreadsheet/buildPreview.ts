@@ -20,6 +20,7 @@ import {
   type InstrumentIdentity,
 } from '@/utils/spreadsheet/duplicates';
 import { isAmountField } from '@/utils/spreadsheet/fields';
+import { qualifyHeaders } from '@/utils/spreadsheet/headers';
 import { createItemCollector } from '@/utils/spreadsheet/itemCollector';
 
 import { forEachChunk, scaleProgress, type Progress } from '../chunkedWork';
@@ -34,9 +35,13 @@ export type ImportContext = {
   today: string;
 };
 
-const splitHeader = ({ rows }: Sheet, hasHeader: boolean) => {
+const splitHeader = ({ titleRows, rows }: Sheet, hasHeader: boolean) => {
   if (hasHeader) {
-    return { headers: rows[0].cells, rows: rows.slice(1) };
+    const headers = qualifyHeaders(
+      rows[0].cells,
+      titleRows.at(-1)?.cells ?? [],
+    );
+    return { headers, rows: rows.slice(1) };
   }
   const length = rows.reduce((max, row) => Math.max(max, row.cells.length), 0);
   return { headers: Array.from({ length }, () => ''), rows };

@@ -8,7 +8,7 @@ import {
 
 import type { AppServices } from '../appServices';
 import { forEachChunk, type Progress } from '../chunkedWork';
-import { createTemporaryDirectory } from '../files/temporaryFiles';
+import { shareNewFile } from '../files/shareNewFile';
 import { getCurrencyCode } from '../repositories/currency';
 import { searchInstrumentIds } from '../repositories/instrumentSearch';
 import { listInstrumentSummaries } from '../repositories/instrumentSummaries';
@@ -16,11 +16,11 @@ import { listInstrumentSummaries } from '../repositories/instrumentSummaries';
 // Without it, Excel decodes the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Writes every instrument, owned or sold, to a CSV file and opens the share sheet. */
-export const exportSpreadsheet = async (
-  { recordStore, fileStorage, shareSheet, locale, clock }: AppServices,
-  progress: Progress = {},
-): Promise<ShareOutcome> => {
+const writeSpreadsheet = async (
+  { recordStore, fileStorage, locale }: AppServices,
+  path: string,
+  progress: Progress,
+): Promise<void> => {
   const { default: Papa } = await import('papaparse');
   // Where the comma is the decimal separator, Excel splits a CSV file at semicolons.
   const [decimalSeparator, delimiter] =
@@ -30,8 +30,6 @@ export const exportSpreadsheet = async (
 
   const currencyCode = await getCurrencyCode(recordStore);
   const header = buildExportHeader(currencyCode ?? locale.currencyCode);
-  const directory = await createTemporaryDirectory(fileStorage);
-  const path = `${directory}/tonecase-${toCalendarDate(clock.now())}.csv`;
   await fileStorage.appendText(path, BYTE_ORDER_MARK + formatRows([header]));
 
   const appendInstruments = async (ids: string[]) => {
@@ -46,6 +44,15 @@ export const exportSpreadsheet = async (
     sort: DEFAULT_SORT,
   });
   await forEachChunk(instrumentIds, appendInstruments, progress);
-
-  return shareSheet.shareFile(path, 'text/csv');
 };
+
+/** Writes every instrument, owned or sold, to a CSV file and opens the share sheet. */
+export const exportSpreadsheet = (
+  services: AppServices,
+  progress: Progress = {},
+): Promise<ShareOutcome> =>
+  shareNewFile(services, {
+    fileName: `tonecase-${toCalendarDate(services.clock.now())}.csv`,
+    mimeType: 'text/csv',
+    writeFile: path => writeSpreadsheet(services, path, progress),
+  });

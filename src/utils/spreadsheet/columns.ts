@@ -96,14 +96,16 @@ const assignFields = (
   );
 };
 
-/** A column of numbers, such as `Item #`, does not name the items. */
-const matchNameColumn = ({
-  label,
-  sampleValues,
-}: UnmappedColumn): HeaderMatch =>
-  sampleValues.some(value => /\D/.test(value))
-    ? matchFallbackNameHeader(label)
-    : undefined;
+/** A column that numbers the items does not name them, even with `G-001` or a footer in it. */
+const isItemNumberColumn = ({ label, sampleValues }: UnmappedColumn): boolean =>
+  label.includes('#') ||
+  /^0*1\.?$/.test(sampleValues[0] ?? '') ||
+  sampleValues.every(value => /^\d+$/.test(value));
+
+const matchNameColumn = (column: UnmappedColumn): HeaderMatch =>
+  isItemNumberColumn(column)
+    ? undefined
+    : matchFallbackNameHeader(column.label);
 
 const matchTypeColumn = ({ label }: UnmappedColumn): HeaderMatch =>
   /^(in)?strumento?$/i.test(label) ? { value: 'type', rank: 0 } : undefined;

@@ -31,6 +31,7 @@ const CODES_BY_SYMBOL = new Map(
     '₴': 'UAH',
     '₦': 'NGN',
     '₱': 'PHP',
+    RS: 'INR PKR LKR NPR',
     KR: 'SEK NOK DKK ISK',
     FR: 'CHF',
     ZŁ: 'PLN',

@@ -50,6 +50,27 @@ export const matchFallbackNameHeader = (header: string): HeaderMatch =>
   FALLBACK_NAME_MATCHES.get(getPhraseKey(header)) ??
   FALLBACK_NAME_MATCHES.get(getHeaderKey(header));
 
+/** Tells repeated headers apart by the merged cells above them, as in `Sale` above `Price`. */
+export const qualifyHeaders = (
+  headers: string[],
+  cellsAbove: string[],
+): string[] =>
+  headers.map((header, index) => {
+    if (
+      header === '' ||
+      headers.indexOf(header) === headers.lastIndexOf(header)
+    ) {
+      return header;
+    }
+    const group = cellsAbove
+      .slice(0, index + 1)
+      .filter(Boolean)
+      .at(-1);
+    return group && matchHeader(`${group} ${header}`)
+      ? `${group} ${header}`
+      : header;
+  });
+
 /** Returns how many different fields the cells of a row name. */
 export const countNamedFields = (cells: string[]): number =>
   new Set(

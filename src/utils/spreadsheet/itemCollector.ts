@@ -13,9 +13,11 @@ import { getNameKey } from '../searchText';
 
 import { quoteCell } from './cellText';
 import { isAmountField } from './fields';
+import { isSoldLabel } from './keywordValues';
 import { readInstrument } from './readInstrument';
 import {
   createRowClassifier,
+  findFirstHeading,
   MIN_TABLE_COLUMN_COUNT,
   type RowKind,
 } from './rowKinds';
@@ -25,6 +27,7 @@ import { createTypeMatcher } from './typeMatching';
 const NON_ITEM_LABELS: Record<Exclude<RowKind, 'item'>, string> = {
   total: 'A total',
   heading: 'A heading',
+  label: 'A label',
   comment: 'A remark',
   repeatedHeader: 'The column names again',
   otherHeader: 'The column names of another table',
@@ -88,7 +91,7 @@ export const createItemCollector = (
     nonItemRows: titleRows.map(row => describeRow('Above the table', row)),
   };
   const typeGroups = new Map<string, TypeGroup>();
-  let heading = '';
+  let heading = findFirstHeading(titleRows, matchType);
   let isInOtherTable = false;
 
   const countTypeGroup = (text: string, type: InstrumentType) => {
@@ -100,7 +103,8 @@ export const createItemCollector = (
 
   const addItem = ({ rowNumber, cells }: SheetRow) => {
     const row = new RowReader(cells, layout);
-    const typeText = row.getText('type') || heading;
+    const isInSoldSection = isSoldLabel(heading);
+    const typeText = row.getText('type') || (isInSoldSection ? '' : heading);
     const match = matchType(typeText);
     const type =
       chosenTypes.get(getNameKey(typeText)) ?? match?.type ?? OTHER_TYPE;
@@ -115,7 +119,7 @@ export const createItemCollector = (
         'It has only a model, so it may be a heading. It’s imported as an item.',
       );
     }
-    const instrument = readInstrument(row, type.id);
+    const instrument = readInstrument(row, type.id, isInSoldSection);
     if (row.problems.length > 0) {
       rows.problems.push({ rowNumber, message: row.problems.join(' ') });
       return;

@@ -23,7 +23,12 @@ const STATUSES = indexVocabulary<Instrument['status']>({
   sold: `sold, verkauft, vendu, vendue, vendido, vendida, venduto, verkocht`,
 });
 
-// Each function returns undefined for text that it does not recognize.
+export const isSoldLabel = (cell: string): boolean =>
+  /^\W*(sold( (gear|items|instruments))?|verkauft|vendus?|vendidos?|vendut[oi]|verkocht)\W*$/i.test(
+    cell,
+  );
+
+// Each function below returns undefined for text that it does not recognize.
 
 export const readCondition = (text: string): Condition | undefined =>
   CONDITIONS.get(getPhraseKey(text).replace(/^used|condition$|etat$/g, ''))

@@ -18,7 +18,12 @@ import {
   readSerialField,
   readYearField,
 } from './fieldReaders';
-import { readCondition, readIsSold, readYesOrNo } from './keywordValues';
+import {
+  isSoldLabel,
+  readCondition,
+  readIsSold,
+  readYesOrNo,
+} from './keywordValues';
 import type { RowReader } from './rowReader';
 
 const readModel = (row: RowReader, brandName: string | null): string => {
@@ -41,17 +46,23 @@ const readModel = (row: RowReader, brandName: string | null): string => {
   );
 };
 
-/** Where no column states the status, a sold price or a sold date means sold. */
-const readSale = (row: RowReader): typeof UNSOLD_FIELDS => {
+/** With no status, a sold price or date means sold. So does `Sold` as heading, condition or location. */
+const readSale = (
+  row: RowReader,
+  isInSoldSection: boolean,
+): typeof UNSOLD_FIELDS => {
   const soldPriceCents = readAmountField(row, 'soldPrice');
   const soldDate = readDateField(row, 'soldDate');
   const dateText = row.getText('soldDate');
   const statusText = row.getText('status');
   const hasSaleDate = dateText !== '' && !isZeroDate(dateText);
+  const isMarkedSold =
+    isInSoldSection ||
+    [row.getText('condition'), row.getText('location')].some(isSoldLabel);
   // Beside a status such as `For sale`, a price alone is an asking price.
   const impliesSale = statusText
     ? /^(sold|traded)\b/i.test(statusText)
-    : Boolean(soldPriceCents);
+    : isMarkedSold || Boolean(soldPriceCents);
 
   const isSold =
     row.recognizeField('status', text => readIsSold(text, true)) ??
@@ -91,6 +102,7 @@ const readNotes = (row: RowReader): string => {
 export const readInstrument = (
   row: RowReader,
   typeId: string,
+  isInSoldSection: boolean,
 ): InstrumentInput => {
   const brandName = row.parseField('brand', optionalTextSchema);
   return {
@@ -110,7 +122,7 @@ export const readInstrument = (
     tagNames: splitTags(row.getText('tags')).flatMap(
       name => row.parseField('tags', optionalTextSchema, name) ?? [],
     ),
-    ...readSale(row),
+    ...readSale(row, isInSoldSection),
     guitarSpecs: readGuitarSpecs(row),
     notes: readNotes(row),
   };

@@ -1,23 +1,42 @@
-import type { Column } from '@/types/spreadsheet';
+import type { Column, SheetRow } from '@/types/spreadsheet';
 
 import { hasValue } from './cellText';
 import { extractCurrencies } from './currencies';
 import { matchHeader } from './headers';
+import { isSoldLabel } from './keywordValues';
 import { createTotalDetector } from './totalRows';
 import type { TypeMatcher } from './typeMatching';
 import { getPhraseKey } from './vocabulary';
 
 export type RowKind =
-  'item' | 'total' | 'heading' | 'comment' | 'repeatedHeader' | 'otherHeader';
+  | 'item'
+  | 'total'
+  | 'heading'
+  | 'label'
+  | 'comment'
+  | 'repeatedHeader'
+  | 'otherHeader';
 
 const COMMENT =
   /^(# |\/\/|\*|(notes?|source):|(generated|exported|printed|last updated|updated|end of):? |page \d|\(?\d+ (items|rows|records)\b)/i;
 /** In a narrower sheet, a row with one cell is an ordinary item. */
 export const MIN_TABLE_COLUMN_COUNT = 3;
 
-/** True for the `=====` of a ruled line, and the `(USD)` of a row of units. */
-const isRuleOrUnit = (cell: string): boolean =>
-  getPhraseKey(extractCurrencies(cell).remainder) === '';
+/** True for the `=====` of a ruled line, a unit such as `(USD)`, and a template's `FALSE` or `$0.00`. */
+const isFiller = (cell: string): boolean =>
+  /^(false|0*)$/.test(getPhraseKey(extractCurrencies(cell).remainder));
+
+/** Above the header, `Basses` heads the first section, and `My guitars and amps` is a title. */
+export const findFirstHeading = (
+  titleRows: SheetRow[],
+  matchType: TypeMatcher,
+): string => {
+  const text = titleRows.at(-1)?.cells.filter(Boolean).join(' ') ?? '';
+  const match = matchType(text);
+  return match?.isExact || (match && !text.includes(' ')) || isSoldLabel(text)
+    ? text
+    : '';
+};
 
 /** Returns a function that must receive the rows in order. */
 export const createRowClassifier = (
@@ -32,7 +51,7 @@ export const createRowClassifier = (
     cell === '' || getPhraseKey(cell) === headerKeys[index];
 
   // `Basses` is a heading, but `Jazz Bass` is an item that has only a model.
-  const isHeading = (cell: string) => {
+  const isTypeHeading = (cell: string) => {
     const match = matchType(cell);
     return match !== null && (match.isExact || /[^s]s:?$/i.test(cell));
   };
@@ -40,7 +59,7 @@ export const createRowClassifier = (
   return cells => {
     const values = cells.filter(hasValue);
     const [firstValue] = values;
-    if (firstValue === undefined || values.every(isRuleOrUnit)) {
+    if (firstValue === undefined || values.every(isFiller)) {
       return 'comment';
     }
     if (cells.every(repeatsHeader)) {
@@ -59,6 +78,12 @@ export const createRowClassifier = (
       return 'comment';
     }
     const isInFirstColumn = cells.indexOf(firstValue) === columns[0]?.index;
-    return isInFirstColumn && isHeading(firstValue) ? 'heading' : 'item';
+    if (
+      isSoldLabel(firstValue) ||
+      (isInFirstColumn && isTypeHeading(firstValue))
+    ) {
+      return 'heading';
+    }
+    return firstValue.endsWith(':') ? 'label' : 'item';
   };
 };

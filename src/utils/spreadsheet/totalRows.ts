@@ -57,7 +57,13 @@ export const createTotalDetector = (
     const values = cells.filter(hasValue);
     const label = values.find(cell => TOTAL_WORD.test(cell));
     if (!values.every(cell => cell === label || isFigure(cell))) {
-      return false;
+      // Other text makes it an item, unless that is a remark beside a correct sum.
+      return (
+        label !== undefined &&
+        label === values[0] &&
+        isTotalLabel(label) &&
+        equalsRunningSum(cells)
+      );
     }
     if (label !== undefined && isTotalLabel(label)) {
       return true;
