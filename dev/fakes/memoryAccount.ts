@@ -5,7 +5,7 @@ import {
   type RejectedRecord,
 } from '@/types/backend';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@/types/records';
-import { formatRecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { createId } from '@/utils/ids';
 import { isNewerVersion } from '@/utils/recordVersions';
 

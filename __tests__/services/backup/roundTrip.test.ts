@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { mergeRecords } from '@/services/database/recordMerge';
 import { getPhotoDirectory, getPhotoPath } from '@/services/files/photoFiles';
-import { storeUnknownRecords } from '@/services/sync/unknownRecords';
+import { storeUnknownRecords } from '@/services/database/unknownRecords';
 import { DATA_SCHEMAS, ENTITIES, type Entity } from '@/types/records';
 
 import { dumpDevice, exportZip, importZip } from '../../support/backups';

@@ -2,7 +2,7 @@ import { listRecords } from '@/services/database/recordQueries';
 import { updateRecord } from '@/services/database/recordWrites';
 import { adoptUnknownRecords } from '@/services/sync/recordAdoption';
 import { listReplacedEdits } from '@/services/sync/replacedEdits';
-import { storeUnknownRecords } from '@/services/sync/unknownRecords';
+import { storeUnknownRecords } from '@/services/database/unknownRecords';
 
 import { createTestServices } from '../../support/createTestServices';
 import { insertInstrument } from '../../support/insertInstrument';

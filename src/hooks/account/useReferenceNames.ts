@@ -2,7 +2,7 @@ import { useRecordQuery } from '@/hooks/useRecordQuery';
 import {
   findReferenceNames,
   REFERENCED_ENTITIES,
-} from '@/services/sync/recordLookup';
+} from '@/services/database/recordNames';
 import type { ReplacedEdit } from '@/types/sync';
 
 const NO_NAMES = new Map<string, string>();

@@ -12,7 +12,7 @@ import { useReplacedEdits } from '@/hooks/account/useReplacedEdits';
 import { spacing } from '@/theme/theme';
 import type { StackRouteProps } from '@/types/navigation';
 import type { ReplacedEdit } from '@/types/sync';
-import { formatRecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 
 import { ReplacedEditCard } from './ReplacedEditCard';
 

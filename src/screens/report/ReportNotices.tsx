@@ -4,7 +4,10 @@ import { Banner } from '@/components/feedback/Banner';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ReportReview } from '@/types/report';
 import { describeUnprintableCharacters } from '@/utils/report/printableText';
-import { MAX_PHOTO_REPORT_ITEM_COUNT } from '@/utils/report/reportItems';
+import {
+  isTableReport,
+  MAX_PHOTO_REPORT_ITEM_COUNT,
+} from '@/utils/report/reportItems';
 
 type ReportNoticesProps = { review: ReportReview; selectedCount?: number };
 
@@ -13,7 +16,7 @@ export const ReportNotices = ({
   selectedCount = 0,
 }: ReportNoticesProps): ReactNode => {
   const { formatCount } = useFormatters();
-  const isTable = items.length > MAX_PHOTO_REPORT_ITEM_COUNT;
+  const isTable = isTableReport(items);
   const omittedCount = selectedCount - items.length;
 
   return (

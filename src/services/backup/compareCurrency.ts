@@ -1,8 +1,9 @@
 import type { BackupData, CurrencyComparison } from '@/types/backup';
+import type { DeviceLocale } from '@/types/platform';
 import type { KnownEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
 
-import { getCurrencyCode, hasAmounts } from '../repositories/currency';
+import { getEffectiveCurrencyCode, hasAmounts } from '../repositories/currency';
 
 import { compareRecords } from './compareRecords';
 
@@ -16,9 +17,9 @@ const hasAmount = ({ entity, data }: KnownEnvelope): boolean =>
 export const compareCurrency = async (
   reader: SqlReader,
   { records, currencyCode: backupCode }: BackupData,
-  defaultCode: string,
+  locale: DeviceLocale,
 ): Promise<CurrencyComparison> => {
-  const deviceCode = (await getCurrencyCode(reader)) ?? defaultCode;
+  const deviceCode = await getEffectiveCurrencyCode(reader, locale);
   const backupHasAmounts = records.some(hasAmount);
 
   if (await hasAmounts(reader)) {

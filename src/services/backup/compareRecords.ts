@@ -1,10 +1,10 @@
 import type { RecordOutcome } from '@/types/backup';
 import type { KnownEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import { formatRecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { isNewerVersion } from '@/utils/recordVersions';
 
-import { getEnvelopesByKey } from '../sync/recordLookup';
+import { getEnvelopesByKey } from '../database/envelopes';
 
 export type RecordComparison = {
   incoming: KnownEnvelope;

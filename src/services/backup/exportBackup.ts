@@ -5,9 +5,8 @@ import { toCalendarDate } from '@/utils/dates';
 import { DEFAULT_FILTER } from '@/utils/instruments';
 
 import type { AppServices } from '../appServices';
-import { reportProgress, scaleProgress } from '../chunkedWork';
+import { forEachFile, reportProgress, scaleProgress } from '../chunkedWork';
 import { queryIds } from '../database/sql';
-import { forEachFile } from '../files/forEachFile';
 import { getPhotoFileName, getPhotoPath } from '../files/photoFiles';
 import { shareNewFile } from '../files/shareNewFile';
 import { loadStoredPhotoCheck } from '../files/storedPhotos';
@@ -78,10 +77,11 @@ const writeArchive = async (
   const directory = await createTemporaryDirectory(fileStorage);
   try {
     await stageFiles(services, directory, progress);
-    await zipArchiver.createArchive(directory, archivePath, {
-      ...progress,
-      ...scaleProgress(progress, 0.5, 1),
-    });
+    await zipArchiver.createArchive(
+      directory,
+      archivePath,
+      scaleProgress(progress, 0.5, 1),
+    );
   } finally {
     await fileStorage.deletePath(directory);
   }

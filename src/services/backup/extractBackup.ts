@@ -8,8 +8,7 @@ import type {
 import type { PlatformServices } from '@/types/platform';
 import { removeDuplicates } from '@/utils/collections';
 
-import { scaleProgress, type Progress } from '../chunkedWork';
-import { forEachFile } from '../files/forEachFile';
+import { forEachFile, scaleProgress, type Progress } from '../chunkedWork';
 import { getPhotoFileName } from '../files/photoFiles';
 
 import { isDataPath, splitPath, validateEntries } from './archiveEntries';
@@ -74,10 +73,11 @@ export const extractBackup = async (
 ): Promise<ExtractedBackup> => {
   const entries = await zipArchiver.listEntries(document.path);
   validateEntries(entries, document.sizeBytes);
-  await zipArchiver.extractArchive(document.path, directory, {
-    ...progress,
-    ...scaleProgress(progress, 0, 0.4),
-  });
+  await zipArchiver.extractArchive(
+    document.path,
+    directory,
+    scaleProgress(progress, 0, 0.4),
+  );
 
   const filePaths = await listFilePaths(fileStorage, directory);
   const dataPath = filePaths.find(isDataPath);

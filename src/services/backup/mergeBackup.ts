@@ -5,29 +5,36 @@ import {
   type KnownEnvelope,
   type RecordEnvelope,
 } from '@/types/records';
-import { formatRecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 import type { AppServices } from '../appServices';
-import { forEachChunk, scaleProgress, type Progress } from '../chunkedWork';
+import {
+  forEachChunk,
+  forEachFile,
+  scaleProgress,
+  type Progress,
+} from '../chunkedWork';
 import { mergeRecords } from '../database/recordMerge';
 import { rewriteEnvelope } from '../database/recordWrites';
 import { queryIds, replaceRows } from '../database/sql';
 import { enqueueUploads } from '../database/syncQueue';
 import type { Transaction } from '../database/transaction';
-import { forEachFile } from '../files/forEachFile';
 import { storePhotoFile } from '../files/photoFiles';
 import { loadStoredPhotoCheck } from '../files/storedPhotos';
 import {
   deleteUnusedPhotoFiles,
   LISTED_MEDIA_KEYS_QUERY,
 } from '../files/unusedPhotoFiles';
-import { getCurrencyCode, saveCurrencyCode } from '../repositories/currency';
-import { getEnvelopesByKey } from '../sync/recordLookup';
+import {
+  getEffectiveCurrencyCode,
+  saveCurrencyCode,
+} from '../repositories/currency';
+import { getEnvelopesByKey } from '../database/envelopes';
 import {
   storeUnknownRecords,
   supersedeUnknownRecords,
-} from '../sync/unknownRecords';
+} from '../database/unknownRecords';
 
 import { compareRecords } from './compareRecords';
 
@@ -123,8 +130,9 @@ export const mergeBackup = async (
     );
     await mergeUnknownRecords(transaction, backup.unknownRecords);
 
-    const mergedCode = await getCurrencyCode(transaction);
-    if ((mergedCode ?? locale.currencyCode) !== currencyCode) {
+    if (
+      (await getEffectiveCurrencyCode(transaction, locale)) !== currencyCode
+    ) {
       await saveCurrencyCode(transaction, currencyCode);
     }
     await storePhotos(

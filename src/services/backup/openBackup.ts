@@ -21,10 +21,12 @@ export const openBackup = async (
   const { fileStorage } = services;
   const directory = await createTemporaryDirectory(fileStorage);
   try {
-    const backup = await extractBackup(services, document, directory, {
-      ...progress,
-      ...scaleProgress(progress, 0, 0.85),
-    });
+    const backup = await extractBackup(
+      services,
+      document,
+      directory,
+      scaleProgress(progress, 0, 0.85),
+    );
     const preview = await previewBackup(
       services,
       backup,

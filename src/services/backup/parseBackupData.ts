@@ -13,7 +13,7 @@ import {
   type RecordEnvelope,
 } from '@/types/records';
 import { CURRENCY_RECORD_ID, currencySchema } from '@/types/records/catalog';
-import { formatRecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 
 import { forEachChunk, type Progress } from '../chunkedWork';
 

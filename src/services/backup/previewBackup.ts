@@ -11,7 +11,7 @@ import { groupByKey, removeDuplicates } from '@/utils/collections';
 import type { AppServices } from '../appServices';
 import { forEachChunk, type Progress } from '../chunkedWork';
 import { loadStoredPhotoCheck } from '../files/storedPhotos';
-import { findRecordNames } from '../sync/recordLookup';
+import { findRecordNames } from '../database/recordNames';
 
 import { compareCurrency } from './compareCurrency';
 import { compareRecords, type RecordComparison } from './compareRecords';
@@ -114,6 +114,6 @@ export const previewBackup = async (
         ({ outcome }) =>
           outcome === 'new' || outcome === 'updated' || outcome === 'deleted',
       ),
-    currency: await compareCurrency(recordStore, backup, locale.currencyCode),
+    currency: await compareCurrency(recordStore, backup, locale),
   };
 };

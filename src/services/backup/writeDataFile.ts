@@ -6,8 +6,8 @@ import type { AppServices } from '../appServices';
 import { reportProgress, type Progress } from '../chunkedWork';
 import { ENVELOPE_COLUMNS } from '../database/envelopes';
 import { queryRow } from '../database/sql';
-import { getCurrencyCode } from '../repositories/currency';
-import { parseEntityRow, type EntityRow } from '../sync/unknownRecords';
+import { getEffectiveCurrencyCode } from '../repositories/currency';
+import { parseEntityRow, type EntityRow } from '../database/unknownRecords';
 
 import { SCHEMA_VERSION } from './backupFormat';
 
@@ -79,7 +79,7 @@ export const writeDataFile = async (
   const header = JSON.stringify({
     schemaVersion: SCHEMA_VERSION,
     exportedAt: new Date(clock.now()).toISOString(),
-    currency: (await getCurrencyCode(reader)) ?? locale.currencyCode,
+    currency: await getEffectiveCurrencyCode(reader, locale),
   });
   // The object stays open until both arrays are written.
   await fileStorage.appendText(path, header.slice(0, -1));

@@ -1,11 +1,13 @@
-import type {
-  Entity,
-  KnownEnvelope,
-  RecordData,
-  RecordEnvelope,
+import {
+  isEntity,
+  type Entity,
+  type KnownEnvelope,
+  type RecordData,
+  type RecordEnvelope,
 } from '@/types/records';
 import type { SqlReader, SqlValue } from '@/types/sql';
-import { indexById } from '@/utils/collections';
+import { groupByKey, indexById } from '@/utils/collections';
+import { formatRecordKey, type RecordKey } from '@/utils/recordKeys';
 import { normalizeSearchText } from '@/utils/searchText';
 
 import { IN_JSON_ARRAY, replaceRows } from './sql';
@@ -86,6 +88,24 @@ export const getEnvelopes = async (
 ): Promise<Map<string, KnownEnvelope>> => {
   const rows = await listEnvelopeRows(reader, entity, ids);
   return indexById(rows.map(row => parseEnvelopeRow(entity, row)));
+};
+
+/** Returns the stored versions by `formatRecordKey`, tombstones included. */
+export const getEnvelopesByKey = async (
+  reader: SqlReader,
+  keys: RecordKey[],
+): Promise<Map<string, KnownEnvelope>> => {
+  const envelopesByKey = new Map<string, KnownEnvelope>();
+  for (const [entity, group] of groupByKey(keys, key => key.entity)) {
+    if (isEntity(entity)) {
+      const ids = group.map(key => key.id);
+      const envelopes = await getEnvelopes(reader, entity, ids);
+      envelopes.forEach(envelope =>
+        envelopesByKey.set(formatRecordKey(envelope), envelope),
+      );
+    }
+  }
+  return envelopesByKey;
 };
 
 /** Stores `envelopes` as they are, without comparing versions or queueing. */

@@ -7,10 +7,7 @@ import type {
 } from '@/types/report';
 import type { SqlReader } from '@/types/sql';
 import { DEFAULT_SORT } from '@/utils/instruments';
-import {
-  listEmptyFields,
-  MAX_PHOTO_REPORT_ITEM_COUNT,
-} from '@/utils/report/reportItems';
+import { isTableReport, listEmptyFields } from '@/utils/report/reportItems';
 import { listUserTexts } from '@/utils/report/reportTexts';
 
 import type { AppServices } from '../appServices';
@@ -83,7 +80,7 @@ export const shareInsuranceReport = async (
 ): Promise<ShareOutcome> => {
   // Lets the progress bar render before the libraries load, which blocks the thread.
   await reportProgress(progress, 0);
-  const isTable = report.items.length > MAX_PHOTO_REPORT_ITEM_COUNT;
+  const isTable = isTableReport(report.items);
   const pdf = await createPdfWriter(services, {
     title: REPORT_TITLE,
     isLandscape: isTable,

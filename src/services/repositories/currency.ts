@@ -1,3 +1,4 @@
+import type { DeviceLocale } from '@/types/platform';
 import { CURRENCY_RECORD_ID } from '@/types/records/catalog';
 import type { SqlReader } from '@/types/sql';
 import { createId } from '@/utils/ids';
@@ -14,6 +15,11 @@ export const getCurrencyCode = async (
   const record = await getRecord(reader, 'currency', CURRENCY_RECORD_ID);
   return record?.code ?? null;
 };
+
+export const getEffectiveCurrencyCode = async (
+  reader: SqlReader,
+  locale: DeviceLocale,
+): Promise<string> => (await getCurrencyCode(reader)) ?? locale.currencyCode;
 
 export const saveCurrencyCode = (
   transaction: Transaction,

@@ -9,7 +9,7 @@ import {
 import type { AppServices } from '../appServices';
 import { forEachChunk, type Progress } from '../chunkedWork';
 import { shareNewFile } from '../files/shareNewFile';
-import { getCurrencyCode } from '../repositories/currency';
+import { getEffectiveCurrencyCode } from '../repositories/currency';
 import { searchInstrumentIds } from '../repositories/instrumentSearch';
 import { listInstrumentSummaries } from '../repositories/instrumentSummaries';
 
@@ -28,8 +28,8 @@ const writeSpreadsheet = async (
   const formatRows = (rows: string[][]) =>
     `${Papa.unparse(rows, { delimiter, quotes: cell => /[,;\t]/.test(cell) })}\r\n`;
 
-  const currencyCode = await getCurrencyCode(recordStore);
-  const header = buildExportHeader(currencyCode ?? locale.currencyCode);
+  const currencyCode = await getEffectiveCurrencyCode(recordStore, locale);
+  const header = buildExportHeader(currencyCode);
   await fileStorage.appendText(path, BYTE_ORDER_MARK + formatRows([header]));
 
   const appendInstruments = async (ids: string[]) => {

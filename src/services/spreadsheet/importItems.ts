@@ -5,7 +5,7 @@ import type { InstrumentIdentity } from '@/utils/spreadsheet/duplicates';
 import type { AppServices } from '../appServices';
 import { forEachChunk, type Progress } from '../chunkedWork';
 import type { Transaction } from '../database/transaction';
-import { getCurrencyCode } from '../repositories/currency';
+import { getEffectiveCurrencyCode } from '../repositories/currency';
 import {
   createInstruments,
   ensureInstrumentLabels,
@@ -27,7 +27,7 @@ export const loadImportContext = async ({
      FROM instrument LEFT JOIN brand ON brand.id = instrument.brand_id
      WHERE instrument.deleted = 0`,
   ),
-  currencyCode: (await getCurrencyCode(recordStore)) ?? locale.currencyCode,
+  currencyCode: await getEffectiveCurrencyCode(recordStore, locale),
   today: toCalendarDate(clock.now()),
 });
 

@@ -2,11 +2,12 @@ import type { RejectedRecord } from '@/types/backend';
 import type { RecordEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
 import type { FailedItem } from '@/types/sync';
-import { formatRecordKey, type RecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey, type RecordKey } from '@/utils/recordKeys';
 
 import type { Transaction } from '../database/transaction';
 
-import { findRecordNames, getEnvelopesByKey } from './recordLookup';
+import { getEnvelopesByKey } from '../database/envelopes';
+import { findRecordNames } from '../database/recordNames';
 
 /** Skips a record that was edited during the request, because its new version was not sent. */
 export const markRecordsFailed = async (

@@ -15,7 +15,10 @@ import { enqueueDownloads } from '../database/syncQueue';
 import type { Transaction } from '../database/transaction';
 
 import { keepLosingVersions } from './replacedEdits';
-import { storeUnknownRecords, supersedeUnknownRecords } from './unknownRecords';
+import {
+  storeUnknownRecords,
+  supersedeUnknownRecords,
+} from '../database/unknownRecords';
 
 type StoredVersion = RecordVersion & {
   id: string;

@@ -1,7 +1,7 @@
 import { ApiError, type RejectedRecord } from '@/types/backend';
 import { isEntity, type RecordEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import type { RecordKey } from '@/utils/account/recordKeys';
+import type { RecordKey } from '@/utils/recordKeys';
 import { isPermanentFailure } from '@/utils/apiErrors';
 import { groupByKey, splitIntoChunks } from '@/utils/collections';
 
@@ -15,7 +15,7 @@ import {
   listUnknownRows,
   parseEntityRow,
   type EntityRow,
-} from './unknownRecords';
+} from '../database/unknownRecords';
 
 const MAX_BATCH_RECORD_COUNT = 500;
 /** Far below the server's 2 MiB, so that concurrent batches meet the timeout at 1 Mbit/s. */

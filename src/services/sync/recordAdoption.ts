@@ -10,7 +10,7 @@ import {
   deleteUnknownRecords,
   parseEntityRow,
   type EntityRow,
-} from './unknownRecords';
+} from '../database/unknownRecords';
 
 /**
  * An edit of a record whose latest version is unknown conflicts with that version.

@@ -5,13 +5,14 @@ import {
 } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
 import type { EditOrigin, ReplacedEdit } from '@/types/sync';
-import { formatRecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { isSameJson } from '@/utils/changes';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 import {
   ENVELOPE_COLUMNS,
   getEnvelopes,
+  getEnvelopesByKey,
   parseEnvelopeRow,
   serializeEnvelope,
 } from '../database/envelopes';
@@ -19,8 +20,8 @@ import { rewriteEnvelope } from '../database/recordWrites';
 import { replaceRows } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
-import { findRecordNames, getEnvelopesByKey } from './recordLookup';
-import type { EntityRow } from './unknownRecords';
+import { findRecordNames } from '../database/recordNames';
+import type { EntityRow } from '../database/unknownRecords';
 
 /** A losing version of these holds nothing that the user typed. */
 const EXEMPT_ENTITIES: Entity[] = ['value_snapshot', 'sort_order'];

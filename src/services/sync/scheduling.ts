@@ -1,18 +1,9 @@
-import { CancelledError } from '@/types/errors';
-
 const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 60_000;
 
 /** Doubles with each consecutive failure after the first. */
 export const calculateBackoffMs = (failureCount: number): number =>
   Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
-
-/** React Native's `AbortSignal` lacks the method of this name. */
-export const throwIfAborted = (signal: AbortSignal): void => {
-  if (signal.aborted) {
-    throw new CancelledError();
-  }
-};
 
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export const waitForDelay = (

@@ -1,10 +1,10 @@
 import type { RequestOptions, SyncApi } from '@/types/backend';
 import type { PlatformServices } from '@/types/platform';
 import { createNetworkError } from '@/utils/apiErrors';
+import { throwIfAborted } from '@/utils/cancellation';
 
 import type { RecordStore } from '../database/recordStore';
 
-import { throwIfAborted } from './scheduling';
 import type { Session } from './session';
 
 export type SyncDependencies = Pick<

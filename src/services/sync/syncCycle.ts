@@ -1,5 +1,5 @@
 import type { SyncProgress } from '@/types/sync';
-import type { RecordKey } from '@/utils/account/recordKeys';
+import type { RecordKey } from '@/utils/recordKeys';
 import { hasStatus } from '@/utils/apiErrors';
 import { splitIntoChunks } from '@/utils/collections';
 

@@ -1,6 +1,8 @@
+import { throwIfAborted } from '@/utils/cancellation';
+
 import { requeueLostUploads } from './lostUploads';
 import { hasPendingRecords } from './push';
-import { calculateBackoffMs, throwIfAborted, waitForDelay } from './scheduling';
+import { calculateBackoffMs, waitForDelay } from './scheduling';
 import type { SyncContext } from './syncContext';
 
 const EDIT_DEBOUNCE_MS = 300;

@@ -11,6 +11,9 @@ export const MAX_PHOTO_REPORT_ITEM_COUNT = 300;
 
 const REPORT_FIELDS: ReportField[] = ['serial', 'photo', 'value'];
 
+export const isTableReport = (items: InstrumentSummary[]): boolean =>
+  items.length > MAX_PHOTO_REPORT_ITEM_COUNT;
+
 export const listEmptyFields = (item: InstrumentSummary): ReportField[] => {
   const isEmpty = {
     serial: !item.serial,

@@ -7,7 +7,7 @@ import type { Formatters } from '../formatters';
 import { getInstrumentValueCents } from '../gain';
 import { joinWithDots } from '../text';
 
-import { MAX_PHOTO_REPORT_ITEM_COUNT, sumValueCents } from './reportItems';
+import { isTableReport, sumValueCents } from './reportItems';
 
 const EMPTY = '—';
 
@@ -87,7 +87,7 @@ export const formatReportNotes = (
 
   return [
     ...(includesAmounts ? amountNotes : ['Prices and values are left out.']),
-    items.length > MAX_PHOTO_REPORT_ITEM_COUNT && 'Photos are left out.',
+    isTableReport(items) && 'Photos are left out.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -6,7 +6,7 @@ import { createFormatters, type Formatters } from '@/utils/formatters';
 
 import type { AppServices } from '../../appServices';
 import { findPhotoFile } from '../../files/photoFiles';
-import { getCurrencyCode } from '../../repositories/currency';
+import { getEffectiveCurrencyCode } from '../../repositories/currency';
 
 import { loadFontkit, loadPdfLib } from './loadLibraries';
 import { embedFonts, type FontName, type PdfFont } from './pdfFonts';
@@ -87,7 +87,7 @@ export const createPdfWriter = async (
   document.setCreationDate(new Date(clock.now()));
 
   const fonts = await embedFonts(document, fileStorage);
-  const currencyCode = await getCurrencyCode(recordStore);
+  const currencyCode = await getEffectiveCurrencyCode(recordStore, locale);
   const [shortEdge, longEdge] = LETTER_PAPER_REGION.test(locale.languageTag)
     ? pdfLib.PageSizes.Letter
     : pdfLib.PageSizes.A4;
@@ -100,11 +100,7 @@ export const createPdfWriter = async (
     width: pageWidth - 2 * PAGE_MARGIN,
     height: pageHeight - 2 * PAGE_MARGIN,
     today: toCalendarDate(clock.now()),
-    formatters: createPrintableFormatters(
-      fonts.regular,
-      locale,
-      currencyCode ?? locale.currencyCode,
-    ),
+    formatters: createPrintableFormatters(fonts.regular, locale, currencyCode),
     fonts,
     pages,
     addPage: () => {

@@ -1,6 +1,6 @@
 import type { RecordEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import { formatRecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 import {
@@ -8,9 +8,9 @@ import {
   parseEnvelopeRow,
   serializeEnvelope,
   type EnvelopeRow,
-} from '../database/envelopes';
-import { IN_JSON_ARRAY, replaceRows } from '../database/sql';
-import type { Transaction } from '../database/transaction';
+} from './envelopes';
+import { IN_JSON_ARRAY, replaceRows } from './sql';
+import type { Transaction } from './transaction';
 
 // `unknown_record` holds the pulled records that this version of the app cannot parse.
 

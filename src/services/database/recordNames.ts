@@ -1,12 +1,12 @@
-import { isEntity, type Entity, type KnownEnvelope } from '@/types/records';
+import type { Entity, KnownEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import { formatRecordKey, type RecordKey } from '@/utils/account/recordKeys';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { BUILT_IN_TUNINGS } from '@/utils/builtInTunings';
 import { BUILT_IN_TYPES } from '@/utils/builtInTypes';
-import { groupByKey, indexById } from '@/utils/collections';
+import { indexById } from '@/utils/collections';
 
-import { getEnvelopes } from '../database/envelopes';
-import { listRecordsById } from '../database/recordQueries';
+import { getEnvelopesByKey } from './envelopes';
+import { listRecordsById } from './recordQueries';
 
 const NAME_FIELDS = ['name', 'title', 'songTitle', 'model'];
 
@@ -25,24 +25,6 @@ const isNonEmptyString = (value: unknown): value is string =>
 
 const findOwnName = ({ data }: KnownEnvelope): string | undefined =>
   NAME_FIELDS.map(field => data[field]).find(isNonEmptyString);
-
-/** Returns the stored versions by `formatRecordKey`, tombstones included. */
-export const getEnvelopesByKey = async (
-  reader: SqlReader,
-  keys: RecordKey[],
-): Promise<Map<string, KnownEnvelope>> => {
-  const envelopesByKey = new Map<string, KnownEnvelope>();
-  for (const [entity, group] of groupByKey(keys, key => key.entity)) {
-    if (isEntity(entity)) {
-      const ids = group.map(key => key.id);
-      const envelopes = await getEnvelopes(reader, entity, ids);
-      envelopes.forEach(envelope =>
-        envelopesByKey.set(formatRecordKey(envelope), envelope),
-      );
-    }
-  }
-  return envelopesByKey;
-};
 
 /** Returns, by `formatRecordKey`, each record's own name or else the model of its instrument. */
 export const findRecordNames = async (
