@@ -5,8 +5,8 @@ import {
   type RejectedRecord,
 } from '@/types/backend';
 import { recordEnvelopeSchema, type RecordEnvelope } from '@/types/records';
-import { formatRecordKey } from '@/utils/recordKeys';
 import { createId } from '@/utils/ids';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 const MAX_PUSH_RECORD_COUNT = 500;

@@ -13,7 +13,6 @@ export type BackupErrorCode =
   | 'newer_schema'
   | 'invalid_record'
   | 'duplicate_record'
-  | 'future_record'
   | 'damaged_photo';
 
 export class BackupError extends Error {

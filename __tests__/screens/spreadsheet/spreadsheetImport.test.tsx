@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { listRecords } from '@/services/database/recordQueries';
 
+import { listFilePaths } from '../../support/backups';
 import {
   createTestServices,
   type TestServices,
@@ -131,4 +132,12 @@ it('says to save a workbook as CSV', async () => {
   await openSpreadsheet(Uint8Array.of(0x50, 0x4b, 3, 4), 'Gear.xlsx');
 
   expect(await screen.findByText(/save it as CSV/)).toBeOnTheScreen();
+});
+
+it('leaves no copy of a rejected file', async () => {
+  const pressControl = await openSpreadsheet('%PDF-1.7');
+
+  await pressControl('button', 'Choose another file');
+
+  expect(await listFilePaths(services, '')).toEqual([]);
 });

@@ -93,9 +93,14 @@ it.each([
     /^Record 2 .* same id/,
   ],
   [
-    'an updatedAt in the year 2100',
-    () => editRecord(3, { updatedAt: Date.UTC(2100, 0) }),
-    /^Record 4 .* in the future/,
+    'an updatedAt in the year 10000',
+    () => editRecord(3, { updatedAt: Date.UTC(10_000, 0) }),
+    /^Record 4 .* invalid value/,
+  ],
+  [
+    'a valuation time that is no date',
+    () => editRecordData(0, { estimatedValueUpdatedAt: 9e15 }),
+    /^Record 1 .* invalid value/,
   ],
   [
     'a photo with the wrong hash',

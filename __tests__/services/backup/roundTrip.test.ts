@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import { z } from 'zod';
 
 import { mergeRecords } from '@/services/database/recordMerge';
-import { getPhotoDirectory, getPhotoPath } from '@/services/files/photoFiles';
 import { storeUnknownRecords } from '@/services/database/unknownRecords';
+import { getPhotoDirectory, getPhotoPath } from '@/services/files/photoFiles';
 import { DATA_SCHEMAS, ENTITIES, type Entity } from '@/types/records';
 
 import { dumpDevice, exportZip, importZip } from '../../support/backups';

@@ -1,9 +1,10 @@
 import { listRecords } from '@/services/database/recordQueries';
 import { updateRecord } from '@/services/database/recordWrites';
+import { storeUnknownRecords } from '@/services/database/unknownRecords';
 import { adoptUnknownRecords } from '@/services/sync/recordAdoption';
 import { listReplacedEdits } from '@/services/sync/replacedEdits';
-import { storeUnknownRecords } from '@/services/database/unknownRecords';
 
+import { exportZip, importZip } from '../../support/backups';
 import { createTestServices } from '../../support/createTestServices';
 import { insertInstrument } from '../../support/insertInstrument';
 import {
@@ -102,6 +103,17 @@ it('keeps an unreadable version that loses to an edit', async () => {
   expect(await listReplacedEdits(phone.recordStore)).toMatchObject([
     { isRestorable: false, envelope: { data: { status: 'traded' } } },
   ]);
+});
+
+it('leaves nothing queued after importing an unreadable version that it already has', async () => {
+  const { phone } = await createPhoneWithUnknownVersion();
+
+  await Promise.all([
+    exportZip(phone).then(zip => importZip(phone, zip)),
+    advanceSync(),
+  ]);
+
+  expect(await getSummary(phone)).toMatchObject({ pendingRecordCount: 0 });
 });
 
 it('adopts a record that an earlier app version could not parse', async () => {

@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useProgressTask, type ProgressTask } from '@/hooks/useProgressTask';
+import { useTemporaryPath } from '@/hooks/useTemporaryPath';
 import { isBackupDocument } from '@/services/backup/extractBackup';
 import { mergeBackup } from '@/services/backup/mergeBackup';
 import { openBackup } from '@/services/backup/openBackup';
+import { pickTemporaryDocument } from '@/services/files/temporaryFiles';
 import { useServices } from '@/store/ServicesContext';
 import type { BackupChoices, OpenedBackup } from '@/types/backup';
 import type { PickedDocument } from '@/types/files';
@@ -29,36 +31,21 @@ export const useFileImport = ({
   onImported,
 }: FileImportCallbacks): FileImport => {
   const services = useServices();
-  const { documentPicker, fileStorage, zipArchiver } = services;
   const task = useProgressTask();
   const [openingFileName, setOpeningFileName] = useState<string | null>(null);
   const [backup, setBackup] = useState<OpenedBackup | null>(null);
 
-  useEffect(() => {
-    if (backup === null) {
-      return undefined;
-    }
-    return () => {
-      fileStorage
-        .deletePath(backup.directory)
-        .catch((error: unknown) =>
-          console.warn(
-            'Backup cleanup failed; the next launch retries it',
-            error,
-          ),
-        );
-    };
-  }, [backup, fileStorage]);
+  useTemporaryPath(backup?.directory);
 
   const discardBackup = () => setBackup(null);
 
   const chooseFile = () =>
     task.startTask(async progress => {
-      const document = await documentPicker.pickDocument();
+      const document = await pickTemporaryDocument(services);
       if (document === null || progress.signal.aborted) {
         return;
       }
-      if (!(await isBackupDocument(zipArchiver, document))) {
+      if (!(await isBackupDocument(services.zipArchiver, document))) {
         onOtherDocument(document);
         return;
       }

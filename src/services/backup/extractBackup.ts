@@ -66,7 +66,7 @@ const verifyPhotos = async (
 
 /** Checks the entry list, extracts `document` into `directory`, and validates its content. */
 export const extractBackup = async (
-  { fileStorage, zipArchiver, clock }: PlatformServices,
+  { fileStorage, zipArchiver }: PlatformServices,
   document: PickedDocument,
   directory: string,
   progress: ProgressOptions,
@@ -87,7 +87,6 @@ export const extractBackup = async (
   }
   const data = await parseBackupData(
     await fileStorage.readText(dataPath),
-    clock.now(),
     scaleProgress(progress, 0.4, 0.7),
   );
   const photoPaths = await verifyPhotos(

@@ -1,12 +1,6 @@
 import type { BackupChoices, ExtractedBackup } from '@/types/backup';
 import type { FileStorage } from '@/types/files';
-import {
-  isKnownEnvelope,
-  type KnownEnvelope,
-  type RecordEnvelope,
-} from '@/types/records';
-import { formatRecordKey } from '@/utils/recordKeys';
-import { isNewerVersion } from '@/utils/recordVersions';
+import type { KnownEnvelope } from '@/types/records';
 
 import type { AppServices } from '../appServices';
 import {
@@ -15,9 +9,8 @@ import {
   scaleProgress,
   type Progress,
 } from '../chunkedWork';
-import { mergeRecords } from '../database/recordMerge';
 import { rewriteEnvelope } from '../database/recordWrites';
-import { queryIds, replaceRows } from '../database/sql';
+import { queryIds } from '../database/sql';
 import { enqueueUploads } from '../database/syncQueue';
 import type { Transaction } from '../database/transaction';
 import { storePhotoFile } from '../files/photoFiles';
@@ -30,21 +23,9 @@ import {
   getEffectiveCurrencyCode,
   saveCurrencyCode,
 } from '../repositories/currency';
-import { getEnvelopesByKey } from '../database/envelopes';
-import {
-  storeUnknownRecords,
-  supersedeUnknownRecords,
-} from '../database/unknownRecords';
 
 import { compareRecords } from './compareRecords';
-
-const mergeKnownRecords = async (
-  transaction: Transaction,
-  envelopes: KnownEnvelope[],
-): Promise<void> => {
-  await supersedeUnknownRecords(transaction, envelopes);
-  await mergeRecords(transaction, envelopes, { enqueue: true });
-};
+import { mergeKnownRecords, mergeUnknownRecords } from './mergeVersions';
 
 /** A new write outranks the tombstone, here and on every synced device. */
 const restoreDeletedRecords = async (
@@ -57,31 +38,6 @@ const restoreDeletedRecords = async (
       await rewriteEnvelope(transaction, incoming);
     }
   }
-};
-
-/** `envelopes` were unknown to the exporting app. This version may understand some. */
-const mergeUnknownRecords = async (
-  transaction: Transaction,
-  envelopes: RecordEnvelope[],
-): Promise<void> => {
-  await mergeKnownRecords(transaction, envelopes.filter(isKnownEnvelope));
-
-  const storedByKey = await getEnvelopesByKey(transaction, envelopes);
-  const newerEnvelopes = await supersedeUnknownRecords(
-    transaction,
-    envelopes.filter(envelope => {
-      const stored = storedByKey.get(formatRecordKey(envelope));
-      return stored === undefined || isNewerVersion(envelope, stored);
-    }),
-  );
-  await storeUnknownRecords(transaction, newerEnvelopes);
-  await replaceRows(
-    transaction,
-    'sync_queue',
-    ['entity', 'id'],
-    newerEnvelopes.map(({ entity, id }) => [entity, id]),
-  );
-  transaction.changedTables.add('sync_queue');
 };
 
 /** Stores the files that the merged records list and the device lacks. */

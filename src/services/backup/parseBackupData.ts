@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import {
@@ -19,8 +18,6 @@ import { forEachChunk, type Progress } from '../chunkedWork';
 
 import { SCHEMA_VERSION } from './backupFormat';
 
-/** Allows for a wrong clock. A later stamp would outrank every edit made on another device. */
-const MAX_CLOCK_SKEW_MS = 366 * millisecondsInDay;
 const MONTH_ID = /^\d{4}-(0[1-9]|1[0-2])$/;
 
 const versionSchema = z.object({ schemaVersion: z.int().positive() });
@@ -80,7 +77,6 @@ type RecordList<Envelope extends RecordEnvelope> = {
 
 const parseRecordList = async <Envelope extends RecordEnvelope>(
   { label, values, isValid }: RecordList<Envelope>,
-  now: number,
   progress: Progress,
 ): Promise<Envelope[]> => {
   const envelopesByKey = new Map<string, Envelope>();
@@ -91,9 +87,6 @@ const parseRecordList = async <Envelope extends RecordEnvelope>(
     const { data: envelope } = recordEnvelopeSchema.safeParse(value);
     if (envelope === undefined || !isValid(envelope)) {
       throw createError('invalid_record');
-    }
-    if (envelope.updatedAt > now + MAX_CLOCK_SKEW_MS) {
-      throw createError('future_record');
     }
     const key = formatRecordKey(envelope);
     if (envelopesByKey.has(key)) {
@@ -109,7 +102,6 @@ const parseRecordList = async <Envelope extends RecordEnvelope>(
 /** Rejects with `BackupError` at the first fault in `text`, the content of data.json. */
 export const parseBackupData = async (
   text: string,
-  now: number,
   progress: Progress,
 ): Promise<BackupData> => {
   const content = parseContent(text);
@@ -120,7 +112,6 @@ export const parseBackupData = async (
       isValid: (envelope): envelope is KnownEnvelope =>
         isKnownEnvelope(envelope) && isConsistent(envelope),
     },
-    now,
     progress,
   );
   const unknownRecords = await parseRecordList(
@@ -130,7 +121,6 @@ export const parseBackupData = async (
       isValid: (envelope): envelope is RecordEnvelope =>
         !isKnownEnvelope(envelope) || isConsistent(envelope),
     },
-    now,
     { signal: progress.signal },
   );
   return {

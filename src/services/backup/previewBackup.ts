@@ -10,8 +10,8 @@ import { groupByKey, removeDuplicates } from '@/utils/collections';
 
 import type { AppServices } from '../appServices';
 import { forEachChunk, type Progress } from '../chunkedWork';
-import { loadStoredPhotoCheck } from '../files/storedPhotos';
 import { findRecordNames } from '../database/recordNames';
+import { loadStoredPhotoCheck } from '../files/storedPhotos';
 
 import { compareCurrency } from './compareCurrency';
 import { compareRecords, type RecordComparison } from './compareRecords';

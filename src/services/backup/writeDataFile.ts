@@ -6,8 +6,8 @@ import type { AppServices } from '../appServices';
 import { reportProgress, type Progress } from '../chunkedWork';
 import { ENVELOPE_COLUMNS } from '../database/envelopes';
 import { queryRow } from '../database/sql';
-import { getEffectiveCurrencyCode } from '../repositories/currency';
 import { parseEntityRow, type EntityRow } from '../database/unknownRecords';
+import { getEffectiveCurrencyCode } from '../repositories/currency';
 
 import { SCHEMA_VERSION } from './backupFormat';
 

@@ -1,9 +1,9 @@
 import type { Entity, KnownEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import { formatRecordKey } from '@/utils/recordKeys';
 import { BUILT_IN_TUNINGS } from '@/utils/builtInTunings';
 import { BUILT_IN_TYPES } from '@/utils/builtInTypes';
 import { indexById } from '@/utils/collections';
+import { formatRecordKey } from '@/utils/recordKeys';
 
 import { getEnvelopesByKey } from './envelopes';
 import { listRecordsById } from './recordQueries';

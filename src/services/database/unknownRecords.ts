@@ -1,6 +1,6 @@
 import type { RecordEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import { formatRecordKey } from '@/utils/recordKeys';
+import { formatRecordKey, type RecordKey } from '@/utils/recordKeys';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 import {
@@ -29,6 +29,18 @@ export const listUnknownRows = (
     `SELECT * FROM unknown_record WHERE id ${IN_JSON_ARRAY}`,
     [JSON.stringify(ids)],
   );
+
+/** Returns the stored versions by `formatRecordKey`. */
+export const getUnknownEnvelopes = async (
+  reader: SqlReader,
+  keys: RecordKey[],
+): Promise<Map<string, RecordEnvelope>> => {
+  const rows = await listUnknownRows(
+    reader,
+    keys.map(key => key.id),
+  );
+  return new Map(rows.map(row => [formatRecordKey(row), parseEntityRow(row)]));
+};
 
 export const storeUnknownRecords = (
   transaction: Transaction,
@@ -62,15 +74,11 @@ export const supersedeUnknownRecords = async (
   transaction: Transaction,
   envelopes: RecordEnvelope[],
 ): Promise<RecordEnvelope[]> => {
-  const ids = envelopes.map(envelope => envelope.id);
-  const rows = await listUnknownRows(transaction, ids);
-  if (rows.length === 0) {
+  const unknownByKey = await getUnknownEnvelopes(transaction, envelopes);
+  if (unknownByKey.size === 0) {
     return envelopes;
   }
 
-  const unknownByKey = new Map(
-    rows.map(row => [formatRecordKey(row), parseEntityRow(row)]),
-  );
   const currentEnvelopes = envelopes.filter(envelope => {
     const unknown = unknownByKey.get(formatRecordKey(envelope));
     return unknown === undefined || !isNewerVersion(unknown, envelope);

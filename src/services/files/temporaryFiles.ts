@@ -1,4 +1,5 @@
-import type { FileStorage } from '@/types/files';
+import type { FileStorage, PickedDocument } from '@/types/files';
+import type { PlatformServices } from '@/types/platform';
 import { createId } from '@/utils/ids';
 
 const getTemporaryRoot = (fileStorage: FileStorage): string =>
@@ -11,6 +12,20 @@ export const createTemporaryDirectory = async (
   const path = `${getTemporaryRoot(fileStorage)}/${createId()}`;
   await fileStorage.createDirectory(path);
   return path;
+};
+
+/** Moves the picker's copy into a temporary directory. Returns null when cancelled. */
+export const pickTemporaryDocument = async ({
+  documentPicker,
+  fileStorage,
+}: PlatformServices): Promise<PickedDocument | null> => {
+  const document = await documentPicker.pickDocument();
+  if (document === null) {
+    return null;
+  }
+  const path = `${await createTemporaryDirectory(fileStorage)}/document`;
+  await fileStorage.moveFile(document.path, path);
+  return { ...document, path };
 };
 
 export const deleteTemporaryFiles = (fileStorage: FileStorage): Promise<void> =>

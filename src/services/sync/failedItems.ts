@@ -4,10 +4,9 @@ import type { SqlReader } from '@/types/sql';
 import type { FailedItem } from '@/types/sync';
 import { formatRecordKey, type RecordKey } from '@/utils/recordKeys';
 
-import type { Transaction } from '../database/transaction';
-
 import { getEnvelopesByKey } from '../database/envelopes';
 import { findRecordNames } from '../database/recordNames';
+import type { Transaction } from '../database/transaction';
 
 /** Skips a record that was edited during the request, because its new version was not sent. */
 export const markRecordsFailed = async (

@@ -13,12 +13,12 @@ import { putEnvelopes } from '../database/envelopes';
 import { IN_JSON_ARRAY } from '../database/sql';
 import { enqueueDownloads } from '../database/syncQueue';
 import type { Transaction } from '../database/transaction';
-
-import { keepLosingVersions } from './replacedEdits';
 import {
   storeUnknownRecords,
   supersedeUnknownRecords,
 } from '../database/unknownRecords';
+
+import { keepLosingVersions } from './replacedEdits';
 
 type StoredVersion = RecordVersion & {
   id: string;

@@ -1,21 +1,21 @@
 import { ApiError, type RejectedRecord } from '@/types/backend';
 import { isEntity, type RecordEnvelope } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
-import type { RecordKey } from '@/utils/recordKeys';
 import { isPermanentFailure } from '@/utils/apiErrors';
 import { groupByKey, splitIntoChunks } from '@/utils/collections';
+import type { RecordKey } from '@/utils/recordKeys';
 
 import { getDeviceState } from '../database/deviceState';
 import { listEnvelopeRows } from '../database/envelopes';
-
-import { markRecordsFailed } from './failedItems';
-import { processConcurrently } from './scheduling';
-import type { SyncContext } from './syncContext';
 import {
   listUnknownRows,
   parseEntityRow,
   type EntityRow,
 } from '../database/unknownRecords';
+
+import { markRecordsFailed } from './failedItems';
+import { processConcurrently } from './scheduling';
+import type { SyncContext } from './syncContext';
 
 const MAX_BATCH_RECORD_COUNT = 500;
 /** Far below the server's 2 MiB, so that concurrent batches meet the timeout at 1 Mbit/s. */

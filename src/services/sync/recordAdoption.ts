@@ -4,13 +4,13 @@ import { setDeviceState } from '../database/deviceState';
 import { mergeRecords } from '../database/recordMerge';
 import { IN_JSON_ARRAY } from '../database/sql';
 import type { Transaction } from '../database/transaction';
-
-import { applyPulledRecords } from './pulledRecords';
 import {
   deleteUnknownRecords,
   parseEntityRow,
   type EntityRow,
 } from '../database/unknownRecords';
+
+import { applyPulledRecords } from './pulledRecords';
 
 /**
  * An edit of a record whose latest version is unknown conflicts with that version.

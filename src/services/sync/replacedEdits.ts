@@ -5,8 +5,8 @@ import {
 } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
 import type { EditOrigin, ReplacedEdit } from '@/types/sync';
-import { formatRecordKey } from '@/utils/recordKeys';
 import { isSameJson } from '@/utils/changes';
+import { formatRecordKey } from '@/utils/recordKeys';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 import {
@@ -16,11 +16,10 @@ import {
   parseEnvelopeRow,
   serializeEnvelope,
 } from '../database/envelopes';
+import { findRecordNames } from '../database/recordNames';
 import { rewriteEnvelope } from '../database/recordWrites';
 import { replaceRows } from '../database/sql';
 import type { Transaction } from '../database/transaction';
-
-import { findRecordNames } from '../database/recordNames';
 import type { EntityRow } from '../database/unknownRecords';
 
 /** A losing version of these holds nothing that the user typed. */

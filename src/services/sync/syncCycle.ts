@@ -1,7 +1,7 @@
 import type { SyncProgress } from '@/types/sync';
-import type { RecordKey } from '@/utils/recordKeys';
 import { hasStatus } from '@/utils/apiErrors';
 import { splitIntoChunks } from '@/utils/collections';
+import type { RecordKey } from '@/utils/recordKeys';
 
 import { checkAccountCurrency, pullChanges } from './pull';
 import { listPendingKeys, pushRecords } from './push';

@@ -34,7 +34,6 @@ const describeRejection = ({ code, subject }: BackupError): string =>
       'This backup is from a newer Tonecase. Update the app, then try again.',
     invalid_record: `${subject} in data.json has a missing or invalid value. Export the backup again.`,
     duplicate_record: `${subject} in data.json has the same id as an earlier one. Export the backup again.`,
-    future_record: `${subject} in data.json is dated more than a year in the future. Check this device’s date.`,
     damaged_photo: `The photo whose name starts with ${subject} is damaged or was edited. Export the backup again, or remove that photo from the zip.`,
   })[code];
 
