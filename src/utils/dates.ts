@@ -24,3 +24,6 @@ export const addCalendarMonths = (
 
 export const countDaysBetween = (startDate: string, endDate: string): number =>
   differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+
+export const getLaterDate = (first: string, second: string): string =>
+  first > second ? first : second;

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { saveRecord } from '@/services/database/recordWrites';
-
 import { pressButton, renderCollection } from '../../support/collection';
+import { insertRecords } from '../../support/insertRecords';
 
 const TREND_BUTTON = { name: 'See the past year’s trend' };
 
@@ -78,13 +77,13 @@ it('has no trend in the first month', async () => {
 it('hides the trend of the whole collection under a filter', async () => {
   const { services, user } = await renderValuedCollection();
   await act(() =>
-    services.recordStore.write(transaction =>
-      saveRecord(transaction, 'value_snapshot', {
+    insertRecords(services, 'value_snapshot', [
+      {
         id: '2026-10',
         totalValueCents: 20_000,
         totalCostCents: 20_000,
-      }),
-    ),
+      },
+    ]),
   );
   await screen.findByRole('button', TREND_BUTTON);
 

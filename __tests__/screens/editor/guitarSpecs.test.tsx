@@ -7,6 +7,7 @@ import {
   listSavedInstruments,
   openExistingEditor,
   openFilledEditor,
+  pressButton,
   saveEditor,
 } from '../../support/editorActions';
 import { insertInstrument } from '../../support/insertInstrument';
@@ -82,5 +83,23 @@ it('ignores an invalid guitar spec once it is hidden', async () => {
 
   expect(await listSavedInstruments(services)).toMatchObject([
     { typeId: 'amp', guitarSpecs: null },
+  ]);
+});
+
+it('keeps stored guitar specs through a type that has none', async () => {
+  const services = await createTestServices();
+  await insertInstrument(services);
+  const user = await openExistingEditor(services);
+  await fillField(user, 'Frets', '21');
+  await saveEditor(user);
+
+  for (const typeName of ['Amp', 'Electric Guitar']) {
+    await pressButton(user, 'Edit');
+    await chooseType(user, typeName);
+    await saveEditor(user);
+  }
+
+  expect(await listSavedInstruments(services)).toMatchObject([
+    { typeId: 'electric-guitar', guitarSpecs: { fretCount: 21 } },
   ]);
 });

@@ -47,6 +47,17 @@ describe('the Strings tab', () => {
     expect(screen.getByText(/^Dec 23, 2026 – Jan 15, 2027/)).toBeOnTheScreen();
   });
 
+  it('replaces a set that another time zone dated tomorrow', async () => {
+    const services = await createServicesWithGuitar();
+    await insertStringSet(services, { installedDate: '2027-01-16' });
+    const { pressButton } = await openDetail(services, 'Strings');
+
+    await pressButton('Restring');
+    await pressButton(/^Same set again/);
+
+    expect(await screen.findByText('Jan 16, 2027 · Drop D')).toBeOnTheScreen();
+  });
+
   it('undoes a restring', async () => {
     const { pressButton } = await openStrungGuitar();
     await pressButton('Restring');

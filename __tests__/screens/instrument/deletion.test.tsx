@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveRecords } from '@/services/database/recordWrites';
-
 import type { TestServices } from '../../support/createTestServices';
+import { insertRecords } from '../../support/insertRecords';
 import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
 
 const openConfirmation = async (services: TestServices) => {
@@ -27,9 +26,7 @@ describe('deleting an instrument', () => {
       effects: [],
       createdAt: 1,
     }));
-    await services.recordStore.write(transaction =>
-      saveRecords(transaction, 'song_preset', presets),
-    );
+    await insertRecords(services, 'song_preset', presets);
 
     await openConfirmation(services);
 

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveRecords } from '@/services/database/recordWrites';
-
 import type { TestServices } from '../../support/createTestServices';
 import { insertInstrument } from '../../support/insertInstrument';
+import { insertRecords } from '../../support/insertRecords';
 import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
 import { createSignedInDevice } from '../../support/syncDevices';
 import { swipeToPage } from '../../support/TestPager';
@@ -16,9 +15,7 @@ const insertPhotos = async (services: TestServices) => {
     mediaKey: id.repeat(64),
     createdAt,
   }));
-  await services.recordStore.write(transaction =>
-    saveRecords(transaction, 'photo', photos),
-  );
+  await insertRecords(services, 'photo', photos);
 };
 
 const openViewerAtSecondPhoto = async () => {

@@ -72,3 +72,16 @@ it.each([
     { path: ['guitarSpecs', field], message },
   ]);
 });
+
+it('reads amounts typed as 64,90 and 1,250.00', () => {
+  const fields = schema.parse({
+    ...validValues,
+    purchasePriceCents: '64,90',
+    estimatedValueCents: '1,250.00',
+  });
+
+  expect(fields).toMatchObject({
+    purchasePriceCents: 6490,
+    estimatedValueCents: 125_000,
+  });
+});

@@ -26,8 +26,8 @@ export const useInstrumentForm = ({
 }: EditorSource): InstrumentFormApi => {
   const today = useToday();
   const { decimalSeparator } = useServices().locale;
-  const soldDate =
-    target.kind === 'existing' ? target.instrument.soldDate : null;
+  const instrument = target.kind === 'existing' ? target.instrument : null;
+  const soldDate = instrument?.soldDate ?? null;
   const resolver = useMemo(
     () =>
       zodResolver(
@@ -39,6 +39,10 @@ export const useInstrumentForm = ({
   return useForm({
     resolver,
     mode: 'onTouched',
-    defaultValues: toInstrumentFormValues(draft, decimalSeparator),
+    defaultValues: toInstrumentFormValues(
+      draft,
+      decimalSeparator,
+      instrument?.guitarSpecs,
+    ),
   });
 };

@@ -1,6 +1,7 @@
 import { useUndoableAction } from '@/hooks/useUndoableAction';
 import { saveStringSet } from '@/services/repositories/stringSets';
 import type { StringSet } from '@/types/history';
+import { getLaterDate } from '@/utils/dates';
 
 /** Returns a press handler that installs a new copy of `stringSet` today. */
 export const useRestring = (stringSet: StringSet): (() => void) => {
@@ -15,7 +16,11 @@ export const useRestring = (stringSet: StringSet): (() => void) => {
           gauge,
           stringCount,
           tuning: tuningId,
-          installedDate: transaction.today,
+          // A set from another time zone can be dated after today, and only the latest set is active.
+          installedDate: getLaterDate(
+            stringSet.installedDate,
+            transaction.today,
+          ),
         },
       }),
     message: 'Fresh strings logged',

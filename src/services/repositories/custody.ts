@@ -1,5 +1,6 @@
 import type { Custody, Loan } from '@/types/custody';
 import type { SqlReader } from '@/types/sql';
+import { getLaterDate } from '@/utils/dates';
 
 import { listRecords } from '../database/recordQueries';
 import { updateRecords } from '../database/recordWrites';
@@ -41,9 +42,7 @@ export const listBorrowers = async (
   return mergeEqualNames(rows).map(borrower => borrower.name);
 };
 
-/** An entry from a device in another time zone can start after `today`. */
-const getEndDate = (startDate: string, today: string): string =>
-  startDate > today ? startDate : today;
+// An entry from another time zone can start after today, and must not end before its start.
 
 /** Ends every open loan, since two devices can each add one. */
 export const endLoans = async (
@@ -56,7 +55,7 @@ export const endLoans = async (
     [instrumentId],
   );
   await updateRecords(transaction, 'loan', ids, ({ lentDate }) => ({
-    returnedDate: getEndDate(lentDate, transaction.today),
+    returnedDate: getLaterDate(lentDate, transaction.today),
   }));
 };
 
@@ -71,6 +70,6 @@ export const endMissingReports = async (
     [instrumentId],
   );
   await updateRecords(transaction, 'missing_report', ids, ({ date }) => ({
-    recoveredDate: getEndDate(date, transaction.today),
+    recoveredDate: getLaterDate(date, transaction.today),
   }));
 };

@@ -75,6 +75,10 @@ export const getInstrumentChanges = (
     { ...draft, typeId: draft.typeId ?? '' },
     fields,
   );
+  // A type without guitar specs only hides them, so a change back to a guitar loses nothing.
+  if (changes.guitarSpecs === null) {
+    delete changes.guitarSpecs;
+  }
   if (changes.guitarSpecs && draft.guitarSpecs) {
     changes.guitarSpecs = pickChangedFields(
       draft.guitarSpecs,

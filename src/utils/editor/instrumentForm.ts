@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import type { EditorFields, InstrumentDraft } from '@/types/editor';
 import type { PhotoDraft } from '@/types/photos';
-import { conditionSchema, ratingSchema } from '@/types/records/catalog';
+import {
+  conditionSchema,
+  ratingSchema,
+  type GuitarSpecs,
+} from '@/types/records/catalog';
 import { calendarDateSchema } from '@/types/records/fields';
 import {
   createMoneySchema,
@@ -85,10 +89,13 @@ export const createInstrumentFormSchema = (
     createFieldsSchema(context),
   );
 
+/** `storedSpecs` fill the hidden guitar specs of a draft whose type has none. */
 export const toInstrumentFormValues = (
-  { guitarSpecs, ...draft }: InstrumentDraft,
+  draft: InstrumentDraft,
   decimalSeparator: string,
+  storedSpecs: GuitarSpecs | null = null,
 ): InstrumentFormValues => {
+  const guitarSpecs = draft.guitarSpecs ?? storedSpecs;
   const formatNumber = (value: number | null | undefined) =>
     String(value ?? '').replace('.', decimalSeparator);
   const formatAmount = (cents: number | null) =>
@@ -101,7 +108,7 @@ export const toInstrumentFormValues = (
     color: draft.color ?? '',
     purchasePriceCents: formatAmount(draft.purchasePriceCents),
     estimatedValueCents: formatAmount(draft.estimatedValueCents),
-    hasGuitarSpecs: guitarSpecs !== null,
+    hasGuitarSpecs: draft.guitarSpecs !== null,
     guitarSpecs: {
       scaleLengthInches: formatNumber(guitarSpecs?.scaleLengthInches),
       stringCount: formatNumber(guitarSpecs?.stringCount),
