@@ -80,6 +80,15 @@ describe('describeChange', () => {
 });
 
 describe('describeStageChange', () => {
+  it('names the tuning after a song that has none', () => {
+    const [, entry] = buildSetlist([
+      createSong('SG', null),
+      createSong('SG', DROP_D),
+    ]);
+
+    expect(describeStageChange(entry)).toBe('Same instrument · Drop D');
+  });
+
   it.each([
     [0, 0, 'Same instrument · Standard'],
     [2, 2, 'Same instrument · Standard'],

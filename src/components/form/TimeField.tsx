@@ -11,34 +11,21 @@ import type { BoundFieldProps } from './fieldTypes';
 import { SelectBox } from './SelectBox';
 import { useBoundField } from './useBoundField';
 
-const DEFAULT_TIME = '20:00';
-
 // A fixed date, because today's daylight saving transition could shift the time.
 const toLocalTime = (time: string): Date => parseISO(`2024-01-15T${time}`);
 
 /** The value is a wall-clock time in `HH:mm` format. */
-type TimeFieldProps<Input extends FieldValues, Output> = BoundFieldProps<
-  Input,
-  Output,
-  string | null
-> & {
-  /** Lets the user reset the value to null. */
-  clearable?: boolean;
-};
-
 export const TimeField = <Input extends FieldValues, Output>({
   control,
   name,
-  clearable = false,
   ...boxProps
-}: TimeFieldProps<Input, Output>): ReactNode => {
+}: BoundFieldProps<Input, Output, string>): ReactNode => {
   const { DatePicker } = useServices();
   const { formatTime } = useFormatters();
-  const { value, error, onChange } = useBoundField<
-    Input,
-    Output,
-    string | null
-  >({ control, name });
+  const { value, error, onChange } = useBoundField<Input, Output, string>({
+    control,
+    name,
+  });
   const [isOpen, setIsOpen] = useState(false);
 
   const confirmTime = (date: Date) => {
@@ -51,17 +38,15 @@ export const TimeField = <Input extends FieldValues, Output>({
       <SelectBox
         {...boxProps}
         icon="clock-outline"
-        valueLabel={value && formatTime(value)}
-        placeholder={clearable ? 'Optional' : 'Choose'}
+        valueLabel={formatTime(value)}
         error={error}
         onPress={() => setIsOpen(true)}
-        onClear={clearable ? () => onChange(null) : undefined}
       />
       {isOpen && (
         <DatePicker
           mode="time"
           title={boxProps.label}
-          initialValue={toLocalTime(value ?? DEFAULT_TIME)}
+          initialValue={toLocalTime(value)}
           onConfirm={confirmTime}
           onCancel={() => setIsOpen(false)}
         />

@@ -12,6 +12,7 @@ import { Card } from '@/components/layout/Card';
 import { useSyncStatus } from '@/hooks/account/useSyncStatus';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/theme';
+import { joinWithCommas } from '@/utils/text';
 
 import { SYNC_STATUS_ICONS } from './syncStatusIcons';
 
@@ -26,7 +27,7 @@ export const SyncStatusCard = (): ReactNode => {
 
   return (
     <Card
-      aria-label={[title, detail, reviewLabel].filter(Boolean).join(', ')}
+      aria-label={joinWithCommas([title, detail, reviewLabel])}
       onPress={() => navigation.navigate('Account')}
       style={styles.card}
     >
