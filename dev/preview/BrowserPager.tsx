@@ -57,6 +57,7 @@ export const BrowserPager = ({
     >
       <div
         ref={scrollerRef}
+        tabIndex={0}
         style={scrollerStyle}
         onScrollEnd={handleScrollEnd}
       >

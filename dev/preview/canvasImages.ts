@@ -2,7 +2,7 @@ import type { FileStorage } from '@/types/files';
 
 import { writeTemporaryFile } from '../fakes/writeTemporaryFile';
 
-import { createBlob, readBlobBytes } from './blobs';
+import { createBlob } from './blobs';
 
 /** Decoding applies the EXIF orientation. */
 export const readImage = async (
@@ -14,8 +14,12 @@ export const readImage = async (
 export const createCanvasContext = (
   width: number,
   height: number,
-): OffscreenCanvasRenderingContext2D => {
-  const context = new OffscreenCanvas(width, height).getContext('2d', {
+): CanvasRenderingContext2D => {
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width,
+    height,
+  });
+  const context = canvas.getContext('2d', {
     willReadFrequently: true,
   });
   if (!context) {
@@ -29,16 +33,14 @@ export const createCanvasContext = (
 /** Returns the path of a temporary JPEG. `quality` is from 0 to 100. */
 export const writeCanvasAsJpeg = async (
   fileStorage: FileStorage,
-  canvas: OffscreenCanvas,
+  canvas: HTMLCanvasElement,
   quality = 90,
 ): Promise<string> => {
-  const blob = await canvas.convertToBlob({
-    type: 'image/jpeg',
-    quality: quality / 100,
-  });
+  // `toBlob` encodes only in idle time, which takes seconds on a busy page.
+  const response = await fetch(canvas.toDataURL('image/jpeg', quality / 100));
   return writeTemporaryFile(
     fileStorage,
     'image.jpg',
-    await readBlobBytes(blob),
+    new Uint8Array(await response.arrayBuffer()),
   );
 };

@@ -1,5 +1,6 @@
 import { createHttpBackend } from '@/api/httpBackend';
 import { foregroundMonitor } from '@/platform/foregroundMonitor';
+import type { FileStorage } from '@/types/files';
 import type { PlatformServices } from '@/types/platform';
 
 import { createFakeMarketplaceApi } from '../fakes/fakeMarketplaceApi';
@@ -19,12 +20,22 @@ import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { browserPreferenceStorage } from './browserPreferenceStorage';
 import { createBrowserShareSheet } from './browserShareSheet';
 import { browserTokenStorage } from './browserTokenStorage';
+import { createScriptedBackend } from './scriptedBackend';
 
 const DEV_SERVER_URL = 'http://localhost:8000';
 
+const createBackend = (apiUrl: string, fileStorage: FileStorage) => {
+  if (apiUrl === '') {
+    return null;
+  }
+  return apiUrl === 'memory'
+    ? createScriptedBackend(fileStorage)
+    : createHttpBackend(apiUrl, createFetchFileTransfer(fileStorage));
+};
+
 /**
  * In `parameters`, `?deny=camera` or `?deny=library` denies that photo permission,
- * and `?api=` sets the server's address, or turns sync off when empty.
+ * and `?api=` is the server's address, `memory` for an in-memory server, or empty for none.
  */
 export const createPreviewServices = async (
   parameters: URLSearchParams,
@@ -54,9 +65,7 @@ export const createPreviewServices = async (
     foregroundMonitor,
     clock: { now: () => Date.now() },
     locale: getBrowserLocale(),
-    backend: apiUrl
-      ? createHttpBackend(apiUrl, createFetchFileTransfer(fileStorage))
-      : null,
+    backend: createBackend(apiUrl, fileStorage),
     marketplaceApi: createFakeMarketplaceApi(browserNetworkMonitor),
     Pager: BrowserPager,
     DatePicker: BrowserDatePicker,

@@ -3,6 +3,7 @@ import type { PlatformServices } from '@/types/platform';
 
 import { loadSampleCustody } from './sampleCustody';
 import { loadSampleCustomTypes } from './sampleCustomTypes';
+import { loadSampleExtremes } from './sampleExtremes';
 import { loadSampleHistory } from './sampleHistory';
 import { loadSampleInstruments } from './sampleInstruments';
 import { loadSamplePhotos } from './samplePhotos';
@@ -15,6 +16,7 @@ const LOADED_KEY = 'isSampleDataLoaded';
 /** Runs once per browser profile, so that edits and deletions survive a reload. */
 export const loadSampleData = async (
   platformServices: PlatformServices,
+  includesExtremes: boolean,
 ): Promise<void> => {
   if (localStorage.getItem(LOADED_KEY)) {
     return;
@@ -29,6 +31,9 @@ export const loadSampleData = async (
   await loadSampleWishlists(services);
   await loadSampleShows(services);
   await loadSampleCustody(services);
+  if (includesExtremes) {
+    await loadSampleExtremes(services);
+  }
 
   localStorage.setItem(LOADED_KEY, 'true');
 };

@@ -13,7 +13,7 @@ const VIEW_BOX = { width: 240, height: 300 };
 
 /** Square regions, in the units of the illustration's viewBox. */
 const FRAMES = {
-  full: { x: -50, y: -20, size: 340 },
+  full: { x: -58, y: -36, size: 360 },
   body: { x: 0, y: 130, size: 170 },
   headstock: { x: 115, y: 0, size: 120 },
 };
@@ -31,10 +31,7 @@ const loadIllustration = async ({ illustration, tint }: Artwork) => {
   return image;
 };
 
-const drawBackdrop = (
-  context: OffscreenCanvasRenderingContext2D,
-  tint: string,
-) => {
+const drawBackdrop = (context: CanvasRenderingContext2D, tint: string) => {
   const center = EDGE_PIXELS / 2;
   const gradient = context.createRadialGradient(
     center,

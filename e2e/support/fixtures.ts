@@ -1,9 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { createAppDriver, type AppDriver } from './appDriver';
+
 export { expect };
 
 /** Playwright's `test`, which also fails on a console error, a warning or an uncaught exception. */
-export const test = baseTest.extend({
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: ({ page }, runTest) => runTest(createAppDriver(page)),
   page: async ({ page }, runTest) => {
     const messages: string[] = [];
     page.on('pageerror', error => messages.push(error.stack ?? error.message));

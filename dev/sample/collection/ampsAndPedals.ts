@@ -46,7 +46,7 @@ export const SAMPLE_AMPS_AND_PEDALS: NewInstrument[] = [
     color: 'Black',
     condition: 'excellent',
     locationName: 'Rehearsal room',
-    purchasePriceCents: 39_999,
+    purchasePriceCents: 40_000,
     purchaseDate: '2023-01-14',
     rating: 3,
     tagNames: ['Gigging'],

@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../support/appDriver';
+import { test } from '../support/sceneFixtures';
+
+// `server` in the evaluated expressions is defined in dev/preview/scriptedBackend.ts.
+
+const EMAIL = 'owner@example.com';
+
+const requestCode = async (app: AppDriver, email: string) => {
+  await app.fillField('Email', email);
+  await app.pressButton('Email me a code');
+  await app.getControl('textbox', 'Sign-in code').waitFor();
+};
+
+const submitCode = async (app: AppDriver, page: Page, email: string) => {
+  const code = await page.evaluate<string>(`server.getSignInCode('${email}')`);
+  await app.fillField('Sign-in code', code);
+};
+
+const signIn = async (app: AppDriver, page: Page, email = EMAIL) => {
+  await requestCode(app, email);
+  await submitCode(app, page, email);
+};
+
+const waitForHeading = (app: AppDriver, name: string | RegExp) =>
+  app.getControl('heading', name).waitFor();
+
+test('no server', async ({ app, captureScene }) => {
+  await app.launchApp('api=');
+  await app.openTab('Settings');
+  await app.pressButton(/^Sync isn’t set up/);
+  await captureScene('not-set-up');
+});
+
+test.describe('with a server', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launchApp('sample&api=memory');
+    await app.openTab('Settings');
+    await app.pressButton(/^Sign in to sync/);
+  });
+
+  test('signing in and out', async ({ app, captureScene, page }) => {
+    await captureScene('sign-in', ['small', 'tablet']);
+
+    await requestCode(app, EMAIL);
+    await captureScene('code', ['small']);
+
+    await app.fillField('Sign-in code', '000000');
+    await captureScene('code-wrong');
+
+    await submitCode(app, page, EMAIL);
+    await waitForHeading(app, 'Up to date');
+    await captureScene('up-to-date');
+
+    await app.pressButton(/^Delete account/);
+    await captureScene('delete-account');
+
+    await app.closeSheet();
+    await page.evaluate('server.deleteAccounts()');
+    await app.pressButton('Sync now');
+    await captureScene('session-expired');
+
+    await signIn(app, page, 'other@example.com');
+    await captureScene('different-account');
+  });
+
+  test('a first sync', async ({ app, captureScene, page }) => {
+    await page.evaluate(`server.stallRequest('pushRecords')`);
+    await signIn(app, page);
+    await waitForHeading(app, 'Syncing…');
+    await captureScene('syncing');
+  });
+
+  test('failures', async ({ app, captureScene, context, page }) => {
+    await page.evaluate(
+      `server.rejectRequest('uploadMedia', 413, 'quota_exceeded')`,
+    );
+    await signIn(app, page);
+    await waitForHeading(app, /not synced/);
+    await captureScene('failed-items');
+
+    await page.evaluate(`server.rejectRequest('pullRecords', 500, 'error')`);
+    await app.pressButton('Sync now');
+    await captureScene('server-error');
+
+    await context.setOffline(true);
+    await app.pressButton('Sync now');
+    await captureScene('offline');
+
+    await app.goBack();
+    await app.openTab('Collection');
+    await app.openInstrument('Stratocaster');
+    await captureScene('photo-not-synced');
+  });
+
+  test('changes from another device', async ({
+    app,
+    captureScene,
+    context,
+    page,
+  }) => {
+    await signIn(app, page);
+    await waitForHeading(app, 'Up to date');
+    await app.goBack();
+    await app.openTab('Collection');
+    await app.openInstrument('Telecaster');
+    await page.evaluate(
+      `server.pushChange('instrument', 'telecaster', { deleted: true })`,
+    );
+    await waitForHeading(app, /no longer exists/);
+    await captureScene('no-longer-exists');
+
+    await app.pressButton('Go back');
+    await context.setOffline(true);
+    await app.openInstrument('Casino');
+    await app.pressButton('Add to favorites');
+    await app.goBack();
+    await page.evaluate(
+      `server.pushChange('instrument', 'casino', { data: { year: 2011 } })`,
+    );
+    await context.setOffline(false);
+    await app.openTab('Settings');
+    await app.getControl('button', /1 replaced edit/).waitFor();
+    await captureScene('status-card');
+
+    await app.pressButton(/1 replaced edit/);
+    await app.pressButton(/^Replaced edits/);
+    await captureScene('replaced-edits');
+  });
+});
