@@ -1,4 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 
 import {
   ScrollView,
@@ -22,7 +28,10 @@ import { spacing, type Theme } from '@/theme/theme';
 const HEADER_HEIGHT = screenStyles.header.minHeight;
 const GALLERY_WINDOW_FRACTION = 0.46;
 
+export type DetailLayoutHandle = { scrollBy: (distance: number) => void };
+
 type DetailLayoutProps = {
+  ref: Ref<DetailLayoutHandle>;
   title: string;
   actions: ReactNode;
   /** `gallery` and `overview` remount when they change pane, so they must hold no state. */
@@ -31,8 +40,12 @@ type DetailLayoutProps = {
   children: ReactNode;
 };
 
-/** One column under a floating header, or two panes in a wide window. */
+/**
+ * One column under a floating header. A wide window has the overview beside the gallery in
+ * portrait, and both in a pane of their own in landscape.
+ */
 export const DetailLayout = ({
+  ref,
   title,
   actions,
   gallery,
@@ -43,6 +56,7 @@ export const DetailLayout = ({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideWindow();
   const { width, height } = useWindowDimensions();
+  const hasSidePane = isWide && width > height;
   const galleryHeight = Math.min(
     width,
     Math.round(height * GALLERY_WINDOW_FRACTION),
@@ -52,6 +66,12 @@ export const DetailLayout = ({
   const isHeaderOpaque = isPastGallery && !isWide;
   const headerFadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isHeaderOpaque ? 1 : 0, { duration: 150 }),
+  }));
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  useImperativeHandle(ref, () => ({
+    scrollBy: distance =>
+      scrollRef.current?.scrollTo({ y: scrollOffsetRef.current + distance }),
   }));
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomInset = { paddingBottom: insets.bottom + spacing.xl };
@@ -82,7 +102,7 @@ export const DetailLayout = ({
         </View>
       </View>
       <View style={[styles.panes, styles.capped, sideInsets]}>
-        {isWide && (
+        {hasSidePane && (
           <ScrollView
             style={styles.overviewPane}
             contentContainerStyle={[styles.overviewContent, bottomInset]}
@@ -92,17 +112,27 @@ export const DetailLayout = ({
           </ScrollView>
         )}
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) =>
-            setIsPastGallery(nativeEvent.contentOffset.y > opaqueHeaderOffset)
-          }
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            scrollOffsetRef.current = contentOffset.y;
+            setIsPastGallery(contentOffset.y > opaqueHeaderOffset);
+          }}
           style={screenStyles.fill}
           contentContainerStyle={bottomInset}
         >
           {!isWide && <View style={{ height: galleryHeight }}>{gallery}</View>}
           <View style={[styles.content, !isWide && styles.belowGallery]}>
             {!isWide && overview}
+            {isWide && !hasSidePane && (
+              <View style={styles.topRow}>
+                <View style={[styles.galleryCard, styles.topGallery]}>
+                  {gallery}
+                </View>
+                <View style={styles.topOverview}>{overview}</View>
+              </View>
+            )}
             {children}
           </View>
         </ScrollView>
@@ -136,6 +166,14 @@ const createStyles = ({ colors, radius }: Theme) =>
       overflow: 'hidden',
       borderRadius: radius.sheet,
     },
+    topRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xl,
+      marginBottom: spacing.md,
+    },
+    topGallery: { width: '52%' },
+    topOverview: { flex: 1, gap: spacing.lg },
     content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
     belowGallery: { paddingTop: spacing.md },
   });

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { CustodyHistory } from '@/screens/custody/CustodyHistory';
@@ -16,23 +16,43 @@ import { SpecsTab } from './SpecsTab';
 
 const TAB_NAMES = ['Specs', 'Strings', 'Electronics', 'Mods', 'Notes'] as const;
 
+// Limits how far the scroll offset jumps on a switch to a short tab.
+const MIN_PANEL_HEIGHT = 320;
+
 type TabName = (typeof TAB_NAMES)[number];
 
 type DetailTabsProps = {
   instrument: InstrumentSummary;
   onUpdateValue: () => void;
+  /** Receives the distance that brings a newly selected tab's content into the window. */
+  onScrollRequest: (distance: number) => void;
 };
 
 export const DetailTabs = ({
   instrument,
   onUpdateValue,
+  onScrollRequest,
 }: DetailTabsProps): ReactNode => {
+  const panelRef = useRef<View>(null);
+  const windowHeight = useWindowDimensions().height;
   const [selectedTab, setSelectedTab] = useState<TabName>('Specs');
   const tabNames = TAB_NAMES.filter(
     name => name !== 'Strings' || instrument.type.strings !== null,
   );
   // An edit can change the type to one that has no Strings tab.
   const activeTab = tabNames.includes(selectedTab) ? selectedTab : 'Specs';
+
+  const selectTab = (name: TabName) => {
+    setSelectedTab(name);
+    panelRef.current?.measureInWindow((_x, y) => {
+      const hiddenHeight = y + MIN_PANEL_HEIGHT - windowHeight;
+      // In a short window, scrolling further would move the tabs under the header.
+      const distance = Math.min(hiddenHeight, y - windowHeight / 2);
+      if (distance > 0) {
+        onScrollRequest(distance);
+      }
+    });
+  };
 
   return (
     <>
@@ -41,9 +61,9 @@ export const DetailTabs = ({
         label="Details"
         options={tabNames.map(name => ({ value: name, label: name }))}
         value={activeTab}
-        onChange={setSelectedTab}
+        onChange={selectTab}
       />
-      <View style={styles.panel}>
+      <View ref={panelRef} collapsable={false} style={styles.panel}>
         {activeTab === 'Specs' && (
           <>
             <SpecsTab instrument={instrument} />
@@ -66,6 +86,5 @@ export const DetailTabs = ({
 };
 
 const styles = StyleSheet.create({
-  // The minimum height limits how far the scroll offset jumps on a switch to a short tab.
-  panel: { minHeight: 420, gap: spacing.md },
+  panel: { minHeight: MIN_PANEL_HEIGHT, gap: spacing.md },
 });

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { UpdateValueSheet } from '@/components/records/UpdateValueSheet';
 import { CustodySection } from '@/screens/custody/CustodySection';
 import type { InstrumentSummary } from '@/types/instruments';
 
 import { DetailActions } from './DetailActions';
-import { DetailLayout } from './DetailLayout';
+import { DetailLayout, type DetailLayoutHandle } from './DetailLayout';
 import { DetailOverview } from './DetailOverview';
 import { DetailTabs } from './DetailTabs';
 import { PhotoCarousel } from './gallery/PhotoCarousel';
@@ -15,6 +15,7 @@ type InstrumentDetailProps = { instrument: InstrumentSummary };
 export const InstrumentDetail = ({
   instrument,
 }: InstrumentDetailProps): ReactNode => {
+  const layoutRef = useRef<DetailLayoutHandle>(null);
   const [photoIndex, setPhotoIndex] = useState(0);
   const [isValueSheetOpen, setIsValueSheetOpen] = useState(false);
   const openValueSheet = () => setIsValueSheetOpen(true);
@@ -22,6 +23,7 @@ export const InstrumentDetail = ({
   return (
     <>
       <DetailLayout
+        ref={layoutRef}
         title={instrument.model}
         actions={
           <DetailActions
@@ -39,7 +41,11 @@ export const InstrumentDetail = ({
         overview={<DetailOverview instrument={instrument} />}
       >
         <CustodySection instrument={instrument} />
-        <DetailTabs instrument={instrument} onUpdateValue={openValueSheet} />
+        <DetailTabs
+          instrument={instrument}
+          onUpdateValue={openValueSheet}
+          onScrollRequest={distance => layoutRef.current?.scrollBy(distance)}
+        />
       </DetailLayout>
       <UpdateValueSheet
         visible={isValueSheetOpen}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { StyleSheet } from 'react-native';
+
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -42,6 +44,7 @@ const NotesForm = ({ instrument }: NotesFormProps): ReactNode => {
         control={form.control}
         name="notes"
         label="Notes"
+        style={styles.notes}
       />
     </FormScreen>
   );
@@ -58,3 +61,5 @@ export const NotesEditorScreen = ({
     </EditorContent>
   );
 };
+
+const styles = StyleSheet.create({ notes: { minHeight: 240 } });
