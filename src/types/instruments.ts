@@ -89,4 +89,6 @@ export type CollectionTotals = {
   valuedItemCount: number;
   /** Items with an estimated value but no purchase price. */
   unpricedItemCount: number;
+  /** The gain of the items that have a purchase price. */
+  pricedGainCents: number;
 };

@@ -60,6 +60,19 @@ describe('totals', () => {
     expect(screen.getByText(/1 item with no purchase price/)).toBeOnTheScreen();
   });
 
+  it('states the difference without the items that have no price', async () => {
+    await openValueTab(
+      await createServicesWith(
+        { purchasePriceCents: 80_000, estimatedValueCents: 95_000 },
+        { estimatedValueCents: 30_000 },
+      ),
+    );
+
+    expect(
+      await screen.findByText(/On the rest, the difference is \+\$150/),
+    ).toBeOnTheScreen();
+  });
+
   it('follows a write that happens while the tab is open', async () => {
     const services = await createServicesWith({ estimatedValueCents: 95_000 });
     await openValueTab(services);
@@ -97,7 +110,9 @@ describe('totals', () => {
 
     await openValueTab(services);
 
-    expect(await screen.findByText('$950 is missing')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('$950 of gear is missing'),
+    ).toBeOnTheScreen();
   });
 
   it('opens an instrument from the biggest losses', async () => {

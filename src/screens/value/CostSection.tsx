@@ -14,7 +14,7 @@ import { calculateDifference } from '@/utils/value/totalGains';
 type CostSectionProps = { totals: CollectionTotals };
 
 export const CostSection = ({ totals }: CostSectionProps): ReactNode => {
-  const { formatCount, formatMoney } = useFormatters();
+  const { formatCount, formatMoney, formatSignedMoney } = useFormatters();
   const difference = calculateDifference(totals);
 
   return (
@@ -37,9 +37,10 @@ export const CostSection = ({ totals }: CostSectionProps): ReactNode => {
       </View>
       {totals.unpricedItemCount > 0 && (
         <Typography variant="caption" color="textMuted">
-          The difference includes the full value of{' '}
+          Includes the full value of{' '}
           {formatCount(totals.unpricedItemCount, 'item')} with no purchase
-          price.
+          price. On the rest, the difference is{' '}
+          {formatSignedMoney(totals.pricedGainCents)}.
         </Typography>
       )}
     </>

@@ -25,7 +25,7 @@ export const MissingValueRow = ({
         iconColor="negative"
         title={
           missing.valuedItemCount > 0
-            ? `${formatMoney(missing.totalValueCents)} is missing`
+            ? `${formatMoney(missing.totalValueCents)} of gear is missing`
             : 'Gear is missing'
         }
         subtitle={`${formatCount(missing.itemCount, 'lost or stolen item')}, still in your total`}

@@ -53,7 +53,8 @@ export const calculateTotals = async (
             total(value_cents) AS totalValueCents,
             total(purchase_price_cents) AS totalCostCents,
             count(value_cents) AS valuedItemCount,
-            count(value_cents) FILTER (WHERE purchase_price_cents IS NULL) AS unpricedItemCount
+            count(value_cents) FILTER (WHERE purchase_price_cents IS NULL) AS unpricedItemCount,
+            total(value_cents - purchase_price_cents) AS pricedGainCents
      FROM instrument WHERE ${condition.sql}`,
     condition.parameters,
   );
