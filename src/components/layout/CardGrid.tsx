@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
+import { useColumnLayoutReset } from '@/hooks/useColumnLayoutReset';
 import { spacing } from '@/theme/theme';
 import { groupByKey } from '@/utils/collections';
 
@@ -42,6 +43,7 @@ export const CardGrid = <Item extends { id: string }>({
 }: CardGridProps<Item>): ReactNode => {
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   useScrollToTop(listRef);
+  useColumnLayoutReset(listRef, columnCount);
 
   const cells = [...groupByKey(items, getSectionTitle)].flatMap(
     ([title, sectionItems]): Cell<Item>[] => [

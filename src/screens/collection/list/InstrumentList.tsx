@@ -19,6 +19,7 @@ import { useCollectionLayout } from '@/hooks/collection/useCollectionLayout';
 import type { Selection } from '@/hooks/collection/useSelection';
 import { useToggleFavorite } from '@/hooks/collection/useToggleFavorite';
 import type { InstrumentSearchResult } from '@/hooks/records/useInstrumentSearch';
+import { useColumnLayoutReset } from '@/hooks/useColumnLayoutReset';
 import { spacing } from '@/theme/theme';
 import type { InstrumentSummary } from '@/types/instruments';
 
@@ -49,6 +50,7 @@ export const InstrumentList = ({
   const listRef = useRef<FlashListRef<InstrumentSummary>>(null);
   const updateScrollAnchor = useScrollAnchor(listRef, layout);
   useScrollToTop(listRef);
+  useColumnLayoutReset(listRef, columnCount);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
