@@ -46,6 +46,16 @@ export const matchesSearchText = (
   );
 };
 
+/** True when `searchText` occurs in `text` at the start of a word. */
+export const matchesWordPrefix = (
+  text: string,
+  searchText: string,
+): boolean => {
+  const separateWords = (value: string) =>
+    ` ${normalizeSearchText(value)}`.replace(/[\s/-]+/g, ' ');
+  return separateWords(text).includes(separateWords(searchText));
+};
+
 /** Names with equal keys are the same name. Case and spacing are folded; accents are not. */
 export const getNameKey = (name: string): string =>
   name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();

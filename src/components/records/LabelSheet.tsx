@@ -8,8 +8,7 @@ import { WELL_KNOWN_BRANDS } from '@/utils/editor/wellKnownBrands';
 import { shortTextSchema } from '@/utils/fieldSchemas';
 import { getNameKey } from '@/utils/searchText';
 
-const EMPTY_MESSAGES: Record<LabelEntity, string> = {
-  brand: 'Type a brand, like Fender or Roland.',
+const EMPTY_MESSAGES: Partial<Record<LabelEntity, string>> = {
   location: 'Type where you keep it, like Home or Rehearsal room.',
   tag: 'Type a tag, like Vintage or Touring.',
 };

@@ -1,4 +1,10 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import {
   AccessibilityInfo,
@@ -44,6 +50,7 @@ type ReorderableListProps<Item> = {
   }) => ReactNode;
   /** If it returns a promise that rejects, the saved order is restored. */
   onReorder: (items: Item[], move: ItemMove) => unknown;
+  /** A horizontal list scrolls to its end when it gains items. */
   horizontal?: boolean;
   /** Pass false for a vertical list inside another scroll view. */
   scrollEnabled?: boolean;
@@ -66,6 +73,7 @@ export const ReorderableList = <Item,>({
   const { orderedItems, saveMove } = usePendingOrder(items, getKey, onReorder);
   const autoscrollProps = useAutoscroll<Cell<Item>>();
   const setIsScrollLocked = useContext(ScrollLockContext);
+  const measuredItemCountRef = useRef(items.length);
   const [cellKeys, setCellKeys] = useState<Record<string, string>>({});
   const cells = orderedItems.map((item, index) => ({
     key: cellKeys[getKey(item)] ?? getKey(item),
@@ -95,6 +103,13 @@ export const ReorderableList = <Item,>({
     AccessibilityInfo.announceForAccessibility(
       `Moved to ${toIndex + 1} of ${cells.length}`,
     );
+  };
+
+  const revealAddedItems = (contentWidth: number) => {
+    if (horizontal && items.length > measuredItemCountRef.current) {
+      autoscrollProps.ref.current?.scrollToOffset({ offset: contentWidth });
+    }
+    measuredItemCountRef.current = items.length;
   };
 
   const renderCell = ({
@@ -138,6 +153,7 @@ export const ReorderableList = <Item,>({
       keyExtractor={cell => cell.key}
       renderItem={renderCell}
       onDragEnd={({ from, to }) => finishDrag({ fromIndex: from, toIndex: to })}
+      onContentSizeChange={revealAddedItems}
       horizontal={horizontal}
       testID={horizontal ? 'reorderable-row' : 'reorderable-column'}
       scrollEnabled={scrollEnabled}

@@ -50,20 +50,18 @@ export const GuitarSpecsSection = ({
           autoCorrect={false}
         />
       </FieldRow>
-      <FieldRow>
-        <TextField
-          control={control}
-          name="guitarSpecs.bodyWood"
-          label="Body wood"
-          placeholder="e.g. Alder"
-        />
-        <TextField
-          control={control}
-          name="guitarSpecs.neck"
-          label="Neck"
-          placeholder="e.g. Maple"
-        />
-      </FieldRow>
+      <TextField
+        control={control}
+        name="guitarSpecs.bodyWood"
+        label="Body wood"
+        placeholder="e.g. Alder"
+      />
+      <TextField
+        control={control}
+        name="guitarSpecs.neck"
+        label="Neck"
+        placeholder="e.g. Maple, rosewood board"
+      />
     </>
   );
 };

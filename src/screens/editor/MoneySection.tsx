@@ -20,11 +20,13 @@ export const MoneySection = ({
           control={control}
           name="purchasePriceCents"
           label="Purchase price"
+          placeholder="Optional"
         />
         <MoneyField
           control={control}
           name="estimatedValueCents"
           label="Estimated value"
+          placeholder="Optional"
         />
       </FieldRow>
       <DateField
