@@ -17,15 +17,20 @@ import { Typography } from './Typography';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'text';
 
-const VARIANT_COLORS: Record<
-  ButtonVariant,
-  { background?: ColorName; foreground: ColorName }
-> = {
+type ButtonColors = { background?: ColorName; foreground: ColorName };
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'surfaceVariant', foreground: 'text' },
   tonal: { background: 'accentContainer', foreground: 'accent' },
   danger: { background: 'negative', foreground: 'onAccent' },
   text: { foreground: 'accent' },
+};
+
+// The label of a disabled primary button says what to do first, so it keeps its contrast.
+const DISABLED_PRIMARY_COLORS: ButtonColors = {
+  background: 'surfaceVariant',
+  foreground: 'textMuted',
 };
 
 /** A button that its host component styles and positions. */
@@ -55,7 +60,10 @@ export const Button = ({
   style,
 }: ButtonProps): ReactNode => {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const isDisabledPrimary = disabled && variant === 'primary';
+  const { background, foreground } = isDisabledPrimary
+    ? DISABLED_PRIMARY_COLORS
+    : VARIANT_COLORS[variant];
 
   return (
     <Touchable
@@ -66,6 +74,7 @@ export const Button = ({
       style={[
         styles.button,
         background && [styles.filled, { backgroundColor: colors[background] }],
+        isDisabledPrimary && styles.opaque,
         style,
       ]}
     >
@@ -94,5 +103,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   filled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

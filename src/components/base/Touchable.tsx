@@ -22,9 +22,9 @@ export const Touchable = ({
     role={role}
     disabled={disabled}
     style={({ pressed }) => [
+      disabled && styles.disabled,
       style,
       pressed && styles.pressed,
-      disabled && styles.disabled,
     ]}
     {...pressableProps}
   />

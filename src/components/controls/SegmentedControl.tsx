@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
+import type { ColorName } from '@/theme/colors';
 import type { Theme } from '@/theme/theme';
 
 import type { Option } from './option';
@@ -17,6 +18,7 @@ type SegmentedControlProps<Value> = {
   label: string;
   options: readonly (Option<Value> & {
     trailingIcon?: IconName;
+    trailingIconColor?: ColorName;
     'aria-label'?: string;
   })[];
   value: Value;
@@ -67,7 +69,11 @@ export const SegmentedControl = <Value extends string | number>({
                 {option.label}
               </Typography>
               {option.trailingIcon && (
-                <Icon name={option.trailingIcon} size={16} color={color} />
+                <Icon
+                  name={option.trailingIcon}
+                  size={16}
+                  color={option.trailingIconColor ?? color}
+                />
               )}
             </Touchable>
           );
@@ -92,7 +98,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 2,
+      gap: spacing.xs,
       minHeight: 38,
       minWidth: 44,
       paddingHorizontal: spacing.xs,

@@ -38,6 +38,7 @@ type BannerProps = {
   title?: string;
   variant?: BannerVariant;
   icon?: IconName;
+  /** Follows the text of a banner that has a title, and otherwise sits beside it. */
   action?: ButtonAction;
 };
 
@@ -60,7 +61,7 @@ export const Banner = ({
     >
       <Icon name={icon} size={20} color={iconColor} />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, title !== undefined && styles.fullWidth]}>
           {title ? <Typography variant="bodyStrong">{title}</Typography> : null}
           <Typography variant="small">{message}</Typography>
         </View>
@@ -85,5 +86,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
-  action: { flexShrink: 1, marginVertical: -14 },
+  fullWidth: { flexBasis: '100%' },
+  action: { flexShrink: 1, marginVertical: -spacing.md },
 });

@@ -95,7 +95,7 @@ const createStyles = ({ colors, mode, radius }: Theme) =>
       paddingHorizontal: spacing.lg,
       borderRadius: radius.card,
       borderWidth: 1,
-      borderColor: colors.divider,
+      borderColor: mode === 'dark' ? colors.outline : colors.divider,
       backgroundColor: mode === 'dark' ? colors.surfaceVariant : colors.surface,
       boxShadow: `0 6px 24px ${colors.shadow}`,
     },

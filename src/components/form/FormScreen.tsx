@@ -146,14 +146,14 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
                 variant="secondary"
                 disabled={isRunning}
                 onPress={() => runTask(() => saveForm(finishSecondaryAction))}
-                style={styles.button}
+                style={styles.secondaryButton}
               />
             )}
             <Button
               label={saveLabel}
               busy={isRunning}
               onPress={() => runTask(() => saveForm(onSaved ?? goBack))}
-              style={styles.button}
+              style={styles.saveButton}
             />
           </View>
         </>
@@ -171,5 +171,7 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  secondaryButton: { flexGrow: 1, flexShrink: 1 },
+  // Takes nearly all the spare width, so that the longer label does not dominate the row.
+  saveButton: { flexGrow: 100, flexShrink: 1 },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/base/Button';
 import { Banner } from '@/components/feedback/Banner';
 import type { PhotoNotice } from '@/hooks/editor/usePhotoDrafts';
 import { useRunAction } from '@/hooks/useRunAction';
@@ -39,15 +38,12 @@ const PermissionNotice = ({
     runAction(photoPicker.openSystemSettings, 'Couldn’t open your settings.');
 
   return (
-    <>
-      <Banner variant="warning" title={title} message={message} />
-      <Button
-        label="Open settings"
-        icon="cog-outline"
-        variant="secondary"
-        onPress={openSettings}
-      />
-    </>
+    <Banner
+      variant="warning"
+      title={title}
+      message={message}
+      action={{ label: 'Open settings', onPress: openSettings }}
+    />
   );
 };
 

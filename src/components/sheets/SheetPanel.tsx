@@ -11,6 +11,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonAction } from '@/components/base/Button';
+import { IconButton } from '@/components/base/IconButton';
 import { Typography } from '@/components/base/Typography';
 import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -97,6 +98,14 @@ export const SheetPanel = ({
                     {title}
                   </Typography>
                   {headerAction && <Button variant="text" {...headerAction} />}
+                  {/* A full-height sheet leaves almost no backdrop to press. */}
+                  {fullHeight && (
+                    <IconButton
+                      icon="close"
+                      label={`Close ${title}`}
+                      onPress={onClose}
+                    />
+                  )}
                 </View>
               </View>
             </GestureDetector>

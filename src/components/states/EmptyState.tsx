@@ -80,7 +80,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       justifyContent: 'center',
       gap: 20,
       width: '100%',
-      maxWidth: 380,
+      maxWidth: 358,
       paddingHorizontal: spacing.xl,
       paddingVertical: spacing.xl,
     },

@@ -41,12 +41,14 @@ export const FileChoice = ({
       title="A Tonecase backup"
       caption="Zip file"
       description="Brings back your gear, photos, history, wishlists and shows. Where this device has the same item, the newer version wins."
+      onPress={onChooseFile}
     />
     <FormatCard
       icon="table-large"
       title="A spreadsheet"
       caption="CSV or TSV file"
       description="One row for each item, with any column names. In Excel, Numbers or Google Sheets, save it as CSV first."
+      onPress={onChooseFile}
     />
     <Banner
       icon="eye-outline"

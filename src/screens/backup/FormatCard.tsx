@@ -13,6 +13,7 @@ type FormatCardProps = {
   title: string;
   caption: string;
   description?: string;
+  onPress?: () => void;
   children?: ReactNode;
 };
 
@@ -22,12 +23,13 @@ export const FormatCard = ({
   title,
   caption,
   description,
+  onPress,
   children,
 }: FormatCardProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <Card style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.iconTile}>
           <Icon name={icon} size={26} color="accent" />

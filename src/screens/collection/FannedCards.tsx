@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Illustration } from '@/components/display/Illustration';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Theme } from '@/theme/theme';
 import { TINTS } from '@/utils/finishes';
+
+// Keeps the buttons under the cards in view on a small phone.
+const COMPACT_WINDOW_HEIGHT = 700;
 
 /** From the back to the front. */
 const CARDS = [
@@ -16,9 +19,10 @@ const CARDS = [
 
 export const FannedCards = (): ReactNode => {
   const styles = useThemedStyles(createStyles);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       {CARDS.map(({ position, ...artwork }) => (
         <View key={position} style={[styles.card, styles[position]]}>
           <View style={styles.image}>
@@ -38,6 +42,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       height: 190,
       marginVertical: spacing.md,
     },
+    compact: { maxWidth: 180, height: 108, marginVertical: 0 },
     card: {
       position: 'absolute',
       top: '15%',

@@ -15,6 +15,8 @@ import { getArtwork } from '@/utils/artwork';
 import { ListingRow } from './ListingRow';
 import { PriceCard } from './PriceCard';
 
+const SKELETON_ROW_COUNT = 4;
+
 const NOTICES = {
   empty: {
     icon: 'store-search-outline',
@@ -66,11 +68,11 @@ export const SearchResults = ({ subject }: SearchResultsProps): ReactNode => {
           borderRadius={radius.card}
           style={isWide && styles.pricePane}
         />
-        <Skeleton
-          height={380}
-          borderRadius={radius.card}
-          style={isWide && styles.listingPane}
-        />
+        <View style={[styles.panes, isWide && styles.listingPane]}>
+          {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+            <Skeleton key={index} height={80} borderRadius={radius.card} />
+          ))}
+        </View>
       </SkeletonGroup>
     );
   }

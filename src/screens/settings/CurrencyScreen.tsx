@@ -53,7 +53,7 @@ export const CurrencyScreen = ({
   return (
     <StackScreen title="Currency" scrollable={false}>
       <View style={styles.notice}>
-        <Banner message="Amounts are not converted. The numbers stay the same, and only the currency changes." />
+        <Banner message="Amounts aren’t converted. Only the currency changes." />
       </View>
       <SearchableList
         items={currencies}

@@ -1,4 +1,6 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
 
 import { FONT_LICENSE } from '@/assets/fontLicense';
 import { Typography } from '@/components/base/Typography';
@@ -6,6 +8,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { StackScreen } from '@/components/screen/StackScreen';
+import { spacing } from '@/theme/theme';
 
 export const FontLicenseScreen = (): ReactNode => (
   <StackScreen title="Font licenses">
@@ -24,14 +27,17 @@ export const FontLicenseScreen = (): ReactNode => (
       {FONT_LICENSE.title}
     </Typography>
     {FONT_LICENSE.sections.map(({ heading, paragraphs }) => (
-      <Fragment key={heading}>
+      // A hardware keyboard scrolls by moving the focus.
+      <View key={heading} tabIndex={0} style={styles.section}>
         <SectionHeader variant="label" title={heading} />
         {paragraphs.map(paragraph => (
           <Typography key={paragraph} variant="small">
             {paragraph}
           </Typography>
         ))}
-      </Fragment>
+      </View>
     ))}
   </StackScreen>
 );
+
+const styles = StyleSheet.create({ section: { gap: spacing.md } });

@@ -25,14 +25,15 @@ export const conditionSchema = z.enum([
 ]);
 export type Condition = z.infer<typeof conditionSchema>;
 
+/** In display order. */
 export const typeCategorySchema = z.enum([
   'guitars',
-  'strings',
-  'keys',
-  'drums',
-  'winds',
   'amps',
   'effects',
+  'keys',
+  'drums',
+  'strings',
+  'winds',
   'studio',
   'other',
 ]);

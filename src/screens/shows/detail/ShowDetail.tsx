@@ -90,6 +90,7 @@ export const ShowDetail = ({ plan }: ShowDetailProps): ReactNode => {
                 label: packingTitle,
                 ...(needsAttention && {
                   trailingIcon: 'alert-outline',
+                  trailingIconColor: 'warning',
                   'aria-label': `${packingTitle}, needs attention`,
                 }),
               },

@@ -26,7 +26,7 @@ export const ShowHeader = ({ show, action }: ShowHeaderProps): ReactNode => {
     <View style={styles.row}>
       <DateTile date={show.date} highlighted={status === 'planned'} />
       <View style={screenStyles.fill}>
-        <Typography role="heading" variant="heading" numberOfLines={2}>
+        <Typography role="heading" variant="heading" numberOfLines={3}>
           {show.title}
         </Typography>
         <Typography variant="caption" color="textMuted" numberOfLines={3}>

@@ -18,6 +18,10 @@ export const SongLibraryScreen = ({
 }: StackRouteProps<'SongLibrary'>): ReactNode => {
   const [searchText, setSearchText] = useState('');
   const songsQuery = useSongSearch({ kind: 'library' }, searchText);
+  const isLibraryEmpty =
+    searchText === '' &&
+    !songsQuery.isPlaceholderData &&
+    songsQuery.data?.length === 0;
 
   const openNewSong = () =>
     navigation.navigate('SongEditor', { mode: 'create', showId: null });
@@ -38,13 +42,15 @@ export const SongLibraryScreen = ({
         />
       }
     >
-      <View style={styles.header}>
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder="Search songs"
-        />
-      </View>
+      {!isLibraryEmpty && (
+        <View style={styles.header}>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder="Search songs"
+          />
+        </View>
+      )}
       <SongList
         query={songsQuery}
         searchText={searchText}

@@ -13,7 +13,7 @@ import { StageText } from './StageText';
 const MAX_COLUMN_COUNT = 4;
 
 /** The share of a row that its tiles cover at least. The gaps fit in the rest. */
-const MIN_ROW_PERCENT = 88;
+const MIN_ROW_PERCENT = 91;
 
 type PanelProps = { title: string; children: ReactNode };
 
