@@ -5,6 +5,7 @@ import type { InstrumentFilter } from '@/types/instruments';
 import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
 
 import { createTestServices } from '../../support/createTestServices';
+import { insertLoan } from '../../support/insertCustody';
 import { insertInstruments } from '../../support/insertInstruments';
 
 const createFixture = async () => {
@@ -127,3 +128,20 @@ it.each([
     expect(await searchIds({}, { field, direction })).toEqual(expectedIds);
   },
 );
+
+it('omits a sold instrument from the On loan filter', async () => {
+  const services = await createTestServices();
+  await insertInstruments(services, [
+    { id: 'owned' },
+    { id: 'sold', status: 'sold' },
+  ]);
+  await insertLoan(services, { instrumentId: 'owned' });
+  await insertLoan(services, { instrumentId: 'sold' });
+
+  const ids = await searchInstrumentIds(services.recordStore, {
+    filter: { ...DEFAULT_FILTER, status: 'all', onLoanOnly: true },
+    sort: DEFAULT_SORT,
+  });
+
+  expect(ids).toEqual(['owned']);
+});

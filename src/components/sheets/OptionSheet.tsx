@@ -8,6 +8,7 @@ import { Typography } from '@/components/base/Typography';
 import { CheckboxIndicator } from '@/components/controls/Checkbox';
 import type { Option } from '@/components/controls/option';
 import { SearchField } from '@/components/controls/SearchField';
+import { AddRow } from '@/components/layout/AddRow';
 import { Divider } from '@/components/layout/Divider';
 import { ListRow } from '@/components/layout/ListRow';
 import { spacing } from '@/theme/theme';
@@ -109,12 +110,10 @@ export const OptionSheet = <Value extends string | number>({
   };
 
   const renderAddRow = (name: string) => (
-    <ListRow
+    <AddRow
       key={name}
       title={`Add “${name}”`}
-      icon="plus"
-      iconColor="accent"
-      chevron={false}
+
       onPress={() => {
         onAdd?.(name);
         setQuery('');

@@ -66,6 +66,14 @@ const matchTypes = (
   );
 };
 
+/** A sold instrument is neither on loan nor missing, even if its entry was never ended. */
+const matchCustody = (
+  view: 'active_loan' | 'active_missing_report',
+): SqlFragment =>
+  createCondition(
+    `instrument.status <> 'sold' AND instrument.id IN (SELECT instrument_id FROM ${view})`,
+  );
+
 const matchSearchWord = async (
   reader: SqlReader,
   types: InstrumentType[],
@@ -117,14 +125,8 @@ export const buildFilterCondition = async (
     filter.locationIds.length > 0 &&
       matchLabels('location', filter.locationIds),
     filter.tagIds.length > 0 && matchTags(filter.tagIds),
-    filter.onLoanOnly &&
-      createCondition(
-        'instrument.id IN (SELECT instrument_id FROM active_loan)',
-      ),
-    filter.missingOnly &&
-      createCondition(
-        'instrument.id IN (SELECT instrument_id FROM active_missing_report)',
-      ),
+    filter.onLoanOnly && matchCustody('active_loan'),
+    filter.missingOnly && matchCustody('active_missing_report'),
     ...wordConditions,
   ].filter(condition => condition !== false);
   return joinConditions(conditions, 'AND');
