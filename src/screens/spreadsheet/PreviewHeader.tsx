@@ -10,7 +10,7 @@ import { getInstrumentValueCents } from '@/utils/gain';
 import { hasModelColumn } from '@/utils/spreadsheet/fields';
 import { joinWithDots } from '@/utils/text';
 
-import { QuestionCard } from './QuestionCard';
+import { FormatChoice } from './FormatChoice';
 import type { ReviewProps } from './reviewProps';
 
 export const PreviewHeader = ({
@@ -63,7 +63,7 @@ export const PreviewHeader = ({
         />
       )}
       {preview.questions.map(question => (
-        <QuestionCard
+        <FormatChoice
           key={question.column.index}
           question={question}
           answer={formats[question.column.index]}
