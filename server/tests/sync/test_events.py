@@ -7,10 +7,18 @@ UNAUTHORIZED_CLOSE = {"type": "websocket.close", "code": 1008, "reason": "unauth
 
 
 @pytest.fixture
-def expiring_device(device, clock):
-    """A device whose WebSocket closes after one second, which bounds the wait for an event."""
-    clock.advance(minutes=14, seconds=59)
-    return device
+def change_event(client, device):
+    """The event that a change to the account of `device` sets."""
+    listener = client.app.state.context.change_listener
+    with listener.subscribe_to_account(device.tokens["accountId"]) as event:
+        yield event
+
+
+def push_and_await_event(device):
+    """Notifications arrive in order, so on return every earlier one has been delivered too."""
+    with device.subscribe_to_events() as websocket:
+        device.push_records(build_record())
+        websocket.receive_json()
 
 
 def test_subscription_starts_with_event(client, device):
@@ -41,18 +49,20 @@ def test_account_deletion_notifies_subscriber(device):
         assert websocket.receive_json() == CHANGED_EVENT
 
 
-def test_push_of_another_account_sends_no_event(other_account_device, expiring_device):
-    with expiring_device.subscribe_to_events() as websocket:
-        other_account_device.push_records(build_record()).raise_for_status()
+def test_push_of_another_account_sends_no_event(other_account_device, change_event):
+    push_and_await_event(other_account_device)
 
-        assert websocket.receive()["type"] == "websocket.close"
+    assert not change_event.is_set()
 
 
-def test_push_that_writes_nothing_sends_no_event(expiring_device):
-    with expiring_device.subscribe_to_events() as websocket:
-        expiring_device.push_records().raise_for_status()
+@pytest.mark.parametrize(("records", "expected"), [([], False), ([build_record()], True)])
+def test_only_a_push_that_writes_sends_an_event(
+    device, other_account_device, change_event, records, expected
+):
+    device.push_records(*records).raise_for_status()
+    push_and_await_event(other_account_device)
 
-        assert websocket.receive()["type"] == "websocket.close"
+    assert change_event.is_set() is expected
 
 
 def test_events_resume_after_database_connections_are_lost(device, database):
@@ -67,8 +77,10 @@ def test_events_resume_after_database_connections_are_lost(device, database):
         assert [reconnect_event, websocket.receive_json()] == [CHANGED_EVENT, CHANGED_EVENT]
 
 
-def test_connection_closes_when_token_expires(expiring_device):
-    with expiring_device.subscribe_to_events() as websocket:
+def test_connection_closes_when_token_expires(device, clock):
+    clock.advance(minutes=14, seconds=59)
+
+    with device.subscribe_to_events() as websocket:
         assert websocket.receive() == UNAUTHORIZED_CLOSE
 
 
