@@ -17,8 +17,13 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: jest.fn(),
 }));
 
-const tokens = { accessToken: 'access', refreshToken: 'refresh' };
-const serializedTokens = '{"accessToken":"access","refreshToken":"refresh"}';
+const tokens = {
+  accountId: 'account',
+  accessToken: 'access',
+  refreshToken: 'refresh',
+};
+const serializedTokens =
+  '{"accountId":"account","accessToken":"access","refreshToken":"refresh"}';
 
 it('saves both tokens as one device-only secret', async () => {
   setGenericPassword.mockResolvedValue({ service: 'app.tonecase.auth' });

@@ -1,4 +1,4 @@
-import { ApiError, type AuthApi, type AuthGrant } from '@/types/backend';
+import { ApiError, type AuthApi, type AuthTokens } from '@/types/backend';
 import type { Clock } from '@/types/platform';
 import { createId } from '@/utils/ids';
 
@@ -47,7 +47,7 @@ export const createMemoryServer = (clock: Clock): MemoryServer => {
   const authenticateToken = (accessToken: string) =>
     requireAccount(accountsByAccessToken.get(accessToken));
 
-  const issueTokens = (account: MemoryAccount): AuthGrant => {
+  const issueTokens = (account: MemoryAccount): AuthTokens => {
     const tokens = { accessToken: createId(), refreshToken: createId() };
     accountsByAccessToken.set(tokens.accessToken, account);
     accountsByRefreshToken.set(tokens.refreshToken, account);

@@ -12,6 +12,7 @@ import type { TokenStorage } from '@/types/platform';
 const KEYCHAIN_SERVICE = 'app.tonecase.auth';
 
 const tokensSchema = z.object({
+  accountId: z.string(),
   accessToken: z.string(),
   refreshToken: z.string(),
 });

@@ -1,13 +1,15 @@
 import type { RecordEnvelope } from './records';
 
-export type AuthTokens = { accessToken: string; refreshToken: string };
-
-export type AuthGrant = AuthTokens & { accountId: string };
+export type AuthTokens = {
+  accountId: string;
+  accessToken: string;
+  refreshToken: string;
+};
 
 export type AuthApi = {
   requestCode: (email: string) => Promise<void>;
-  verifyCode: (email: string, code: string) => Promise<AuthGrant>;
-  refreshTokens: (refreshToken: string) => Promise<AuthGrant>;
+  verifyCode: (email: string, code: string) => Promise<AuthTokens>;
+  refreshTokens: (refreshToken: string) => Promise<AuthTokens>;
   signOut: (refreshToken: string) => Promise<void>;
   deleteAccount: (accessToken: string) => Promise<void>;
 };

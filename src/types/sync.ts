@@ -1,4 +1,4 @@
-import type { AuthGrant } from './backend';
+import type { AuthTokens } from './backend';
 import type { KnownEnvelope } from './records';
 
 export type AccountState = {
@@ -11,7 +11,7 @@ export type AccountState = {
 /** A verified code whose tokens are not stored yet. */
 export type PendingSignIn = {
   email: string;
-  grant: AuthGrant;
+  tokens: AuthTokens;
   /** Set when the database belongs to a different account. */
   previousEmail: string | null;
 };

@@ -1,6 +1,7 @@
 import {
   listReplacedEdits,
   restoreReplacedEdit,
+  undoRestore,
 } from '@/services/sync/replacedEdits';
 
 import { insertInstrument } from '../../support/insertInstrument';
@@ -100,6 +101,23 @@ it('delivers a restored edit to the other device', async () => {
   await advanceSync();
 
   expect(await listModels(tablet)).toEqual(['Phone']);
+});
+
+it('keeps a change made between a restore and its undo', async () => {
+  const { phone } = await createConflict(
+    { model: 'Phone' },
+    { model: 'Tablet' },
+    -1_000,
+  );
+  const [edit] = await listReplacedEdits(phone.recordStore);
+  await phone.recordStore.write(transaction =>
+    restoreReplacedEdit(transaction, edit),
+  );
+  await editInstrument(phone, edit.envelope.id, { model: 'Jaguar' });
+
+  await phone.recordStore.write(transaction => undoRestore(transaction, edit));
+
+  expect(await listModels(phone)).toEqual(['Jaguar']);
 });
 
 it('keeps nothing when both edits have equal content', async () => {

@@ -2,10 +2,12 @@ import { createTestServices } from '../../support/createTestServices';
 import {
   advanceSync,
   countRequests,
+  createOtherDevice,
   createSignedInDevice,
   delayResponse,
   rejectRequest,
   restartDevice,
+  signIn,
 } from '../../support/syncDevices';
 
 jest.useFakeTimers();
@@ -79,6 +81,21 @@ it('clears the tokens of an earlier install at launch', async () => {
 it('launches signed out when the database has an account but the keychain is empty', async () => {
   const phone = await createSignedInDevice();
   await phone.tokenStorage.clearTokens();
+
+  await restartDevice(phone);
+
+  expect(phone.account.getState().status).toBe('signedOut');
+});
+
+it('launches signed out when the keychain has the tokens of another account', async () => {
+  const phone = await createSignedInDevice();
+  const otherPhone = await signIn(
+    await createOtherDevice(phone),
+    'other@example.com',
+  );
+  await phone.tokenStorage.saveTokens(
+    await otherPhone.tokenStorage.loadTokens(),
+  );
 
   await restartDevice(phone);
 

@@ -89,9 +89,11 @@ export const createAccountService = ({
         await tokenStorage.clearTokens();
         return;
       }
-      // A system backup restores the database without the tokens, or without their key.
+      // A system backup restores the database alone, so the tokens can be missing,
+      // undecryptable or another account's.
+      const accountId = await getDeviceState(recordStore, 'accountId');
       const tokens = await tokenStorage.loadTokens().catch(() => null);
-      if (tokens === null) {
+      if (tokens === null || tokens.accountId !== accountId) {
         updateState({ status: 'signedOut', email: null });
       } else {
         beginSession(email, tokens);
@@ -101,19 +103,18 @@ export const createAccountService = ({
     requestCode: email => requireBackend().authApi.requestCode(email),
 
     verifyCode: async (email, code) => {
-      const grant = await requireBackend().authApi.verifyCode(email, code);
+      const tokens = await requireBackend().authApi.verifyCode(email, code);
       const accountId = await getDeviceState(recordStore, 'accountId');
       const previousEmail =
-        accountId === grant.accountId
+        accountId === tokens.accountId
           ? null
           : await getDeviceState(recordStore, 'accountEmail');
-      return { email, grant, previousEmail };
+      return { email, tokens, previousEmail };
     },
 
-    completeSignIn: async ({ email, grant: { accountId, ...tokens } }) => {
-      // In this order, a crash cannot pair the new tokens with the previous account's cursor.
+    completeSignIn: async ({ email, tokens }) => {
       await recordStore.write(transaction =>
-        assignAccount(transaction, { id: accountId, email }),
+        assignAccount(transaction, { id: tokens.accountId, email }),
       );
       await tokenStorage.saveTokens(tokens);
       beginSession(email, tokens);

@@ -116,10 +116,15 @@ export const restoreReplacedEdit = async (
   await dismissReplacedEdit(transaction, edit);
 };
 
+/** Keeps a change that was made after the restore. */
 export const undoRestore = async (
   transaction: Transaction,
   edit: ReplacedEdit,
 ): Promise<void> => {
-  await rewriteEnvelope(transaction, edit.currentEnvelope);
+  const { entity, id, data } = edit.envelope;
+  const stored = (await getEnvelopes(transaction, entity, [id])).get(id);
+  if (isSameJson(stored?.data, data)) {
+    await rewriteEnvelope(transaction, edit.currentEnvelope);
+  }
   await storeReplacedEdits(transaction, [edit]);
 };

@@ -33,15 +33,13 @@ export const createSession = ({
 
   const refreshTokens = async () => {
     try {
-      const { accessToken, refreshToken } = await authApi.refreshTokens(
-        tokens.refreshToken,
-      );
+      const nextTokens = await authApi.refreshTokens(tokens.refreshToken);
       if (isClosed) {
         throw new CancelledError();
       }
       // Stored before use, because using a refresh token invalidates its predecessor.
-      await tokenStorage.saveTokens({ accessToken, refreshToken });
-      tokens = { accessToken, refreshToken };
+      await tokenStorage.saveTokens(nextTokens);
+      tokens = nextTokens;
     } catch (error) {
       if (hasStatus(error, 401) && !isClosed) {
         await onExpired();
