@@ -11,6 +11,7 @@ import { createFakeNetworkMonitor } from '../../dev/fakes/fakeNetworkMonitor';
 import { createFakePhotoPicker } from '../../dev/fakes/fakePhotoPicker';
 import { createFakeScreenWakeLock } from '../../dev/fakes/fakeScreenWakeLock';
 import { createFakeShareSheet } from '../../dev/fakes/fakeShareSheet';
+import { createFakeSystemAppearance } from '../../dev/fakes/fakeSystemAppearance';
 import { createFflateZipArchiver } from '../../dev/fakes/fflateZipArchiver';
 import { createMemoryBackend } from '../../dev/fakes/memoryBackend';
 import { createMemoryPreferenceStorage } from '../../dev/fakes/memoryPreferenceStorage';
@@ -44,6 +45,7 @@ export const createTestServices = async (
     shareSheet: createFakeShareSheet(fileStorage),
     clipboard: createFakeClipboard(),
     screenWakeLock: createFakeScreenWakeLock(),
+    systemAppearance: createFakeSystemAppearance(),
     networkMonitor,
     foregroundMonitor: createFakeForegroundMonitor(),
     clock: createFakeClock(INITIAL_TIME),

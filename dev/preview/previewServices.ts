@@ -5,6 +5,7 @@ import type { PlatformServices } from '@/types/platform';
 
 import { createFakeMarketplaceApi } from '../fakes/fakeMarketplaceApi';
 import { createFakeScreenWakeLock } from '../fakes/fakeScreenWakeLock';
+import { createFakeSystemAppearance } from '../fakes/fakeSystemAppearance';
 import { createFetchFileTransfer } from '../fakes/fetchFileTransfer';
 import { createFflateZipArchiver } from '../fakes/fflateZipArchiver';
 
@@ -61,6 +62,7 @@ export const createPreviewServices = async (
     shareSheet: createBrowserShareSheet(fileStorage),
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
     screenWakeLock: createFakeScreenWakeLock(),
+    systemAppearance: createFakeSystemAppearance(),
     networkMonitor: browserNetworkMonitor,
     foregroundMonitor,
     clock: { now: () => Date.now() },

@@ -18,6 +18,7 @@ import { photoPicker } from './photoPicker';
 import { createPreferenceStorage } from './preferenceStorage';
 import { screenWakeLock } from './screenWakeLock';
 import { shareSheet } from './shareSheet';
+import { systemAppearance } from './systemAppearance';
 import { tokenStorage } from './tokenStorage';
 import { zipArchiver } from './zipArchiver';
 
@@ -37,6 +38,7 @@ export const createDeviceServices = (
     shareSheet,
     clipboard,
     screenWakeLock,
+    systemAppearance,
     networkMonitor,
     foregroundMonitor,
     clock: { now: () => Date.now() },

@@ -36,7 +36,8 @@ export const ServicesProvider = ({
   services,
   children,
 }: ServicesProviderProps): ReactNode => {
-  const { recordStore, locale } = services;
+  const { recordStore, locale, systemAppearance } = services;
+  const { theme } = usePreferences().preferences;
   const queryClient = useQueryClient();
   const currencyCode = useCurrencyCode(services);
   const formatters = useMemo(
@@ -48,6 +49,7 @@ export const ServicesProvider = ({
     () => recordStore.subscribe(tables => refreshQueries(queryClient, tables)),
     [recordStore, queryClient],
   );
+  useEffect(() => systemAppearance.setTheme(theme), [systemAppearance, theme]);
   useEffect(() => startBackgroundTasks(services), [services]);
 
   return (

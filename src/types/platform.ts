@@ -12,6 +12,7 @@ import type {
   ZipArchiver,
 } from './files';
 import type { MarketplaceApi } from './marketplace';
+import type { Preferences } from './preferences';
 import type { SqlDatabase } from './sql';
 
 export type Unsubscribe = () => void;
@@ -56,10 +57,17 @@ export type Clipboard = { copyText: (text: string) => void };
 
 export type ScreenWakeLock = { acquire: () => void; release: () => void };
 
+export type SystemAppearance = {
+  /** Applies the theme to what the system draws: dialogs, pickers and the navigation bar. */
+  setTheme: (theme: Preferences['theme']) => void;
+};
+
 export type PagerProps = {
   /** Changing it scrolls to that page. */
   pageIndex: number;
   onPageChange: (pageIndex: number) => void;
+  /** Defaults to true. Pass false while a page handles horizontal drags itself. */
+  swipeEnabled?: boolean;
   /** One keyed element per page. Each page fills the pager. */
   children: ReactElement[];
   style?: StyleProp<ViewStyle>;
@@ -89,6 +97,7 @@ export type PlatformServices = {
   shareSheet: ShareSheet;
   clipboard: Clipboard;
   screenWakeLock: ScreenWakeLock;
+  systemAppearance: SystemAppearance;
   networkMonitor: NetworkMonitor;
   foregroundMonitor: ForegroundMonitor;
   clock: Clock;

@@ -18,6 +18,15 @@ it('keeps the chosen theme after a restart', async () => {
   expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
+it('applies the chosen theme to system dialogs', async () => {
+  const services = await createTestServices();
+  const { user } = await openSettings(services);
+
+  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(services.systemAppearance.theme).toBe('dark');
+});
+
 it('changes the currency without converting amounts', async () => {
   const services = await createTestServices();
   await insertInstrument(services, { estimatedValueCents: 95_000 });
