@@ -16,8 +16,8 @@ jest.mock('react-native-pager-view', () => {
 
 const onPageChange = jest.fn();
 
-const createPager = pageIndex => (
-  <Pager pageIndex={pageIndex} onPageChange={onPageChange}>
+const createPager = (pageIndex, props = {}) => (
+  <Pager pageIndex={pageIndex} onPageChange={onPageChange} {...props}>
     <View key="front" />
     <View key="back" />
   </Pager>
@@ -59,4 +59,10 @@ it('does not scroll when pageIndex follows a swipe', () => {
   screen.rerender(createPager(1));
 
   expect(mockSetPage).not.toHaveBeenCalled();
+});
+
+it('disables native scrolling when swipeEnabled is false', () => {
+  render(createPager(0, { swipeEnabled: false }));
+
+  expect(screen.getByTestId('pager')).toHaveProp('scrollEnabled', false);
 });

@@ -10,6 +10,7 @@ import type { PagerProps } from '@/types/platform';
 export const Pager = ({
   pageIndex,
   onPageChange,
+  swipeEnabled = true,
   children,
   style,
 }: PagerProps): ReactElement => {
@@ -37,6 +38,7 @@ export const Pager = ({
       ref={pagerRef}
       initialPage={initialPageIndex}
       onPageSelected={handlePageSelected}
+      scrollEnabled={swipeEnabled}
       style={style}
     >
       {children}

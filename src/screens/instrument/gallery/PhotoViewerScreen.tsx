@@ -39,6 +39,7 @@ export const PhotoViewerScreen = ({
         <Pager
           pageIndex={pageIndex}
           onPageChange={showPage}
+          swipeEnabled={!isZoomed}
           style={styles.pager}
         >
           {mediaKeys.map((mediaKey, index) => (
