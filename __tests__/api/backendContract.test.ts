@@ -2,8 +2,8 @@ import { createHash, randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
 import { startRealServer, type RealServer } from '../../dev/realServer';
-import { createTestServices } from '../support/createTestServices';
-import { createHttpDevice } from '../support/realServerDevices';
+import { createTestServices } from '../support/app/createTestServices';
+import { createHttpDevice } from '../support/features/realServerDevices';
 
 const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0x00, 0x80]);
 const PATH = '/cache/photo.jpg';

@@ -6,7 +6,11 @@ import { Button } from '@/components/base/Button';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useToast } from '@/hooks/useToast';
 
-import { advanceTime, pressButton, renderComponent } from './renderComponent';
+import {
+  advanceTime,
+  pressButtonAndWait,
+  renderComponent,
+} from '../support/app/renderComponent';
 
 const ToastTrigger = options => {
   const showToast = useToast();
@@ -27,7 +31,7 @@ const ConfirmTrigger = ({ onAnswer }) => {
 
 const triggerToast = async options => {
   renderComponent(<ToastTrigger {...options} />);
-  await pressButton('Trigger');
+  await pressButtonAndWait('Trigger');
 };
 
 it.each([
@@ -40,8 +44,8 @@ it.each([
     const onAnswer = jest.fn();
     renderComponent(<ConfirmTrigger onAnswer={onAnswer} />);
 
-    await pressButton('Trigger');
-    await pressButton(buttonName);
+    await pressButtonAndWait('Trigger');
+    await pressButtonAndWait(buttonName);
 
     expect(onAnswer.mock.calls).toEqual([[expected]]);
   },
@@ -68,7 +72,7 @@ it('calls onUndo from the Undo button', async () => {
   const onUndo = jest.fn();
   await triggerToast({ message: 'Marked sold', onUndo });
 
-  await pressButton('Undo');
+  await pressButtonAndWait('Undo');
 
   expect(onUndo).toHaveBeenCalledTimes(1);
 });
@@ -79,7 +83,7 @@ it('reports a failed undo', async () => {
     onUndo: jest.fn().mockRejectedValue(new Error('SQLITE_FULL')),
   });
 
-  await pressButton('Undo');
+  await pressButtonAndWait('Undo');
 
   expect(screen.getByText('Couldn’t undo that.')).toBeOnTheScreen();
 });

@@ -7,7 +7,10 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { CancelledError } from '@/types/errors';
 
-import { pressButton, renderComponent } from './renderComponent';
+import {
+  pressButtonAndWait,
+  renderComponent,
+} from '../support/app/renderComponent';
 
 const schema = z.object({ model: z.string().trim().min(1, 'Enter a model') });
 
@@ -54,7 +57,7 @@ describe('saving', () => {
     const onSave = jest.fn();
     renderEditedForm({ onSave });
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(onSave).toHaveBeenCalledWith({ model: 'Jaguar' });
   });
@@ -63,7 +66,7 @@ describe('saving', () => {
     const onSave = jest.fn();
     renderComponent(<ModelForm onSave={onSave} />);
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText('Enter a model')).toBeOnTheScreen();
     expect(onSave).not.toHaveBeenCalled();
@@ -73,8 +76,8 @@ describe('saving', () => {
     const onSave = jest.fn(() => new Promise(jest.fn()));
     renderEditedForm({ onSave });
 
-    await pressButton('Save');
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Save');
 
     expect(onSave).toHaveBeenCalledTimes(1);
   });
@@ -89,9 +92,9 @@ describe('saving', () => {
         }),
       onSaved,
     });
-    await pressButton('Save');
-    await pressButton('Close');
-    await pressButton('Discard');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Close');
+    await pressButtonAndWait('Discard');
 
     await act(async () => finishSave());
 
@@ -103,7 +106,7 @@ describe('saving', () => {
       onSave: jest.fn().mockRejectedValue(new Error('SQLITE_FULL')),
     });
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('Jaguar');
@@ -114,7 +117,7 @@ describe('saving', () => {
       onSave: jest.fn().mockRejectedValue(new CancelledError()),
     });
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.queryByText(/Couldn’t save/)).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
@@ -125,7 +128,7 @@ describe('the discard confirmation', () => {
   it('is skipped when nothing changed', async () => {
     renderComponent(<ModelForm />);
 
-    await pressButton('Close');
+    await pressButtonAndWait('Close');
 
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
   });
@@ -133,8 +136,8 @@ describe('the discard confirmation', () => {
   it('keeps the form on "Keep editing"', async () => {
     renderEditedForm();
 
-    await pressButton('Close');
-    await pressButton('Keep editing');
+    await pressButtonAndWait('Close');
+    await pressButtonAndWait('Keep editing');
 
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('Jaguar');
   });
@@ -142,8 +145,8 @@ describe('the discard confirmation', () => {
   it('leaves the form on "Discard"', async () => {
     renderEditedForm();
 
-    await pressButton('Close');
-    await pressButton('Discard');
+    await pressButtonAndWait('Close');
+    await pressButtonAndWait('Discard');
 
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
   });
@@ -151,7 +154,7 @@ describe('the discard confirmation', () => {
   it('is skipped after a save', async () => {
     renderEditedForm();
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
   });
@@ -159,18 +162,18 @@ describe('the discard confirmation', () => {
   it('is skipped after a delete', async () => {
     renderEditedForm();
 
-    await pressButton('Delete instrument');
-    await pressButton('Delete');
+    await pressButtonAndWait('Delete instrument');
+    await pressButtonAndWait('Delete');
 
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
   });
 
   it('appears for changes made after "Save and add another"', async () => {
     renderEditedForm();
-    await pressButton('Save and add another');
+    await pressButtonAndWait('Save and add another');
     typeModel('Mustang');
 
-    await pressButton('Close');
+    await pressButtonAndWait('Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { GainText } from '@/components/display/GainText';
 
-import { renderComponent } from './renderComponent';
+import { renderComponent } from '../support/app/renderComponent';
 
 it.each([
   [15_000, 18.75, '+$150 (18.75%)'],

@@ -4,7 +4,10 @@ import { screen } from '@testing-library/react-native';
 
 import { QueryContent } from '@/components/states/QueryContent';
 
-import { pressButton, renderComponent } from './renderComponent';
+import {
+  pressButtonAndWait,
+  renderComponent,
+} from '../support/app/renderComponent';
 
 const renderQuery = query =>
   renderComponent(
@@ -32,7 +35,7 @@ it('refetches from the error state', async () => {
   const refetch = jest.fn();
   renderQuery({ data: undefined, isError: true, refetch });
 
-  await pressButton('Try again');
+  await pressButtonAndWait('Try again');
 
   expect(refetch).toHaveBeenCalledTimes(1);
 });

@@ -6,7 +6,11 @@ import { DragHandle } from '@/components/reorder/DragHandle';
 import { ReorderableList } from '@/components/reorder/ReorderableList';
 import { ScrollLockContext } from '@/components/screen/ScrollLockContext';
 
-import { finishAnimations, renderComponent } from './renderComponent';
+import {
+  finishAnimations,
+  renderComponent,
+} from '../support/app/renderComponent';
+import { moveRow } from '../support/flows/userActions';
 
 const SongList = ({ titles = ['A', 'B', 'C'], onReorder = jest.fn() }) => (
   <ReorderableList
@@ -23,9 +27,7 @@ const SongList = ({ titles = ['A', 'B', 'C'], onReorder = jest.fn() }) => (
 );
 
 const moveSong = async (title, actionName) => {
-  fireEvent(screen.getByLabelText(`Reorder ${title}`), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  await moveRow(title, actionName);
   await finishAnimations();
 };
 

@@ -13,9 +13,9 @@ import { ServicesContext } from '@/store/ServicesContext';
 
 import {
   finishAnimations,
-  pressButton,
+  pressButtonAndWait,
   renderComponent,
-} from './renderComponent';
+} from '../support/app/renderComponent';
 
 const renderField = (Field, initialValue, fieldProps = {}) => {
   const onSave = jest.fn();
@@ -47,7 +47,7 @@ const renderField = (Field, initialValue, fieldProps = {}) => {
     getPickerProps: () => DatePicker.mock.lastCall[0],
     submitValue: async () => {
       await finishAnimations();
-      await pressButton('Save');
+      await pressButtonAndWait('Save');
       return onSave.mock.lastCall[0].value;
     },
   };
@@ -57,7 +57,7 @@ describe('DateField', () => {
   it('stores the local calendar date of the picked instant', async () => {
     const { getPickerProps, submitValue } = renderField(DateField, null);
 
-    await pressButton('Field, Choose');
+    await pressButtonAndWait('Field, Choose');
     act(() => getPickerProps().onConfirm(new Date(2019, 2, 14, 23, 30)));
 
     expect(await submitValue()).toBe('2019-03-14');
@@ -68,7 +68,7 @@ describe('DateField', () => {
       minimumDate: '2027-02-01',
     });
 
-    await pressButton('Field, Choose');
+    await pressButtonAndWait('Field, Choose');
 
     expect(getPickerProps().initialValue).toEqual(new Date(2027, 1, 1));
   });
@@ -78,7 +78,7 @@ describe('DateField', () => {
       clearable: true,
     });
 
-    await pressButton('Clear field');
+    await pressButtonAndWait('Clear field');
 
     expect(await submitValue()).toBeNull();
   });
@@ -87,7 +87,7 @@ describe('DateField', () => {
 it('stores a picked time as HH:mm', async () => {
   const { getPickerProps, submitValue } = renderField(TimeField, '20:00');
 
-  await pressButton(/^Field, 8:00/);
+  await pressButtonAndWait(/^Field, 8:00/);
   act(() => getPickerProps().onConfirm(new Date(2027, 0, 8, 21, 5)));
 
   expect(await submitValue()).toBe('21:05');
@@ -100,9 +100,9 @@ it('keeps the type of a numeric picker value', async () => {
   ];
   const { submitValue } = renderField(PickerField, null, { options });
 
-  await pressButton('Field, Not set');
+  await pressButtonAndWait('Field, Not set');
   fireEvent(screen.getByLabelText('Field picker'), 'valueChange', '1', 1);
-  await pressButton('Done');
+  await pressButtonAndWait('Done');
 
   expect(await submitValue()).toBe(1);
 });
@@ -112,7 +112,7 @@ it('stores the option chosen in a select sheet', async () => {
     options: [{ value: 'drop-d', label: 'Drop D' }],
   });
 
-  await pressButton('Field, Choose');
+  await pressButtonAndWait('Field, Choose');
   fireEvent.press(screen.getByRole('radio', { name: 'Drop D' }));
 
   expect(await submitValue()).toBe('drop-d');
@@ -129,8 +129,8 @@ it('clears a rating when its star is pressed again', async () => {
 it('stops a stepper at max', async () => {
   const { submitValue } = renderField(StepperField, 11, { min: 0, max: 12 });
 
-  await pressButton('Increase field');
-  await pressButton('Increase field');
+  await pressButtonAndWait('Increase field');
+  await pressButtonAndWait('Increase field');
 
   expect(await submitValue()).toBe(12);
 });
@@ -140,7 +140,7 @@ it('completes typed text from a suggestion', async () => {
     suggestions: ['Elixir', 'Ernie Ball'],
   });
 
-  await pressButton('Ernie Ball');
+  await pressButtonAndWait('Ernie Ball');
 
   expect(await submitValue()).toBe('Ernie Ball');
 });

@@ -9,9 +9,9 @@ import { DuplicateNameError } from '@/types/errors';
 
 import {
   finishAnimations,
-  pressButton,
+  pressButtonAndWait,
   renderComponent,
-} from './renderComponent';
+} from '../support/app/renderComponent';
 
 const renderOpenSheet = (Sheet, props) => {
   const Host = () => {
@@ -48,7 +48,7 @@ describe('ActionSheet', () => {
       actions: [{ label: 'Take photo', onPress }],
     });
 
-    await pressButton('Dismiss');
+    await pressButtonAndWait('Dismiss');
 
     expect(screen.queryByText('Sheet title')).not.toBeOnTheScreen();
     expect(onPress).not.toHaveBeenCalled();
@@ -82,7 +82,7 @@ describe('OptionSheet', () => {
     renderOpenSheet(OptionSheet, { ...brandProps, onAdd });
 
     typeQuery(' Novo ');
-    await pressButton('Add “Novo”');
+    await pressButtonAndWait('Add “Novo”');
 
     expect(onAdd).toHaveBeenCalledWith('Novo');
   });
@@ -118,7 +118,7 @@ describe('PromptSheet', () => {
     const onSubmit = jest.fn();
     renderOpenSheet(PromptSheet, { initialValue: ' Studio ', onSubmit });
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(onSubmit).toHaveBeenCalledWith('Studio');
   });
@@ -126,7 +126,7 @@ describe('PromptSheet', () => {
   it('rejects a blank name', async () => {
     renderOpenSheet(PromptSheet, { initialValue: '  ', onSubmit: jest.fn() });
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText('Enter a name')).toBeOnTheScreen();
   });
@@ -137,7 +137,7 @@ describe('PromptSheet', () => {
       .mockRejectedValue(new DuplicateNameError('location', 'Studio'));
     renderOpenSheet(PromptSheet, { initialValue: 'Studio', onSubmit });
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(screen.getByText('“Studio” already exists')).toBeOnTheScreen();
   });

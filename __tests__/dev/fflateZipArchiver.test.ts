@@ -1,7 +1,7 @@
 import { CancelledError, CorruptArchiveError } from '@/types/errors';
 
 import { createFflateZipArchiver } from '../../dev/fakes/fflateZipArchiver';
-import { createTestFileStorage } from '../support/createTestFileStorage';
+import { createTestFileStorage } from '../support/app/createTestFileStorage';
 
 const ARCHIVE_PATH = '/cache/backup.zip';
 const options = { onProgress: jest.fn(), signal: new AbortController().signal };

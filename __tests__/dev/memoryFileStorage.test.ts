@@ -1,4 +1,4 @@
-import { createTestFileStorage } from '../support/createTestFileStorage';
+import { createTestFileStorage } from '../support/app/createTestFileStorage';
 
 it('rejects a write whose parent directory is missing', async () => {
   const fileStorage = createTestFileStorage();

@@ -1,4 +1,4 @@
-import { createTestDatabase } from '../support/createTestDatabase';
+import { createTestDatabase } from '../support/app/createTestDatabase';
 
 const INSERT_BRAND = 'INSERT INTO brands VALUES (?)';
 const SELECT_BRANDS = 'SELECT name FROM brands';

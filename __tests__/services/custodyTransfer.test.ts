@@ -2,14 +2,18 @@ import { applyBulkEdit } from '@/services/repositories/bulkEdits';
 import { endLoans, getCustody } from '@/services/repositories/custody';
 import { listInstrumentSummaries } from '@/services/repositories/instrumentSummaries';
 
-import { exportZip, importZip } from '../support/backups';
 import {
   createTestServices,
   type TestServices,
-} from '../support/createTestServices';
-import { insertLoan, insertMissingReport } from '../support/insertCustody';
-import { insertInstruments } from '../support/insertInstruments';
-import { advanceSync, createOtherDevice, signIn } from '../support/syncDevices';
+} from '../support/app/createTestServices';
+import { exportZip, importZip } from '../support/features/backups';
+import {
+  advanceSync,
+  createOtherDevice,
+  signIn,
+} from '../support/features/syncDevices';
+import { insertLoan, insertMissingReport } from '../support/records/custody';
+import { insertInstruments } from '../support/records/instruments';
 
 const INSTRUMENT_IDS = ['guitar', 'bass'];
 

@@ -9,8 +9,8 @@ import { createTemporaryDirectory } from '@/services/files/temporaryFiles';
 import type { SqlReader } from '@/types/sql';
 
 import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
-import { createTestServices } from '../support/createTestServices';
-import { insertInstrument } from '../support/insertInstrument';
+import { createTestServices } from '../support/app/createTestServices';
+import { insertInstrument } from '../support/records/instruments';
 
 const listNonEmptyTables = async (reader: SqlReader) => {
   const tables = await reader.query<{ name: string }>(

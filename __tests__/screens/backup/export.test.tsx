@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createDeviceWithPhotos } from '../../support/backups';
-import type { TestServices } from '../../support/createTestServices';
-import { openSettings } from '../../support/settings';
+import type { TestServices } from '../../support/app/createTestServices';
+import { createDeviceWithPhotos } from '../../support/features/backups';
+import { openTab } from '../../support/flows/navigation';
+import { pressButton } from '../../support/flows/userActions';
 
 const openExport = async (device: TestServices) => {
-  const settings = await openSettings(device);
-  await settings.pressButton('Export');
-  return settings;
+  await openTab(device, 'Settings');
+  await pressButton('Export');
 };
 
 it('records the date of a shared backup', async () => {
-  const { pressButton } = await openExport(await createDeviceWithPhotos());
+  await openExport(await createDeviceWithPhotos());
 
   await pressButton('Export backup');
 
@@ -23,7 +23,7 @@ it('records the date of a shared backup', async () => {
 it('records no date when the share sheet is dismissed', async () => {
   const device = await createDeviceWithPhotos();
   device.shareSheet.outcome = 'dismissed';
-  const { pressButton } = await openExport(device);
+  await openExport(device);
 
   await pressButton('Export backup');
 
@@ -49,7 +49,7 @@ it('shows a failed export', async () => {
   jest
     .spyOn(device.zipArchiver, 'createArchive')
     .mockRejectedValue(new Error('ENOSPC'));
-  const { pressButton } = await openExport(device);
+  await openExport(device);
 
   await pressButton('Export backup');
 
@@ -58,7 +58,7 @@ it('shows a failed export', async () => {
 
 it('shares a spreadsheet', async () => {
   const device = await createDeviceWithPhotos();
-  const { pressButton } = await openExport(device);
+  await openExport(device);
 
   await pressButton('Export spreadsheet');
 

@@ -4,19 +4,26 @@ import { strToU8, zipSync } from 'fflate';
 import { saveCurrencyCode } from '@/services/repositories/currency';
 
 import {
+  createTestServices,
+  type TestServices,
+} from '../../support/app/createTestServices';
+import {
   createDeviceWithPhotos,
-  deleteInstrument,
   dumpDevice,
   exportZip,
   listFilePaths,
-} from '../../support/backups';
-import { expectModels, pressButton } from '../../support/collection';
+} from '../../support/features/backups';
+import { expectModels } from '../../support/flows/collection';
+import { openImportFile, openTab } from '../../support/flows/navigation';
 import {
-  createTestServices,
-  type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { openSettings } from '../../support/settings';
+  pressButton,
+  pressRadio,
+  pressSwitch,
+} from '../../support/flows/userActions';
+import {
+  deleteInstrument,
+  insertInstrument,
+} from '../../support/records/instruments';
 
 const MODELS = /^(Jaguar|Mustang)$/;
 
@@ -27,37 +34,25 @@ const exportWithTimers = async (device: TestServices) => {
   return zip;
 };
 
-const pickFile = async (
-  device: TestServices,
-  name: string,
-  content: Uint8Array | string,
-) => {
-  device.documentPicker.enqueueDocument(name, content);
-  const { user } = await openSettings(device);
-  await pressButton(user, 'Import');
-  await pressButton(user, 'Choose a file');
-  return user;
-};
-
 it('acceptance 9: restores both instruments and their photos after all data is deleted', async () => {
   const device = await createDeviceWithPhotos();
   const expected = await dumpDevice(device);
-  const { user } = await openSettings(device);
-  await pressButton(user, 'Export');
-  await pressButton(user, 'Export backup');
+  await openTab(device, 'Settings');
+  await pressButton('Export');
+  await pressButton('Export backup');
   await screen.findByText('Backup exported');
-  await pressButton(user, 'Back');
-  await pressButton(user, 'Delete all data');
-  await pressButton(user, 'Delete everything');
-  await pressButton(user, 'Delete permanently');
+  await pressButton('Back');
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
+  await pressButton('Delete permanently');
   await screen.findByRole('button', { name: 'Add your first instrument' });
   const { name, bytes } = device.shareSheet.sharedFiles[0]!;
 
   device.documentPicker.enqueueDocument(name, bytes);
-  await pressButton(user, 'Import');
-  await pressButton(user, 'Choose a file');
+  await pressButton('Import');
+  await pressButton('Choose a file');
   await screen.findByText('2 items, 2 photos');
-  await pressButton(user, 'Import backup');
+  await pressButton('Import backup');
 
   await expectModels(MODELS, ['Jaguar', 'Mustang']);
   expect(await dumpDevice(device)).toEqual(expected);
@@ -67,7 +62,7 @@ it('acceptance 10: shows an error for a malformed file and changes nothing', asy
   const device = await createDeviceWithPhotos();
   const expected = await dumpDevice(device);
 
-  await pickFile(device, 'backup.zip', 'not a zip');
+  await openImportFile(device, 'backup.zip', 'not a zip');
 
   expect(await screen.findByText(/^This file isn’t a zip/)).toBeOnTheScreen();
   expect(await dumpDevice(device)).toEqual(expected);
@@ -76,7 +71,7 @@ it('acceptance 10: shows an error for a malformed file and changes nothing', asy
 it('hands a workbook to the spreadsheet import', async () => {
   const workbook = zipSync({ 'xl/workbook.xml': strToU8('') });
 
-  await pickFile(await createTestServices(), 'gear.xlsx', workbook);
+  await openImportFile(await createTestServices(), 'gear.xlsx', workbook);
 
   expect(await screen.findByText(/^This is a workbook/)).toBeOnTheScreen();
 });
@@ -85,12 +80,10 @@ it('brings back an item that was deleted since the backup', async () => {
   const device = await createDeviceWithPhotos();
   const zip = await exportWithTimers(device);
   await deleteInstrument(device, 'jaguar');
-  const user = await pickFile(device, 'backup.zip', zip);
+  await openImportFile(device, 'backup.zip', zip);
 
-  await user.press(
-    await screen.findByRole('switch', { name: 'Bring back, 1 item: Jaguar' }),
-  );
-  await pressButton(user, 'Import backup');
+  await pressSwitch('Bring back, 1 item: Jaguar');
+  await pressButton('Import backup');
 
   await expectModels(MODELS, ['Jaguar', 'Mustang']);
 });
@@ -103,18 +96,14 @@ it('waits for the choice of a currency', async () => {
   );
   const device = await createTestServices();
   await insertInstrument(device, { purchasePriceCents: 5_000 });
-  const user = await pickFile(
-    device,
-    'backup.zip',
-    await exportWithTimers(source),
-  );
+  await openImportFile(device, 'backup.zip', await exportWithTimers(source));
   await screen.findByRole('button', {
     name: 'Choose a currency to import',
     disabled: true,
   });
 
-  await user.press(screen.getByRole('radio', { name: /^Use EUR/ }));
-  await pressButton(user, 'Import backup');
+  await pressRadio(/^Use EUR/);
+  await pressButton('Import backup');
 
   expect(await screen.findByLabelText('Total value, €150')).toBeOnTheScreen();
 });
@@ -122,9 +111,9 @@ it('waits for the choice of a currency', async () => {
 it('leaves no files when the preview is cancelled', async () => {
   const zip = await exportWithTimers(await createDeviceWithPhotos());
   const device = await createTestServices();
-  const user = await pickFile(device, 'backup.zip', zip);
+  await openImportFile(device, 'backup.zip', zip);
 
-  await pressButton(user, 'Cancel import');
+  await pressButton('Cancel import');
 
   expect(await listFilePaths(device, '')).toEqual([]);
 });

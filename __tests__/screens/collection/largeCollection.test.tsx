@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import * as instrumentImage from '@/components/records/InstrumentImage';
 import { updateInstrument } from '@/services/repositories/instruments';
 import * as instrumentSummaries from '@/services/repositories/instrumentSummaries';
 
-import { renderCollection } from '../../support/collection';
+import { writeConcurrently } from '../../support/app/renderApp';
+import { renderCollection } from '../../support/flows/collection';
 
 /** FlashList's Jest setup gives every row this height. */
 const ROW_HEIGHT = 100;
@@ -42,11 +43,11 @@ afterEach(() => jest.restoreAllMocks());
 
 it('renders one card again for one favorite', async () => {
   const imageSpy = jest.spyOn(instrumentImage, 'InstrumentImage');
-  const { user } = await renderUnits(8);
+  await renderUnits(8);
   await screen.findByText('Unit 007');
   imageSpy.mockClear();
 
-  await user.press(screen.getByLabelText('Favorite Unit 003'));
+  await userEvent.press(screen.getByLabelText('Favorite Unit 003'));
 
   await screen.findByRole('checkbox', {
     name: 'Favorite Unit 003',
@@ -66,11 +67,11 @@ it('loads further pages as the list scrolls', async () => {
 });
 
 it('refreshes only the pages near the viewport after an edit', async () => {
-  const { user } = await renderUnits(300);
+  await renderUnits(300);
   await scrollDownToIndex(120);
   const readSpy = jest.spyOn(instrumentSummaries, 'listInstrumentSummaries');
 
-  await user.press(screen.getByLabelText('Favorite Unit 125'));
+  await userEvent.press(screen.getByLabelText('Favorite Unit 125'));
 
   await screen.findByRole('checkbox', {
     name: 'Favorite Unit 125',
@@ -80,12 +81,10 @@ it('refreshes only the pages near the viewport after an edit', async () => {
 });
 
 it('shows an edit to a distant row after scrolling back to it', async () => {
-  const { services } = await renderUnits(200);
+  const services = await renderUnits(200);
   await scrollDownToIndex(80);
-  await act(() =>
-    services.recordStore.write(transaction =>
-      updateInstrument(transaction, 'unit-0', { year: 1999 }),
-    ),
+  await writeConcurrently(services, transaction =>
+    updateInstrument(transaction, 'unit-0', { year: 1999 }),
   );
 
   jumpToIndex(0);

@@ -1,28 +1,32 @@
 import { BackHandler, Platform } from 'react-native';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { deleteRecords } from '@/services/database/recordWrites';
 
+import { writeConcurrently } from '../../support/app/renderApp';
+import { expectModels, renderCollection } from '../../support/flows/collection';
 import {
-  expectModels,
+  fillSearchField,
+  longPressButton,
   pressButton,
-  renderCollection,
-} from '../../support/collection';
+  pressCheckbox,
+  pressRadio,
+} from '../../support/flows/userActions';
 
 const MODELS = /^(Firebird|Jaguar|Mustang)$/;
 
 /** Selects the Firebird and the Jaguar, and not the Mustang. */
 const renderWithSelection = async () => {
-  const { services, user } = await renderCollection([
+  const services = await renderCollection([
     { id: 'firebird', model: 'Firebird', tagNames: ['Touring'] },
     { model: 'Jaguar' },
     { model: 'Mustang', tagNames: ['Touring', 'Vintage'] },
   ]);
-  await user.longPress(await screen.findByRole('button', { name: 'Firebird' }));
-  await user.press(screen.getByRole('checkbox', { name: 'Jaguar' }));
+  await longPressButton('Firebird');
+  await pressCheckbox('Jaguar');
   await screen.findByRole('button', { name: 'Select all', disabled: false });
-  return { services, user };
+  return services;
 };
 
 afterEach(() => jest.restoreAllMocks());
@@ -39,76 +43,76 @@ it('moves 200 filtered items to another location in five taps', async () => {
     model: 'Fuzz',
     locationName: 'Garage',
   }));
-  const { user } = await renderCollection([
+  await renderCollection([
     ...pedals,
     { locationName: 'Garage' },
     { locationName: 'Warehouse' },
   ]);
 
-  await user.press(screen.getByText('Pedals'));
-  await pressButton(user, 'Select several');
-  await pressButton(user, 'Select all');
-  await pressButton(user, 'Move');
-  await user.press(await screen.findByText('Warehouse'));
+  await userEvent.press(screen.getByText('Pedals'));
+  await pressButton('Select several');
+  await pressButton('Select all');
+  await pressButton('Move');
+  await userEvent.press(await screen.findByText('Warehouse'));
 
   await screen.findByText('200 items moved to Warehouse');
-  await user.paste(screen.getByRole('searchbox'), 'warehouse');
-  await user.press(screen.getByText('All'));
+  await fillSearchField('warehouse');
+  await userEvent.press(screen.getByText('All'));
   expect(
     await screen.findByText('Value of matches · 201 of 202 items'),
   ).toBeOnTheScreen();
 });
 
 it('adds a tag to the selected items', async () => {
-  const { user } = await renderWithSelection();
+  await renderWithSelection();
 
-  await pressButton(user, 'Tag');
-  await pressButton(user, 'Add a tag');
-  await user.press(await screen.findByRole('radio', { name: 'Vintage' }));
+  await pressButton('Tag');
+  await pressButton('Add a tag');
+  await pressRadio('Vintage');
 
   await screen.findByText('2 items tagged “Vintage”');
-  await user.paste(screen.getByRole('searchbox'), 'vintage');
+  await fillSearchField('vintage');
   expect(
     await screen.findByText('Value of matches · 3 of 3 items'),
   ).toBeOnTheScreen();
 });
 
 it('removes a tag from only the selected items', async () => {
-  const { user } = await renderWithSelection();
+  await renderWithSelection();
 
-  await pressButton(user, 'Tag');
-  await pressButton(user, 'Remove a tag');
-  await user.press(await screen.findByRole('radio', { name: 'Touring' }));
+  await pressButton('Tag');
+  await pressButton('Remove a tag');
+  await pressRadio('Touring');
 
   await screen.findByText('“Touring” removed from 1 item');
-  await user.paste(screen.getByRole('searchbox'), 'touring');
+  await fillSearchField('touring');
   await expectModels(MODELS, ['Mustang']);
 });
 
 it('adds the selected items to the favorites', async () => {
-  const { user } = await renderWithSelection();
+  await renderWithSelection();
 
-  await pressButton(user, 'Favorite');
+  await pressButton('Favorite');
 
   await screen.findByText('2 items added to favorites');
-  await user.press(screen.getByRole('checkbox', { name: 'Favorites' }));
+  await pressCheckbox('Favorites');
   await expectModels(MODELS, ['Firebird', 'Jaguar']);
 });
 
 it('keeps the selection when its edit fails', async () => {
-  const { services, user } = await renderWithSelection();
+  const services = await renderWithSelection();
   services.database.failNextWrite();
 
-  await pressButton(user, 'Favorite');
+  await pressButton('Favorite');
 
   expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });
 
 it('counts the selected items that a filter hides', async () => {
-  const { user } = await renderWithSelection();
+  await renderWithSelection();
 
-  await user.paste(screen.getByRole('searchbox'), 'jaguar');
+  await fillSearchField('jaguar');
 
   expect(
     await screen.findByText('2 selected · 1 hidden by filters'),
@@ -116,23 +120,21 @@ it('counts the selected items that a filter hides', async () => {
 });
 
 it('drops a selected item that another device deletes', async () => {
-  const { services } = await renderWithSelection();
+  const services = await renderWithSelection();
 
-  await act(() =>
-    services.recordStore.write(transaction =>
-      deleteRecords(transaction, 'instrument', ['firebird']),
-    ),
+  await writeConcurrently(services, transaction =>
+    deleteRecords(transaction, 'instrument', ['firebird']),
   );
 
   expect(await screen.findByText('1 selected')).toBeOnTheScreen();
 });
 
 it('adds the matches to the selection on Select all', async () => {
-  const { user } = await renderWithSelection();
-  await user.paste(screen.getByRole('searchbox'), 'mustang');
+  await renderWithSelection();
+  await fillSearchField('mustang');
   await screen.findByText('2 selected · 2 hidden by filters');
 
-  await pressButton(user, 'Select all');
+  await pressButton('Select all');
 
   expect(
     await screen.findByText('3 selected · 2 hidden by filters'),
@@ -140,10 +142,10 @@ it('adds the matches to the selection on Select all', async () => {
 });
 
 it('keeps the selection when a deletion is cancelled', async () => {
-  const { user } = await renderWithSelection();
+  await renderWithSelection();
 
-  await pressButton(user, 'Delete');
-  await pressButton(user, 'Cancel');
+  await pressButton('Delete');
+  await pressButton('Cancel');
 
   await screen.findByRole('button', { name: 'Delete', disabled: false });
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
@@ -151,21 +153,21 @@ it('keeps the selection when a deletion is cancelled', async () => {
 });
 
 it('restores deleted items on Undo', async () => {
-  const { user } = await renderWithSelection();
-  await pressButton(user, 'Delete');
-  await pressButton(user, 'Delete 2 items');
+  await renderWithSelection();
+  await pressButton('Delete');
+  await pressButton('Delete 2 items');
   await expectModels(MODELS, ['Mustang']);
 
-  await pressButton(user, 'Undo');
+  await pressButton('Undo');
 
   await expectModels(MODELS, ['Firebird', 'Jaguar', 'Mustang']);
 });
 
 it('ends selection mode on Android’s back button', async () => {
-  const { user } = await renderCollection([{ model: 'Jaguar' }]);
+  await renderCollection([{ model: 'Jaguar' }]);
   jest.replaceProperty(Platform, 'OS', 'android');
   const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
-  await user.longPress(await screen.findByRole('button', { name: 'Jaguar' }));
+  await longPressButton('Jaguar');
   await screen.findByRole('button', { name: 'Deselect all' });
 
   await act(async () =>

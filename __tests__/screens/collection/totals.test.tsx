@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, renderCollection } from '../../support/collection';
-import { insertRecords } from '../../support/insertRecords';
+import { renderCollection } from '../../support/flows/collection';
+import {
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+} from '../../support/flows/userActions';
+import { insertRecords } from '../../support/records/insertRecords';
 
 const TREND_BUTTON = { name: 'See the past year’s trend' };
 
@@ -35,9 +40,9 @@ it('excludes an instrument with no purchase price from the gain', async () => {
 });
 
 it('totals only the matches under a filter', async () => {
-  const { user } = await renderValuedCollection();
+  await renderValuedCollection();
 
-  await user.press(screen.getByRole('checkbox', { name: 'Amps' }));
+  await pressCheckbox('Amps');
 
   expect(
     await screen.findByLabelText('Value of matches, $100'),
@@ -46,21 +51,21 @@ it('totals only the matches under a filter', async () => {
 });
 
 it('totals the sold prices under the Sold status', async () => {
-  const { user } = await renderValuedCollection();
+  await renderValuedCollection();
 
-  await pressButton(user, 'Filter and sort');
-  await user.press(screen.getByRole('radio', { name: 'Sold' }));
-  await pressButton(user, 'Show 1 item');
+  await pressButton('Filter and sort');
+  await pressRadio('Sold');
+  await pressButton('Show 1 item');
 
   expect(await screen.findByLabelText('Sold for, $900')).toBeOnTheScreen();
 });
 
 it('keeps sold instruments out of the total while it lists them', async () => {
-  const { user } = await renderValuedCollection();
+  await renderValuedCollection();
 
-  await pressButton(user, 'Filter and sort');
-  await user.press(screen.getByRole('radio', { name: 'All' }));
-  await pressButton(user, 'Show 3 items');
+  await pressButton('Filter and sort');
+  await pressRadio('All');
+  await pressButton('Show 3 items');
 
   expect(
     await screen.findByText('Total value · 2 owned items'),
@@ -75,7 +80,7 @@ it('has no trend in the first month', async () => {
 });
 
 it('hides the trend of the whole collection under a filter', async () => {
-  const { services, user } = await renderValuedCollection();
+  const services = await renderValuedCollection();
   await act(() =>
     insertRecords(services, 'value_snapshot', [
       {
@@ -87,7 +92,7 @@ it('hides the trend of the whole collection under a filter', async () => {
   );
   await screen.findByRole('button', TREND_BUTTON);
 
-  await user.press(screen.getByRole('checkbox', { name: 'Amps' }));
+  await pressCheckbox('Amps');
 
   await screen.findByLabelText('Value of matches, $100');
   expect(screen.queryByRole('button', TREND_BUTTON)).not.toBeOnTheScreen();

@@ -1,17 +1,23 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertLoan } from '../../support/insertCustody';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
-import { confirmDatePicker } from '../../support/TestDatePicker';
+import { confirmDatePicker } from '../../support/app/TestDatePicker';
+import { openDetail } from '../../support/flows/navigation';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+} from '../../support/flows/userActions';
+import { insertLoan } from '../../support/records/custody';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const openDetailWithLoan = async (overrides = {}) => {
   const services = await createServicesWithGuitar();
   await insertLoan(services, overrides);
-  return openDetail(services);
+  await openDetail(services);
 };
 
 it('lends an instrument to a suggested earlier borrower', async () => {
-  const { pressButton } = await openDetailWithLoan({ instrumentId: 'bass' });
+  await openDetailWithLoan({ instrumentId: 'bass' });
 
   await pressButton('More actions');
   await pressButton(/^Lend/);
@@ -24,9 +30,7 @@ it('lends an instrument to a suggested earlier borrower', async () => {
 });
 
 it('leaves an instrument with a repair shop until a due date', async () => {
-  const { pressButton, pressRadio, fillField } = await openDetail(
-    await createServicesWithGuitar(),
-  );
+  await openDetail(await createServicesWithGuitar());
 
   await pressButton('More actions');
   await pressButton(/^Lend/);
@@ -50,7 +54,7 @@ it('says how long a loan is overdue', async () => {
 
 it('shows an error for an early due date until the start date is corrected', async () => {
   const message = 'It can’t be due before it left';
-  const { pressButton } = await openDetailWithLoan();
+  await openDetailWithLoan();
   await pressButton(/^Lent to Maya/);
   await pressButton(/^Due back/);
   await confirmDatePicker(new Date(2026, 10, 30));
@@ -64,7 +68,7 @@ it('shows an error for an early due date until the start date is corrected', asy
 });
 
 it('moves a returned loan to the history until Undo', async () => {
-  const { pressButton } = await openDetailWithLoan();
+  await openDetailWithLoan();
 
   await pressButton('Returned');
   expect(
@@ -76,7 +80,7 @@ it('moves a returned loan to the history until Undo', async () => {
 });
 
 it('edits a loan in the history', async () => {
-  const { pressButton, fillField } = await openDetailWithLoan({
+  await openDetailWithLoan({
     returnedDate: '2026-12-05',
   });
 
@@ -90,7 +94,7 @@ it('edits a loan in the history', async () => {
 });
 
 it('deletes a loan', async () => {
-  const { pressButton } = await openDetailWithLoan();
+  await openDetailWithLoan();
 
   await pressButton(/^Lent to Maya/);
   await pressButton('Delete loan');

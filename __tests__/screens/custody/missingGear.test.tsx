@@ -1,18 +1,23 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertMissingReport } from '../../support/insertCustody';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { openDetail } from '../../support/flows/navigation';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+} from '../../support/flows/userActions';
+import { insertMissingReport } from '../../support/records/custody';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const openStolenGuitar = async () => {
   const services = await createServicesWithGuitar();
   await insertMissingReport(services);
-  return { services, ...(await openDetail(services)) };
+  await openDetail(services);
+  return services;
 };
 
 it('reports an instrument stolen, with a place and a police reference', async () => {
-  const { pressButton, pressRadio, fillField } = await openDetail(
-    await createServicesWithGuitar(),
-  );
+  await openDetail(await createServicesWithGuitar());
 
   await pressButton('More actions');
   await pressButton('Report lost or stolen');
@@ -29,7 +34,7 @@ it('reports an instrument stolen, with a place and a police reference', async ()
 });
 
 it('moves a recovered report to the history until Undo', async () => {
-  const { pressButton } = await openStolenGuitar();
+  await openStolenGuitar();
 
   await pressButton('More actions');
   await pressButton('Mark recovered');
@@ -42,7 +47,7 @@ it('moves a recovered report to the history until Undo', async () => {
 });
 
 it('adds a police reference to an existing report', async () => {
-  const { pressButton, fillField } = await openStolenGuitar();
+  await openStolenGuitar();
 
   await pressButton(/^Stolen/);
   await fillField('Police reference', 'CR-7');
@@ -52,7 +57,7 @@ it('adds a police reference to an existing report', async () => {
 });
 
 it('removes the Missing badge when the report is deleted', async () => {
-  const { pressButton } = await openStolenGuitar();
+  await openStolenGuitar();
 
   await pressButton(/^Stolen/);
   await pressButton('Delete report');
@@ -63,7 +68,7 @@ it('removes the Missing badge when the report is deleted', async () => {
 });
 
 it('shares the flyer as a PDF', async () => {
-  const { pressButton, services } = await openStolenGuitar();
+  const services = await openStolenGuitar();
 
   await pressButton('Share flyer');
 
@@ -72,7 +77,7 @@ it('shares the flyer as a PDF', async () => {
 });
 
 it('says when the flyer cannot be shared', async () => {
-  const { pressButton, services } = await openStolenGuitar();
+  const services = await openStolenGuitar();
   jest
     .spyOn(services.shareSheet, 'shareFile')
     .mockRejectedValue(new Error('shareFile failed'));

@@ -5,15 +5,15 @@ import { listRecords } from '@/services/database/recordQueries';
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
+} from '../../support/app/createTestServices';
 import {
   addPhoto,
-  listSavedInstruments,
   openFilledEditor,
   openNewEditor,
-  pressButton,
   saveEditor,
-} from '../../support/editorActions';
+} from '../../support/flows/editor';
+import { pressButton } from '../../support/flows/userActions';
+import { listSavedInstruments } from '../../support/records/instruments';
 
 /** Holds the next resize until the test resumes it or fails it. */
 const suspendNextResize = ({ imageResizer }: TestServices) => {
@@ -34,38 +34,38 @@ describe('a denied permission', () => {
   it('acceptance 12: explains the denied camera, and the library still works', async () => {
     const services = await createTestServices();
     services.photoPicker.statusBySource.camera = 'denied';
-    const user = await openNewEditor(services);
+    await openNewEditor(services);
 
-    await addPhoto(user, 'Take photo');
+    await addPhoto('Take photo');
     expect(
       await screen.findByText(
         /allow Camera for Tonecase in your system settings/,
       ),
     ).toBeOnTheScreen();
 
-    await addPhoto(user, 'Choose from library');
+    await addPhoto('Choose from library');
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
   });
 
   it('explains the denied library, and the camera still works', async () => {
     const services = await createTestServices();
     services.photoPicker.statusBySource.library = 'denied';
-    const user = await openNewEditor(services);
+    await openNewEditor(services);
 
-    await addPhoto(user, 'Choose from library');
+    await addPhoto('Choose from library');
     expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
 
-    await addPhoto(user, 'Take photo');
+    await addPhoto('Take photo');
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
   });
 
   it('offers the system settings', async () => {
     const services = await createTestServices();
     services.photoPicker.statusBySource.camera = 'denied';
-    const user = await openNewEditor(services);
-    await addPhoto(user, 'Take photo');
+    await openNewEditor(services);
+    await addPhoto('Take photo');
 
-    await pressButton(user, 'Open settings');
+    await pressButton('Open settings');
 
     expect(services.photoPicker.settingsOpenCount).toBe(1);
   });
@@ -74,9 +74,9 @@ describe('a denied permission', () => {
 it('says when the device has no camera', async () => {
   const services = await createTestServices();
   services.photoPicker.statusBySource.camera = 'unavailable';
-  const user = await openNewEditor(services);
+  await openNewEditor(services);
 
-  await addPhoto(user, 'Take photo');
+  await addPhoto('Take photo');
 
   expect(await screen.findByText(/^No camera is available/)).toBeOnTheScreen();
 });
@@ -84,10 +84,10 @@ it('says when the device has no camera', async () => {
 it('stops at 12 photos', async () => {
   const services = await createTestServices();
   services.photoPicker.librarySelectionCount = 20;
-  const user = await openNewEditor(services);
-  await addPhoto(user, 'Take photo');
+  await openNewEditor(services);
+  await addPhoto('Take photo');
 
-  await addPhoto(user, 'Choose from library');
+  await addPhoto('Choose from library');
 
   expect(await screen.findByLabelText('Photo 12 of 12')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Add photo')).not.toBeOnTheScreen();
@@ -97,8 +97,8 @@ it('reports an unreadable image and adds the others', async () => {
   const services = await createTestServices();
   services.photoPicker.librarySelectionCount = 3;
   const resize = suspendNextResize(services);
-  const user = await openNewEditor(services);
-  await addPhoto(user, 'Choose from library');
+  await openNewEditor(services);
+  await addPhoto('Choose from library');
 
   await act(async () => resize.fail());
 
@@ -113,9 +113,9 @@ describe('while photos are being prepared', () => {
     const services = await createTestServices();
     services.photoPicker.librarySelectionCount = 2;
     const resize = suspendNextResize(services);
-    const user = await openFilledEditor(services);
-    await addPhoto(user, 'Choose from library');
-    return { services, user, resize };
+    await openFilledEditor(services);
+    await addPhoto('Choose from library');
+    return { services, resize };
   };
 
   it('shows the progress', async () => {
@@ -127,9 +127,9 @@ describe('while photos are being prepared', () => {
   });
 
   it('makes Save wait for them', async () => {
-    const { services, user, resize } = await startPreparing();
+    const { services, resize } = await startPreparing();
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
     await act(async () => resize.resume());
     await screen.findByRole('button', { name: 'Edit' });
 
@@ -137,11 +137,11 @@ describe('while photos are being prepared', () => {
   });
 
   it('stops a waiting Save when the form is discarded', async () => {
-    const { services, user, resize } = await startPreparing();
-    await pressButton(user, 'Save');
+    const { services, resize } = await startPreparing();
+    await pressButton('Save');
 
-    await pressButton(user, 'Close');
-    await pressButton(user, 'Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
     await screen.findByRole('heading', { name: 'Collection' });
     await act(async () => resize.resume());
 
@@ -149,9 +149,9 @@ describe('while photos are being prepared', () => {
   });
 
   it('stops a waiting Save when one is unreadable', async () => {
-    const { services, user, resize } = await startPreparing();
+    const { services, resize } = await startPreparing();
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
     await act(async () => resize.fail());
 
     expect(
@@ -164,28 +164,28 @@ describe('while photos are being prepared', () => {
 describe('after a failed file write', () => {
   const failSave = async () => {
     const services = await createTestServices();
-    const user = await openFilledEditor(services);
-    await addPhoto(user, 'Take photo');
+    await openFilledEditor(services);
+    await addPhoto('Take photo');
     await screen.findByLabelText('Photo 1 of 1');
     jest
       .spyOn(services.fileStorage, 'copyFile')
       .mockRejectedValueOnce(new Error('ENOSPC'));
-    await pressButton(user, 'Save');
+    await pressButton('Save');
     await screen.findByText(/^Couldn’t save/);
-    return { services, user };
+    return services;
   };
 
   it('keeps what was typed and saves nothing', async () => {
-    const { services } = await failSave();
+    const services = await failSave();
 
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('Test S');
     expect(await listSavedInstruments(services)).toEqual([]);
   });
 
   it('stores the photo on the next attempt', async () => {
-    const { services, user } = await failSave();
+    const services = await failSave();
 
-    await saveEditor(user);
+    await saveEditor();
 
     expect(
       await services.fileStorage.listDirectory('/documents/photos'),

@@ -1,30 +1,34 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
+import { confirmDatePicker } from '../../support/app/TestDatePicker';
 import {
   addLabel,
   chooseType,
-  fillField,
-  listSavedInstruments,
   openFilledEditor,
   openNewEditor,
-  pressButton,
   pressSheetButton,
   saveEditor,
-} from '../../support/editorActions';
-import { confirmDatePicker } from '../../support/TestDatePicker';
+} from '../../support/flows/editor';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  pressSwitch,
+} from '../../support/flows/userActions';
+import { listSavedInstruments } from '../../support/records/instruments';
 
 it('acceptance 2: a new guitar shows its gain, its card and the new total', async () => {
-  const user = await openNewEditor(await createTestServices());
+  await openNewEditor(await createTestServices());
 
-  await chooseType(user, 'Electric Guitar');
-  await fillField(user, 'Model', 'Test S');
-  await fillField(user, 'Purchase price', '800');
-  await fillField(user, 'Estimated value', '950');
-  await pressButton(user, 'Save');
+  await chooseType('Electric Guitar');
+  await fillField('Model', 'Test S');
+  await fillField('Purchase price', '800');
+  await fillField('Estimated value', '950');
+  await pressButton('Save');
 
   expect(await screen.findByText('+$150 (18.75%)')).toBeOnTheScreen();
-  await pressButton(user, 'Back');
+  await pressButton('Back');
   expect(
     await screen.findByRole('button', { name: /^Test S/ }),
   ).toBeOnTheScreen();
@@ -33,12 +37,12 @@ it('acceptance 2: a new guitar shows its gain, its card and the new total', asyn
 
 it('saves the typed fields without surrounding spaces', async () => {
   const services = await createTestServices();
-  const user = await openFilledEditor(services);
+  await openFilledEditor(services);
 
-  await fillField(user, 'Year', '1964');
-  await fillField(user, 'Serial number', ' L23456 ');
-  await fillField(user, 'Notes', 'Refretted.\nOriginal case. ');
-  await saveEditor(user);
+  await fillField('Year', '1964');
+  await fillField('Serial number', ' L23456 ');
+  await fillField('Notes', 'Refretted.\nOriginal case. ');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([
     { year: 1964, serial: 'L23456', notes: 'Refretted.\nOriginal case.' },
@@ -47,22 +51,22 @@ it('saves the typed fields without surrounding spaces', async () => {
 
 it('saves the picked fields', async () => {
   const services = await createTestServices();
-  const user = await openFilledEditor(services);
+  await openFilledEditor(services);
 
-  await pressButton(user, 'Purchase date, Optional');
+  await pressButton('Purchase date, Optional');
   await confirmDatePicker(new Date(2019, 2, 14));
-  await pressButton(user, 'Surf Green');
-  await pressButton(user, 'Condition, Not set');
+  await pressButton('Surf Green');
+  await pressButton('Condition, Not set');
   await fireEventAsync(
     screen.getByLabelText('Condition picker'),
     'valueChange',
     'mint',
     1,
   );
-  await pressSheetButton(user, 'Done');
-  await user.press(screen.getByRole('radio', { name: '4 stars' }));
-  await user.press(screen.getByRole('switch', { name: 'Favorite' }));
-  await saveEditor(user);
+  await pressSheetButton('Done');
+  await pressRadio('4 stars');
+  await pressSwitch('Favorite');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([
     {
@@ -78,14 +82,14 @@ it('saves the picked fields', async () => {
 describe('Save and add another', () => {
   it('keeps only the type and the location', async () => {
     const services = await createTestServices();
-    const user = await openFilledEditor(services);
-    await addLabel(user, 'Brand', 'Fender');
-    await addLabel(user, 'Location', 'Studio');
+    await openFilledEditor(services);
+    await addLabel('Brand', 'Fender');
+    await addLabel('Location', 'Studio');
 
-    await pressButton(user, 'Save and add another');
+    await pressButton('Save and add another');
     await screen.findByText('Fender Test S added');
-    await fillField(user, 'Model', 'Test T');
-    await saveEditor(user);
+    await fillField('Model', 'Test T');
+    await saveEditor();
 
     expect(await listSavedInstruments(services)).toMatchObject([
       { name: 'Fender Test S' },
@@ -94,11 +98,11 @@ describe('Save and add another', () => {
   });
 
   it('leaves a form that closes without a question', async () => {
-    const user = await openFilledEditor(await createTestServices());
-    await pressButton(user, 'Save and add another');
+    await openFilledEditor(await createTestServices());
+    await pressButton('Save and add another');
     await screen.findByText('Test S added');
 
-    await pressButton(user, 'Close');
+    await pressButton('Close');
 
     expect(
       await screen.findByRole('heading', { name: 'Collection' }),
@@ -109,10 +113,10 @@ describe('Save and add another', () => {
 describe('after a failed database write', () => {
   it('shows an error and keeps what was typed', async () => {
     const services = await createTestServices();
-    const user = await openFilledEditor(services);
+    await openFilledEditor(services);
     services.database.failNextWrite();
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('Test S');
@@ -120,12 +124,12 @@ describe('after a failed database write', () => {
 
   it('saves one instrument on the next attempt', async () => {
     const services = await createTestServices();
-    const user = await openFilledEditor(services);
+    await openFilledEditor(services);
     services.database.failNextWrite(1);
-    await pressButton(user, 'Save');
+    await pressButton('Save');
     await screen.findByText(/^Couldn’t save/);
 
-    await saveEditor(user);
+    await saveEditor();
 
     expect(await listSavedInstruments(services)).toMatchObject([
       { model: 'Test S' },

@@ -1,28 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { Transaction } from '@/services/database/transaction';
 import {
   deleteInstruments,
   updateInstrument,
 } from '@/services/repositories/instruments';
 
+import { createTestServices } from '../../support/app/createTestServices';
+import { writeConcurrently } from '../../support/app/renderApp';
+import { openExistingEditor, saveEditor } from '../../support/flows/editor';
+import { fillField, pressButton } from '../../support/flows/userActions';
 import {
-  createTestServices,
-  type TestServices,
-} from '../../support/createTestServices';
-import {
-  fillField,
+  insertInstrument,
   listSavedInstruments,
-  openExistingEditor,
-  pressButton,
-  saveEditor,
-} from '../../support/editorActions';
-import { insertInstrument } from '../../support/insertInstrument';
-
-const writeConcurrently = (
-  services: TestServices,
-  write: (transaction: Transaction) => Promise<unknown>,
-) => act(() => services.recordStore.write(write));
+} from '../../support/records/instruments';
 
 it('shows amounts with the decimal separator of the locale', async () => {
   const services = await createTestServices({
@@ -42,11 +32,11 @@ it('shows amounts with the decimal separator of the locale', async () => {
 it('opens with the values of the previous edit', async () => {
   const services = await createTestServices();
   await insertInstrument(services, { year: 1962 });
-  const user = await openExistingEditor(services);
-  await fillField(user, 'Year', '1964');
-  await saveEditor(user);
+  await openExistingEditor(services);
+  await fillField('Year', '1964');
+  await saveEditor();
 
-  await pressButton(user, 'Edit');
+  await pressButton('Edit');
 
   expect(await screen.findByLabelText('Year')).toHaveDisplayValue('1964');
 });
@@ -54,10 +44,10 @@ it('opens with the values of the previous edit', async () => {
 it('clears a field whose text is removed', async () => {
   const services = await createTestServices();
   await insertInstrument(services, { estimatedValueCents: 95_000 });
-  const user = await openExistingEditor(services);
+  await openExistingEditor(services);
 
-  await fillField(user, 'Estimated value', '');
-  await saveEditor(user);
+  await fillField('Estimated value', '');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([
     { estimatedValueCents: null },
@@ -72,9 +62,9 @@ it('writes no new version when nothing changed', async () => {
   });
   const readRows = () => services.database.query('SELECT * FROM instrument');
   const rowsBefore = await readRows();
-  const user = await openExistingEditor(services);
+  await openExistingEditor(services);
 
-  await saveEditor(user);
+  await saveEditor();
 
   expect(await readRows()).toEqual(rowsBefore);
 });
@@ -83,13 +73,13 @@ describe('when a change arrives while the editor is open', () => {
   it('keeps both the typed field and the changed one', async () => {
     const services = await createTestServices();
     const id = await insertInstrument(services, { color: 'Black' });
-    const user = await openExistingEditor(services);
-    await fillField(user, 'Year', '1964');
+    await openExistingEditor(services);
+    await fillField('Year', '1964');
 
     await writeConcurrently(services, transaction =>
       updateInstrument(transaction, id, { color: 'Red' }),
     );
-    await saveEditor(user);
+    await saveEditor();
 
     expect(await listSavedInstruments(services)).toMatchObject([
       { year: 1964, color: 'Red' },
@@ -99,13 +89,13 @@ describe('when a change arrives while the editor is open', () => {
   it('merges guitar specs field by field', async () => {
     const services = await createTestServices();
     const id = await insertInstrument(services);
-    const user = await openExistingEditor(services);
-    await fillField(user, 'Frets', '21');
+    await openExistingEditor(services);
+    await fillField('Frets', '21');
 
     await writeConcurrently(services, transaction =>
       updateInstrument(transaction, id, { guitarSpecs: { neck: 'Maple' } }),
     );
-    await saveEditor(user);
+    await saveEditor();
 
     expect(await listSavedInstruments(services)).toMatchObject([
       { guitarSpecs: { fretCount: 21, neck: 'Maple' } },
@@ -117,12 +107,12 @@ describe('when a deletion arrives while the editor is open', () => {
   const typeThenDelete = async () => {
     const services = await createTestServices();
     const id = await insertInstrument(services, { brandName: 'Fender' });
-    const user = await openExistingEditor(services);
-    await fillField(user, 'Notes', 'New nut');
+    await openExistingEditor(services);
+    await fillField('Notes', 'New nut');
     await writeConcurrently(services, transaction =>
       deleteInstruments(transaction, [id]),
     );
-    return { services, user, id };
+    return { services, id };
   };
 
   it('says so and keeps the typed text', async () => {
@@ -135,9 +125,9 @@ describe('when a deletion arrives while the editor is open', () => {
   });
 
   it('restores the instrument on Save', async () => {
-    const { services, user, id } = await typeThenDelete();
+    const { services, id } = await typeThenDelete();
 
-    await saveEditor(user);
+    await saveEditor();
 
     expect(await listSavedInstruments(services)).toMatchObject([
       { id, name: 'Fender Stratocaster', notes: 'New nut' },

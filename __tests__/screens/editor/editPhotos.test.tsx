@@ -8,16 +8,16 @@ import {
 import { PermissionDeniedError } from '@/types/errors';
 
 import { writeTemporaryFile } from '../../../dev/fakes/writeTemporaryFile';
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   addPhoto,
   openExistingEditor,
   openNewEditor,
-  pressButton,
   pressSheetButton,
   saveEditor,
-} from '../../support/editorActions';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/flows/editor';
+import { pressButton } from '../../support/flows/userActions';
+import { insertInstrument } from '../../support/records/instruments';
 
 const openEditorWithThreePhotos = async () => {
   const services = await createTestServices();
@@ -39,11 +39,11 @@ const openEditorWithThreePhotos = async () => {
       drafts,
     }),
   );
-  const user = await openExistingEditor(services);
+  await openExistingEditor(services);
 
   /** Names each saved photo by its initial position, or "new". */
   const saveAndListPhotos = async () => {
-    await saveEditor(user);
+    await saveEditor();
     const photos = await listPhotosByInstrument(recordStore, [instrumentId]);
     const mediaKeys = drafts.map(draft => draft.mediaKey);
     return photos
@@ -54,14 +54,14 @@ const openEditorWithThreePhotos = async () => {
           'new',
       );
   };
-  return { services, user, saveAndListPhotos };
+  return { services, saveAndListPhotos };
 };
 
 it('moves a photo to the front with "Make cover"', async () => {
-  const { user, saveAndListPhotos } = await openEditorWithThreePhotos();
+  const { saveAndListPhotos } = await openEditorWithThreePhotos();
 
-  await pressButton(user, 'Photo 3 of 3');
-  await pressSheetButton(user, 'Make cover');
+  await pressButton('Photo 3 of 3');
+  await pressSheetButton('Make cover');
 
   expect(await saveAndListPhotos()).toEqual(['third', 'first', 'second']);
 });
@@ -79,42 +79,41 @@ it('reorders photos through the screen reader action', async () => {
 });
 
 it('removes a photo', async () => {
-  const { user, saveAndListPhotos } = await openEditorWithThreePhotos();
+  const { saveAndListPhotos } = await openEditorWithThreePhotos();
 
-  await pressButton(user, 'Photo 2 of 3');
-  await pressSheetButton(user, 'Remove photo');
+  await pressButton('Photo 2 of 3');
+  await pressSheetButton('Remove photo');
 
   expect(await saveAndListPhotos()).toEqual(['first', 'third']);
 });
 
 describe('cropping', () => {
   it('replaces the photo at the same index', async () => {
-    const { user, saveAndListPhotos } = await openEditorWithThreePhotos();
+    const { saveAndListPhotos } = await openEditorWithThreePhotos();
 
-    await pressButton(user, 'Photo 2 of 3');
-    await pressSheetButton(user, 'Crop');
+    await pressButton('Photo 2 of 3');
+    await pressSheetButton('Crop');
 
     expect(await saveAndListPhotos()).toEqual(['first', 'new', 'third']);
   });
 
   it('keeps the photo when it is cancelled', async () => {
-    const { services, user, saveAndListPhotos } =
-      await openEditorWithThreePhotos();
+    const { services, saveAndListPhotos } = await openEditorWithThreePhotos();
     services.photoPicker.isCropCancelled = true;
 
-    await pressButton(user, 'Photo 2 of 3');
-    await pressSheetButton(user, 'Crop');
+    await pressButton('Photo 2 of 3');
+    await pressSheetButton('Crop');
 
     expect(await saveAndListPhotos()).toEqual(['first', 'second', 'third']);
   });
 
   it('explains how to allow storage access', async () => {
-    const { services, user } = await openEditorWithThreePhotos();
+    const { services } = await openEditorWithThreePhotos();
     services.photoPicker.cropPhoto = () =>
       Promise.reject(new PermissionDeniedError('WRITE_EXTERNAL_STORAGE'));
 
-    await pressButton(user, 'Photo 2 of 3');
-    await pressSheetButton(user, 'Crop');
+    await pressButton('Photo 2 of 3');
+    await pressSheetButton('Crop');
 
     expect(
       await screen.findByText(/allow Storage for Tonecase/),
@@ -122,11 +121,11 @@ describe('cropping', () => {
   });
 
   it('explains that a photo has not been downloaded', async () => {
-    const { services, user } = await openEditorWithThreePhotos();
+    const { services } = await openEditorWithThreePhotos();
     await services.fileStorage.deletePath('/documents/photos');
 
-    await pressButton(user, 'Photo 2 of 3');
-    await pressSheetButton(user, 'Crop');
+    await pressButton('Photo 2 of 3');
+    await pressSheetButton('Crop');
 
     expect(
       await screen.findByText(/Crop it once it has synced/),
@@ -136,10 +135,10 @@ describe('cropping', () => {
   it('is offered after a camera shot', async () => {
     const services = await createTestServices();
     const cropPhoto = jest.spyOn(services.photoPicker, 'cropPhoto');
-    const user = await openNewEditor(services);
-    await addPhoto(user, 'Take photo');
+    await openNewEditor(services);
+    await addPhoto('Take photo');
 
-    await pressButton(user, 'Crop new photo');
+    await pressButton('Crop new photo');
 
     expect(cropPhoto).toHaveBeenCalledTimes(1);
   });

@@ -1,27 +1,28 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   chooseType,
-  fillField,
-  listSavedInstruments,
   openExistingEditor,
   openFilledEditor,
-  pressButton,
   saveEditor,
-} from '../../support/editorActions';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/flows/editor';
+import { fillField, pressButton } from '../../support/flows/userActions';
+import {
+  insertInstrument,
+  listSavedInstruments,
+} from '../../support/records/instruments';
 
 it('saves every guitar spec', async () => {
   const services = await createTestServices();
-  const user = await openFilledEditor(services);
+  await openFilledEditor(services);
 
-  await fillField(user, 'Scale length', '24,75');
-  await fillField(user, 'Frets', '22');
-  await fillField(user, 'Pickups', 'HH');
-  await fillField(user, 'Body wood', 'Mahogany');
-  await fillField(user, 'Neck', 'Maple');
-  await saveEditor(user);
+  await fillField('Scale length', '24,75');
+  await fillField('Frets', '22');
+  await fillField('Pickups', 'HH');
+  await fillField('Body wood', 'Mahogany');
+  await fillField('Neck', 'Maple');
+  await saveEditor();
 
   const [instrument] = await listSavedInstruments(services);
   expect(instrument.guitarSpecs).toEqual({
@@ -35,18 +36,18 @@ it('saves every guitar spec', async () => {
 });
 
 it('changes a default string count with the type', async () => {
-  const user = await openFilledEditor(await createTestServices());
+  await openFilledEditor(await createTestServices());
 
-  await chooseType(user, 'Bass');
+  await chooseType('Bass');
 
   expect(screen.getByLabelText('Strings')).toHaveDisplayValue('4');
 });
 
 it('keeps a typed string count when the type changes', async () => {
-  const user = await openFilledEditor(await createTestServices());
-  await fillField(user, 'Strings', '5');
+  await openFilledEditor(await createTestServices());
+  await fillField('Strings', '5');
 
-  await chooseType(user, 'Bass');
+  await chooseType('Bass');
 
   expect(screen.getByLabelText('Strings')).toHaveDisplayValue('5');
 });
@@ -54,11 +55,11 @@ it('keeps a typed string count when the type changes', async () => {
 it('stores a string count that equals the default of the previous type', async () => {
   const services = await createTestServices();
   await insertInstrument(services, { guitarSpecs: null });
-  const user = await openExistingEditor(services);
+  await openExistingEditor(services);
 
-  await chooseType(user, 'Bass');
-  await fillField(user, 'Strings', '6');
-  await saveEditor(user);
+  await chooseType('Bass');
+  await fillField('Strings', '6');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([
     { guitarSpecs: { stringCount: 6 } },
@@ -66,20 +67,20 @@ it('stores a string count that equals the default of the previous type', async (
 });
 
 it('hides guitar specs for a type that is not guitar-like', async () => {
-  const user = await openFilledEditor(await createTestServices());
+  await openFilledEditor(await createTestServices());
 
-  await chooseType(user, 'Amp');
+  await chooseType('Amp');
 
   expect(screen.queryByText('Guitar specs')).not.toBeOnTheScreen();
 });
 
 it('ignores an invalid guitar spec once it is hidden', async () => {
   const services = await createTestServices();
-  const user = await openFilledEditor(services);
-  await fillField(user, 'Scale length', '99');
+  await openFilledEditor(services);
+  await fillField('Scale length', '99');
 
-  await chooseType(user, 'Amp');
-  await saveEditor(user);
+  await chooseType('Amp');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([
     { typeId: 'amp', guitarSpecs: null },
@@ -89,14 +90,14 @@ it('ignores an invalid guitar spec once it is hidden', async () => {
 it('keeps stored guitar specs through a type that has none', async () => {
   const services = await createTestServices();
   await insertInstrument(services);
-  const user = await openExistingEditor(services);
-  await fillField(user, 'Frets', '21');
-  await saveEditor(user);
+  await openExistingEditor(services);
+  await fillField('Frets', '21');
+  await saveEditor();
 
   for (const typeName of ['Amp', 'Electric Guitar']) {
-    await pressButton(user, 'Edit');
-    await chooseType(user, typeName);
-    await saveEditor(user);
+    await pressButton('Edit');
+    await chooseType(typeName);
+    await saveEditor();
   }
 
   expect(await listSavedInstruments(services)).toMatchObject([

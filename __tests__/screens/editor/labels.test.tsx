@@ -2,26 +2,31 @@ import { screen } from '@testing-library/react-native';
 
 import { ensureLabel, listLabels } from '@/services/repositories/labels';
 
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   addLabel,
-  fillField,
-  listSavedInstruments,
   openExistingEditor,
   openFilledEditor,
   openNewEditor,
-  pressButton,
   pressSheetButton,
   saveEditor,
-} from '../../support/editorActions';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/flows/editor';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+} from '../../support/flows/userActions';
+import {
+  insertInstrument,
+  listSavedInstruments,
+} from '../../support/records/instruments';
 
 it('suggests a well-known brand while the user types', async () => {
-  const user = await openNewEditor(await createTestServices());
+  await openNewEditor(await createTestServices());
 
-  await pressButton(user, 'Brand, Optional');
-  await fillField(user, 'Search or add', 'hofn');
-  await pressSheetButton(user, 'Add “Höfner”');
+  await pressButton('Brand, Optional');
+  await fillField('Search or add', 'hofn');
+  await pressSheetButton('Add “Höfner”');
 
   expect(
     screen.getByRole('button', { name: 'Brand, Höfner' }),
@@ -33,37 +38,37 @@ it('links a picked location to its existing record', async () => {
   const locationId = await services.recordStore.write(transaction =>
     ensureLabel(transaction, 'location', 'Attic'),
   );
-  const user = await openFilledEditor(services);
+  await openFilledEditor(services);
 
-  await pressButton(user, 'Location, Optional');
-  await user.press(await screen.findByRole('radio', { name: 'Attic' }));
-  await saveEditor(user);
+  await pressButton('Location, Optional');
+  await pressRadio('Attic');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([{ locationId }]);
 });
 
 it('writes no brand when the form is discarded', async () => {
   const services = await createTestServices();
-  const user = await openNewEditor(services);
-  await addLabel(user, 'Brand', 'Homemade');
+  await openNewEditor(services);
+  await addLabel('Brand', 'Homemade');
 
-  await pressButton(user, 'Close');
-  await pressSheetButton(user, 'Discard');
+  await pressButton('Close');
+  await pressSheetButton('Discard');
 
   expect(await listLabels(services.recordStore, 'brand')).toEqual([]);
 });
 
 it('adds several tags in one visit to the sheet', async () => {
   const services = await createTestServices();
-  const user = await openFilledEditor(services);
+  await openFilledEditor(services);
 
-  await pressButton(user, 'Add tag');
-  await fillField(user, 'Search or add', 'Vintage');
-  await pressButton(user, 'Add “Vintage”');
-  await fillField(user, 'Search or add', 'Touring');
-  await pressButton(user, 'Add “Touring”');
-  await pressSheetButton(user, 'Done');
-  await saveEditor(user);
+  await pressButton('Add tag');
+  await fillField('Search or add', 'Vintage');
+  await pressButton('Add “Vintage”');
+  await fillField('Search or add', 'Touring');
+  await pressButton('Add “Touring”');
+  await pressSheetButton('Done');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([
     { tagNames: ['Vintage', 'Touring'] },
@@ -73,10 +78,10 @@ it('adds several tags in one visit to the sheet', async () => {
 it('removes a tag through its chip', async () => {
   const services = await createTestServices();
   await insertInstrument(services, { tagNames: ['Vintage', 'Touring'] });
-  const user = await openExistingEditor(services);
+  await openExistingEditor(services);
 
-  await pressButton(user, 'Remove tag Vintage');
-  await saveEditor(user);
+  await pressButton('Remove tag Vintage');
+  await saveEditor();
 
   expect(await listSavedInstruments(services)).toMatchObject([
     { tagNames: ['Touring'] },

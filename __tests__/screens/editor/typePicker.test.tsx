@@ -1,17 +1,19 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
+import { openNewEditor } from '../../support/flows/editor';
 import {
   fillField,
-  openNewEditor,
   pressButton,
-} from '../../support/editorActions';
+  pressRadio,
+  pressSwitch,
+} from '../../support/flows/userActions';
 
 const openTypePicker = async () => {
   const services = await createTestServices();
-  const user = await openNewEditor(services);
-  await pressButton(user, 'Type, Choose');
-  return { services, user };
+  await openNewEditor(services);
+  await pressButton('Type, Choose');
+  return services;
 };
 
 const listTileNames = () =>
@@ -20,9 +22,9 @@ const listTileNames = () =>
     .map(tile => tile.props.accessibilityLabel);
 
 it('shows only the types of the chosen category', async () => {
-  const { user } = await openTypePicker();
+  await openTypePicker();
 
-  await user.press(screen.getByRole('radio', { name: 'Amps category' }));
+  await pressRadio('Amps category');
 
   expect(listTileNames()).toEqual([
     'Amp',
@@ -33,29 +35,29 @@ it('shows only the types of the chosen category', async () => {
 });
 
 it('searches every category', async () => {
-  const { user } = await openTypePicker();
-  await user.press(screen.getByRole('radio', { name: 'Amps category' }));
+  await openTypePicker();
+  await pressRadio('Amps category');
 
-  await fillField(user, 'Search types', 'VIOL');
+  await fillField('Search types', 'VIOL');
 
   expect(listTileNames()).toEqual(['Violin', 'Viola']);
 });
 
 it('says when no type matches', async () => {
-  const { user } = await openTypePicker();
+  await openTypePicker();
 
-  await fillField(user, 'Search types', 'Theremin');
+  await fillField('Search types', 'Theremin');
 
   expect(screen.getByText('No matching types')).toBeOnTheScreen();
 });
 
 describe('a custom type', () => {
   it('is named after the search text and returned to the editor', async () => {
-    const { user } = await openTypePicker();
-    await fillField(user, 'Search types', 'Theremin');
+    await openTypePicker();
+    await fillField('Search types', 'Theremin');
 
-    await pressButton(user, 'Create custom type');
-    await pressButton(user, 'Create type');
+    await pressButton('Create custom type');
+    await pressButton('Create type');
 
     expect(
       await screen.findByRole('button', { name: 'Type, Theremin' }),
@@ -63,18 +65,18 @@ describe('a custom type', () => {
   });
 
   it('is listed in its category', async () => {
-    const { user } = await openTypePicker();
-    await pressButton(user, 'Create custom type');
-    await fillField(user, 'Name', 'Looper');
-    await user.press(
+    await openTypePicker();
+    await pressButton('Create custom type');
+    await fillField('Name', 'Looper');
+    await userEvent.press(
       within(screen.getByLabelText('Category')).getByRole('radio', {
         name: 'Pedals',
       }),
     );
-    await pressButton(user, 'Create type');
+    await pressButton('Create type');
 
-    await pressButton(user, 'Type, Looper');
-    await user.press(screen.getByRole('radio', { name: 'Pedals category' }));
+    await pressButton('Type, Looper');
+    await pressRadio('Pedals category');
 
     expect(listTileNames()).toEqual([
       'Looper',
@@ -85,12 +87,12 @@ describe('a custom type', () => {
   });
 
   it('can have guitar specs', async () => {
-    const { user } = await openTypePicker();
-    await pressButton(user, 'Create custom type');
-    await fillField(user, 'Name', 'Lap Steel');
+    await openTypePicker();
+    await pressButton('Create custom type');
+    await fillField('Name', 'Lap Steel');
 
-    await user.press(screen.getByRole('switch', { name: /^Has guitar specs/ }));
-    await pressButton(user, 'Create type');
+    await pressSwitch(/^Has guitar specs/);
+    await pressButton('Create type');
 
     expect(await screen.findByLabelText('Scale length')).toBeOnTheScreen();
   });
@@ -99,22 +101,22 @@ describe('a custom type', () => {
     ['', 'Enter a name'],
     ['bass', '“bass” already exists'],
   ])('cannot be named "%s"', async (name, expectedMessage) => {
-    const { user } = await openTypePicker();
-    await pressButton(user, 'Create custom type');
+    await openTypePicker();
+    await pressButton('Create custom type');
 
-    await fillField(user, 'Name', name);
-    await pressButton(user, 'Create type');
+    await fillField('Name', name);
+    await pressButton('Create type');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('keeps its typed name after a failed write', async () => {
-    const { services, user } = await openTypePicker();
-    await pressButton(user, 'Create custom type');
-    await fillField(user, 'Name', 'Theremin');
+    const services = await openTypePicker();
+    await pressButton('Create custom type');
+    await fillField('Name', 'Theremin');
     services.database.failNextWrite();
 
-    await pressButton(user, 'Create type');
+    await pressButton('Create type');
 
     expect(
       await screen.findByText('Couldn’t save. Try again.'),

@@ -1,20 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../../support/createTestServices';
-import {
-  fillField,
-  listSavedInstruments,
-  openFilledEditor,
-  openNewEditor,
-  pressButton,
-} from '../../support/editorActions';
+import { createTestServices } from '../../support/app/createTestServices';
+import { openFilledEditor, openNewEditor } from '../../support/flows/editor';
+import { fillField, pressButton } from '../../support/flows/userActions';
+import { listSavedInstruments } from '../../support/records/instruments';
 
 it('blocks the save with an inline error for an invalid year', async () => {
   const services = await createTestServices();
-  const user = await openFilledEditor(services);
+  await openFilledEditor(services);
 
-  await fillField(user, 'Year', '2029');
-  await pressButton(user, 'Save');
+  await fillField('Year', '2029');
+  await pressButton('Save');
 
   expect(
     await screen.findByText('Enter a year, 1700 to 2028'),
@@ -24,10 +20,10 @@ it('blocks the save with an inline error for an invalid year', async () => {
 
 it('blocks the save without a type', async () => {
   const services = await createTestServices();
-  const user = await openNewEditor(services);
+  await openNewEditor(services);
 
-  await fillField(user, 'Model', 'Test S');
-  await pressButton(user, 'Save');
+  await fillField('Model', 'Test S');
+  await pressButton('Save');
 
   expect(await screen.findByText('Choose the type')).toBeOnTheScreen();
   expect(await listSavedInstruments(services)).toEqual([]);

@@ -2,24 +2,26 @@ import { screen } from '@testing-library/react-native';
 
 import { listRecords } from '@/services/database/recordQueries';
 
+import { openDetail } from '../../support/flows/navigation';
+import { pressButton, pressRadio } from '../../support/flows/userActions';
 import {
   insertOrkneyTuning,
   insertStringSet,
-} from '../../support/insertHistory';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+} from '../../support/records/history';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const FIVE_NOTES_ERROR = 'Needs 6 notes, one per string. This tuning has 5.';
 
 const enterCustomTuning = async (notes: string[]) => {
   const services = await createServicesWithGuitar();
-  const driver = await openDetail(services, 'Strings');
-  await driver.pressButton('Add strings');
-  await driver.pressButton('Tuning, Standard');
-  await driver.pressButton('Custom tuning');
+  await openDetail(services, 'Strings');
+  await pressButton('Add strings');
+  await pressButton('Tuning, Standard');
+  await pressButton('Custom tuning');
   for (const note of notes) {
-    await driver.pressButton(note);
+    await pressButton(note);
   }
-  return { services, ...driver };
+  return services;
 };
 
 const openTuningEditor = async () => {
@@ -27,21 +29,14 @@ const openTuningEditor = async () => {
   await insertStringSet(services, {
     tuningId: await insertOrkneyTuning(services),
   });
-  const driver = await openDetail(services, 'Strings');
-  await driver.pressButton(/^Edit Elixir/);
-  await driver.pressButton('Edit this tuning');
-  return driver;
+  await openDetail(services, 'Strings');
+  await pressButton(/^Edit Elixir/);
+  await pressButton('Edit this tuning');
 };
 
 describe('a custom tuning', () => {
   it('acceptance 5: blocks the save with 5 notes on a 6-string guitar', async () => {
-    const { services, pressButton } = await enterCustomTuning([
-      'C',
-      'G',
-      'D',
-      'G',
-      'C',
-    ]);
+    const services = await enterCustomTuning(['C', 'G', 'D', 'G', 'C']);
 
     await pressButton('Save');
 
@@ -50,14 +45,7 @@ describe('a custom tuning', () => {
   });
 
   it('is named after its notes by default', async () => {
-    const { pressButton } = await enterCustomTuning([
-      'C',
-      'G',
-      'D',
-      'F♯',
-      'C',
-      'D',
-    ]);
+    await enterCustomTuning(['C', 'G', 'D', 'F♯', 'C', 'D']);
 
     await pressButton('Save');
 
@@ -65,7 +53,7 @@ describe('a custom tuning', () => {
   });
 
   it('replaces the note of the selected string', async () => {
-    const { pressButton, pressRadio } = await openTuningEditor();
+    await openTuningEditor();
 
     await pressRadio('String 5 of 6, C');
     await pressRadio('Flats');
@@ -78,7 +66,7 @@ describe('a custom tuning', () => {
   });
 
   it('cannot lose a note in an edit', async () => {
-    const { pressButton } = await openTuningEditor();
+    await openTuningEditor();
 
     await pressButton('Remove last note');
     await pressButton('Save');
@@ -87,7 +75,7 @@ describe('a custom tuning', () => {
   });
 
   it('leaves its string set in place when it is deleted', async () => {
-    const { pressButton } = await openTuningEditor();
+    await openTuningEditor();
 
     await pressButton('Delete tuning');
     await pressButton('Delete');

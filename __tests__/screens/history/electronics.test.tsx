@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertBattery, insertPickup } from '../../support/insertHistory';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { openDetail } from '../../support/flows/navigation';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+  selectTab,
+} from '../../support/flows/userActions';
+import { insertBattery, insertPickup } from '../../support/records/history';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const openEmptyTab = async () =>
   openDetail(await createServicesWithGuitar(), 'Electronics');
@@ -10,12 +17,12 @@ const openFilledTab = async () => {
   const services = await createServicesWithGuitar();
   await insertPickup(services);
   await insertBattery(services, '2026-07-14');
-  return openDetail(services, 'Electronics');
+  await openDetail(services, 'Electronics');
 };
 
 describe('pickups', () => {
   it('adds a pickup', async () => {
-    const { pressButton, pressRadio, fillField } = await openEmptyTab();
+    await openEmptyTab();
 
     await pressButton('Add pickup');
     await pressRadio('Bridge');
@@ -29,7 +36,7 @@ describe('pickups', () => {
   });
 
   it('requires a make or a model', async () => {
-    const { pressButton } = await openEmptyTab();
+    await openEmptyTab();
 
     await pressButton('Add pickup');
     await pressButton('Save');
@@ -40,7 +47,7 @@ describe('pickups', () => {
   });
 
   it('edits a pickup', async () => {
-    const { pressButton, fillField } = await openFilledTab();
+    await openFilledTab();
 
     await pressButton(/^EMG 81/);
     await fillField('Model', '85');
@@ -52,7 +59,7 @@ describe('pickups', () => {
   });
 
   it('restores a deleted pickup on Undo', async () => {
-    const { pressButton } = await openFilledTab();
+    await openFilledTab();
     await pressButton(/^EMG 81/);
     await pressButton('Delete pickup');
     await pressButton('Delete');
@@ -69,7 +76,7 @@ describe('pickups', () => {
 
 describe('the battery', () => {
   it('is added as changed today', async () => {
-    const { pressButton } = await openEmptyTab();
+    await openEmptyTab();
 
     await pressButton(/^Add battery/);
     await pressButton('9V');
@@ -81,7 +88,7 @@ describe('the battery', () => {
   });
 
   it('shows a badge in Detail after more than 6 months', async () => {
-    const { selectTab } = await openFilledTab();
+    await openFilledTab();
 
     await selectTab('Notes');
 
@@ -89,7 +96,7 @@ describe('the battery', () => {
   });
 
   it('loses the badge on "Changed today"', async () => {
-    const { pressButton, selectTab } = await openFilledTab();
+    await openFilledTab();
 
     await pressButton('Changed today');
     await screen.findByText('Changed Jan 15, 2027');
@@ -99,7 +106,7 @@ describe('the battery', () => {
   });
 
   it('can be deleted', async () => {
-    const { pressButton } = await openFilledTab();
+    await openFilledTab();
 
     await pressButton(/^9V/);
     await pressButton('Delete battery');

@@ -1,22 +1,25 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listRecords } from '@/services/database/recordQueries';
 import { updateRecord } from '@/services/database/recordWrites';
 
-import { insertMod } from '../../support/insertHistory';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { writeConcurrently } from '../../support/app/renderApp';
+import { openDetail } from '../../support/flows/navigation';
+import { fillField, pressButton } from '../../support/flows/userActions';
+import { insertMod } from '../../support/records/history';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const addModWithPhoto = async () => {
   const services = await createServicesWithGuitar();
-  const driver = await openDetail(services, 'Mods');
-  await driver.pressButton('Add mod');
-  await driver.fillField('Title', 'Refret');
-  await driver.pressButton(/^Add (a )?photo/);
-  await driver.pressButton('Choose from library');
+  await openDetail(services, 'Mods');
+  await pressButton('Add mod');
+  await fillField('Title', 'Refret');
+  await pressButton(/^Add (a )?photo/);
+  await pressButton('Choose from library');
   await screen.findByRole('button', { name: /^Photo/ });
-  await driver.pressButton('Save');
+  await pressButton('Save');
   await screen.findByRole('button', { name: 'View photo of Refret' });
-  return { services, ...driver };
+  return services;
 };
 
 describe('the Mods tab', () => {
@@ -24,7 +27,7 @@ describe('the Mods tab', () => {
     const services = await createServicesWithGuitar();
     await insertMod(services, { costCents: 35_000 });
     await insertMod(services, { costCents: null });
-    const { pressButton, fillField } = await openDetail(services, 'Mods');
+    await openDetail(services, 'Mods');
 
     await pressButton('Add mod');
     await fillField('Title', 'Locking tuners');
@@ -37,10 +40,7 @@ describe('the Mods tab', () => {
   });
 
   it('requires a title', async () => {
-    const { pressButton } = await openDetail(
-      await createServicesWithGuitar(),
-      'Mods',
-    );
+    await openDetail(await createServicesWithGuitar(), 'Mods');
 
     await pressButton('Add mod');
     await pressButton('Save');
@@ -51,16 +51,14 @@ describe('the Mods tab', () => {
   it('keeps a field that synced in while the editor was open', async () => {
     const services = await createServicesWithGuitar();
     const modId = await insertMod(services);
-    const { pressButton, fillField } = await openDetail(services, 'Mods');
+    await openDetail(services, 'Mods');
     await pressButton(/^Refret/);
     await fillField('Title', 'Stainless refret');
 
-    await act(() =>
-      services.recordStore.write(transaction =>
-        updateRecord(transaction, 'customization', modId, {
-          costCents: 50_000,
-        }),
-      ),
+    await writeConcurrently(services, transaction =>
+      updateRecord(transaction, 'customization', modId, {
+        costCents: 50_000,
+      }),
     );
     await pressButton('Save');
 
@@ -75,7 +73,7 @@ describe('the Mods tab', () => {
   });
 
   it('deletes the photo with its mod', async () => {
-    const { services, pressButton } = await addModWithPhoto();
+    const services = await addModWithPhoto();
 
     await pressButton(/^Refret/);
     await pressButton('Delete mod');
@@ -86,7 +84,7 @@ describe('the Mods tab', () => {
   });
 
   it('restores a deleted mod and its photo on Undo', async () => {
-    const { pressButton } = await addModWithPhoto();
+    await addModWithPhoto();
     await pressButton(/^Refret/);
     await pressButton('Delete mod');
     await pressButton('Delete');

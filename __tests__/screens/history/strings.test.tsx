@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertStringSet } from '../../support/insertHistory';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { openDetail } from '../../support/flows/navigation';
+import { pressButton, pressRadio } from '../../support/flows/userActions';
+import { insertStringSet } from '../../support/records/history';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const openStrungGuitar = async () => {
   const services = await createServicesWithGuitar();
   await insertStringSet(services);
-  return openDetail(services, 'Strings');
+  await openDetail(services, 'Strings');
 };
 
 describe('the Strings tab', () => {
@@ -20,10 +22,7 @@ describe('the Strings tab', () => {
   });
 
   it('adds a set from suggestions, in standard tuning', async () => {
-    const { pressButton } = await openDetail(
-      await createServicesWithGuitar(),
-      'Strings',
-    );
+    await openDetail(await createServicesWithGuitar(), 'Strings');
 
     await pressButton('Add strings');
     await pressButton('Ernie Ball');
@@ -38,7 +37,7 @@ describe('the Strings tab', () => {
   });
 
   it('restrings in two taps, moving the old set to the change log', async () => {
-    const { pressButton } = await openStrungGuitar();
+    await openStrungGuitar();
 
     await pressButton('Restring');
     await pressButton(/^Same set again/);
@@ -50,7 +49,7 @@ describe('the Strings tab', () => {
   it('replaces a set that another time zone dated tomorrow', async () => {
     const services = await createServicesWithGuitar();
     await insertStringSet(services, { installedDate: '2027-01-16' });
-    const { pressButton } = await openDetail(services, 'Strings');
+    await openDetail(services, 'Strings');
 
     await pressButton('Restring');
     await pressButton(/^Same set again/);
@@ -59,7 +58,7 @@ describe('the Strings tab', () => {
   });
 
   it('undoes a restring', async () => {
-    const { pressButton } = await openStrungGuitar();
+    await openStrungGuitar();
     await pressButton('Restring');
     await pressButton(/^Same set again/);
     await screen.findByText('Drop D · new today');
@@ -72,7 +71,7 @@ describe('the Strings tab', () => {
   });
 
   it('changes the tuning of a set', async () => {
-    const { pressButton, pressRadio } = await openStrungGuitar();
+    await openStrungGuitar();
 
     await pressButton(/^Edit Elixir/);
     await pressButton('Tuning, Drop D');
@@ -85,7 +84,7 @@ describe('the Strings tab', () => {
   });
 
   it('selects the standard tuning of a new string count', async () => {
-    const { pressButton } = await openStrungGuitar();
+    await openStrungGuitar();
     await pressButton(/^Edit Elixir/);
 
     await pressButton('Increase string count');
@@ -96,7 +95,7 @@ describe('the Strings tab', () => {
   });
 
   it('deletes a set', async () => {
-    const { pressButton } = await openStrungGuitar();
+    await openStrungGuitar();
 
     await pressButton(/^Edit Elixir/);
     await pressButton('Delete string set');

@@ -1,19 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertValuation } from '../../support/insertHistory';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { openDetail } from '../../support/flows/navigation';
+import { fillField, pressButton } from '../../support/flows/userActions';
+import { insertValuation } from '../../support/records/history';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const openValuedGuitar = async () => {
   const services = await createServicesWithGuitar({
     estimatedValueCents: 95_000,
   });
   await insertValuation(services, '2026-03-01', 80_000);
-  return { services, ...(await openDetail(services)) };
+  await openDetail(services);
+  return services;
 };
 
 describe('value history', () => {
   it('keeps a dated valuation for a quick update', async () => {
-    const { pressButton, fillField } = await openValuedGuitar();
+    await openValuedGuitar();
 
     await pressButton('Update value');
     await fillField('Estimated value', '1,100');
@@ -26,7 +29,7 @@ describe('value history', () => {
   });
 
   it('keeps the typed value when a quick update fails', async () => {
-    const { services, pressButton, fillField } = await openValuedGuitar();
+    const services = await openValuedGuitar();
     await pressButton('Update value');
     await fillField('Estimated value', '1100');
     services.database.failNextWrite();
@@ -38,7 +41,7 @@ describe('value history', () => {
   });
 
   it('moves the estimate with an edit of the latest valuation', async () => {
-    const { pressButton, fillField } = await openValuedGuitar();
+    await openValuedGuitar();
 
     await pressButton('$950, Jan 15, 2027');
     await fillField('Estimated value', '975');
@@ -48,7 +51,7 @@ describe('value history', () => {
   });
 
   it('falls back to the previous valuation when the latest is deleted', async () => {
-    const { pressButton } = await openValuedGuitar();
+    await openValuedGuitar();
 
     await pressButton('$950, Jan 15, 2027');
     await pressButton('Delete valuation');
@@ -58,7 +61,7 @@ describe('value history', () => {
   });
 
   it('restores a deleted valuation and the estimate on Undo', async () => {
-    const { pressButton } = await openValuedGuitar();
+    await openValuedGuitar();
     await pressButton('$950, Jan 15, 2027');
     await pressButton('Delete valuation');
     await pressButton('Delete');

@@ -1,8 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { deleteInstruments } from '@/services/repositories/instruments';
 
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { writeConcurrently } from '../../support/app/renderApp';
+import { openDetail } from '../../support/flows/navigation';
+import { fillField, pressButton } from '../../support/flows/userActions';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 describe('Instrument Detail', () => {
   it.each([
@@ -42,7 +45,7 @@ describe('Instrument Detail', () => {
 
   it('copies the serial number', async () => {
     const services = await createServicesWithGuitar({ serial: 'L38214' });
-    const { pressButton } = await openDetail(services);
+    await openDetail(services);
 
     await pressButton('Copy serial number L38214');
 
@@ -50,7 +53,7 @@ describe('Instrument Detail', () => {
   });
 
   it('marks the instrument as a favorite', async () => {
-    const { pressButton } = await openDetail(await createServicesWithGuitar());
+    await openDetail(await createServicesWithGuitar());
 
     await pressButton('Add to favorites');
 
@@ -60,10 +63,7 @@ describe('Instrument Detail', () => {
   });
 
   it('saves notes from the Notes tab', async () => {
-    const { pressButton, fillField } = await openDetail(
-      await createServicesWithGuitar(),
-      'Notes',
-    );
+    await openDetail(await createServicesWithGuitar(), 'Notes');
 
     await pressButton('Add notes');
     await fillField('Notes', 'Refretted in 2019');
@@ -76,10 +76,8 @@ describe('Instrument Detail', () => {
     const services = await createServicesWithGuitar();
     await openDetail(services);
 
-    await act(() =>
-      services.recordStore.write(transaction =>
-        deleteInstruments(transaction, ['guitar']),
-      ),
+    await writeConcurrently(services, transaction =>
+      deleteInstruments(transaction, ['guitar']),
     );
 
     expect(

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import type { TestServices } from '../../support/createTestServices';
-import { insertRecords } from '../../support/insertRecords';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import type { TestServices } from '../../support/app/createTestServices';
+import { openDetail } from '../../support/flows/navigation';
+import { pressButton } from '../../support/flows/userActions';
+import { insertRecords } from '../../support/records/insertRecords';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const openConfirmation = async (services: TestServices) => {
-  const driver = await openDetail(services);
-  await driver.pressButton('More actions');
-  await driver.pressButton('Delete');
+  await openDetail(services);
+  await pressButton('More actions');
+  await pressButton('Delete');
   await screen.findByText('Delete Stratocaster?');
-  return driver;
 };
 
 describe('deleting an instrument', () => {
@@ -34,9 +35,7 @@ describe('deleting an instrument', () => {
   });
 
   it('returns to the collection without it', async () => {
-    const { pressButton } = await openConfirmation(
-      await createServicesWithGuitar(),
-    );
+    await openConfirmation(await createServicesWithGuitar());
 
     await pressButton('Delete');
 
@@ -46,9 +45,7 @@ describe('deleting an instrument', () => {
   });
 
   it('restores it on Undo', async () => {
-    const { pressButton } = await openConfirmation(
-      await createServicesWithGuitar(),
-    );
+    await openConfirmation(await createServicesWithGuitar());
     await pressButton('Delete');
     await screen.findByRole('button', { name: 'Add your first instrument' });
 
@@ -61,7 +58,7 @@ describe('deleting an instrument', () => {
 
   it('reports a failed write', async () => {
     const services = await createServicesWithGuitar();
-    const { pressButton } = await openConfirmation(services);
+    await openConfirmation(services);
     services.database.failNextWrite();
 
     await pressButton('Delete');

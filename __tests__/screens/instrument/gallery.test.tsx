@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import type { TestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertRecords } from '../../support/insertRecords';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
-import { createSignedInDevice } from '../../support/syncDevices';
-import { swipeToPage } from '../../support/TestPager';
+import type { TestServices } from '../../support/app/createTestServices';
+import { swipeToPage } from '../../support/app/TestPager';
+import { createSignedInDevice } from '../../support/features/syncDevices';
+import { openDetail } from '../../support/flows/navigation';
+import { pressButton } from '../../support/flows/userActions';
+import { insertRecords } from '../../support/records/insertRecords';
+import {
+  createServicesWithGuitar,
+  insertInstrument,
+} from '../../support/records/instruments';
 
 const insertPhotos = async (services: TestServices) => {
   const photos = ['a', 'b', 'c'].map((id, createdAt) => ({
@@ -21,11 +25,10 @@ const insertPhotos = async (services: TestServices) => {
 const openViewerAtSecondPhoto = async () => {
   const services = await createServicesWithGuitar();
   await insertPhotos(services);
-  const driver = await openDetail(services);
+  await openDetail(services);
   await screen.findByRole('button', { name: 'View photo 1 of 3' });
   await swipeToPage(1);
-  await driver.pressButton('View photo 2 of 3');
-  return driver;
+  await pressButton('View photo 2 of 3');
 };
 
 describe('the full-screen photo view', () => {
@@ -36,7 +39,7 @@ describe('the full-screen photo view', () => {
   });
 
   it('stops at the last photo', async () => {
-    const { pressButton } = await openViewerAtSecondPhoto();
+    await openViewerAtSecondPhoto();
 
     await pressButton('Next photo');
 
@@ -45,7 +48,7 @@ describe('the full-screen photo view', () => {
   });
 
   it('resets the zoom on another photo', async () => {
-    const { pressButton } = await openViewerAtSecondPhoto();
+    await openViewerAtSecondPhoto();
     await pressButton('Zoom in');
     await screen.findByRole('button', { name: 'Zoom out' });
 

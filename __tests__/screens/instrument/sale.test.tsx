@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertInstrument } from '../../support/insertInstrument';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
-import { confirmDatePicker } from '../../support/TestDatePicker';
+import { confirmDatePicker } from '../../support/app/TestDatePicker';
+import { openDetail } from '../../support/flows/navigation';
+import {
+  fillField,
+  pressButton,
+  pressRadio,
+} from '../../support/flows/userActions';
+import {
+  createServicesWithGuitar,
+  insertInstrument,
+} from '../../support/records/instruments';
 
 const openSaleEditor = async () => {
   const services = await createServicesWithGuitar({
@@ -14,24 +22,24 @@ const openSaleEditor = async () => {
     model: 'Casino',
     estimatedValueCents: 40_000,
   });
-  const driver = await openDetail(services);
-  await driver.pressButton('More actions');
-  await driver.pressButton('Mark sold');
+  await openDetail(services);
+  await pressButton('More actions');
+  await pressButton('Mark sold');
   await screen.findByLabelText('Sold price');
-  return { services, ...driver };
+  return services;
 };
 
 const sellFor900 = async () => {
-  const driver = await openSaleEditor();
-  await driver.fillField('Sold price', '900');
-  await driver.pressButton('Mark sold');
+  const services = await openSaleEditor();
+  await fillField('Sold price', '900');
+  await pressButton('Mark sold');
   await screen.findByText(/^Sold on Jan 15, 2027/);
-  return driver;
+  return services;
 };
 
 describe('marking an instrument sold', () => {
   it('acceptance 6: drops its value of $950 from the total of $1,350', async () => {
-    const { pressButton } = await sellFor900();
+    await sellFor900();
 
     await pressButton('Back');
 
@@ -39,7 +47,7 @@ describe('marking an instrument sold', () => {
   });
 
   it('acceptance 6: moves it under the Sold filter', async () => {
-    const { pressButton, pressRadio } = await sellFor900();
+    await sellFor900();
     await pressButton('Back');
 
     await pressButton('Filter and sort');
@@ -59,7 +67,7 @@ describe('marking an instrument sold', () => {
   });
 
   it('requires a price', async () => {
-    const { pressButton } = await openSaleEditor();
+    await openSaleEditor();
 
     await pressButton('Mark sold');
 
@@ -67,7 +75,7 @@ describe('marking an instrument sold', () => {
   });
 
   it('rejects a date before the purchase', async () => {
-    const { pressButton, fillField } = await openSaleEditor();
+    await openSaleEditor();
     await fillField('Sold price', '900');
     await pressButton(/^Sold date/);
     await confirmDatePicker(new Date(2026, 4, 31));
@@ -80,7 +88,7 @@ describe('marking an instrument sold', () => {
   });
 
   it('keeps the typed price when the write fails', async () => {
-    const { services, pressButton, fillField } = await openSaleEditor();
+    const services = await openSaleEditor();
     await fillField('Sold price', '900');
     services.database.failNextWrite();
 
@@ -91,7 +99,7 @@ describe('marking an instrument sold', () => {
   });
 
   it('restores the estimated value when the sale is undone', async () => {
-    const { pressButton } = await sellFor900();
+    await sellFor900();
 
     await pressButton('More actions');
     await pressButton('Undo sale');

@@ -6,11 +6,10 @@ import axios from 'axios';
 import { createMarketplaceApi } from '@/api/marketplaceApi';
 import { Illustration } from '@/components/display/Illustration';
 
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
-import {
-  createServicesWithItem,
-  openWishlist,
-} from '../../support/openWishlist';
+import { openDetail, openTab } from '../../support/flows/navigation';
+import { pressButton } from '../../support/flows/userActions';
+import { createServicesWithGuitar } from '../../support/records/instruments';
+import { createServicesWithItem } from '../../support/records/wishlists';
 
 const createListing = (price, overrides = {}) => ({
   id: `${price}`,
@@ -31,9 +30,8 @@ const LISTINGS = [
 ];
 
 const searchForItem = async services => {
-  const driver = await openWishlist(services);
-  await driver.pressButton(/^Find similar/);
-  return driver;
+  await openTab(services, 'Wishlist');
+  await pressButton(/^Find similar/);
 };
 
 const searchForGuitar = async ({ listings = LISTINGS, ...overrides } = {}) => {
@@ -44,15 +42,15 @@ const searchForGuitar = async ({ listings = LISTINGS, ...overrides } = {}) => {
   const search = jest
     .spyOn(services.marketplaceApi, 'search')
     .mockResolvedValue(listings);
-  const driver = await openDetail(services);
-  await driver.pressButton('Find similar');
+  await openDetail(services);
+  await pressButton('Find similar');
   await screen.findAllByRole('link');
-  return { ...driver, search };
+  return search;
 };
 
 describe('listings', () => {
   it('searches once, by the instrument’s model and year', async () => {
-    const { search } = await searchForGuitar({ year: 1964 });
+    const search = await searchForGuitar({ year: 1964 });
 
     expect(search.mock.calls).toEqual([
       [{ brand: null, model: 'Stratocaster', year: 1964 }],
@@ -108,7 +106,7 @@ describe('price comparison', () => {
   });
 
   it('uses the median as the estimated value until Undo', async () => {
-    const { pressButton } = await searchForGuitar();
+    await searchForGuitar();
 
     await pressButton('Use as estimated value');
     expect(
@@ -165,13 +163,13 @@ describe('states', () => {
     jest
       .spyOn(services.marketplaceApi, 'search')
       .mockRejectedValueOnce(new Error('search failed'));
-    const driver = await searchForItem(services);
+    await searchForItem(services);
     await screen.findByText('Marketplace unavailable');
-    return { ...driver, services };
+    return services;
   };
 
   it('retries a failed search', async () => {
-    const { pressButton } = await searchWithOneFailure();
+    await searchWithOneFailure();
 
     await pressButton('Try again');
 
@@ -181,7 +179,7 @@ describe('states', () => {
   });
 
   it('copies the search text while the marketplace is unavailable', async () => {
-    const { pressButton, services } = await searchWithOneFailure();
+    const services = await searchWithOneFailure();
 
     await pressButton('Copy search text');
 
@@ -189,7 +187,7 @@ describe('states', () => {
   });
 
   it('shares the search text while the marketplace is unavailable', async () => {
-    const { pressButton, services } = await searchWithOneFailure();
+    const services = await searchWithOneFailure();
 
     await pressButton('Share search text');
 

@@ -1,25 +1,27 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertMissingReport } from '../../support/insertCustody';
-import { createServicesWithGuitar, openDetail } from '../../support/openDetail';
+import { openDetail } from '../../support/flows/navigation';
+import { pressButton } from '../../support/flows/userActions';
+import { insertMissingReport } from '../../support/records/custody';
+import { createServicesWithGuitar } from '../../support/records/instruments';
 
 const requestJapaneseFlyer = async () => {
   const services = await createServicesWithGuitar();
   await insertMissingReport(services, { lastSeenLocation: '東京' });
-  const { pressButton } = await openDetail(services);
+  await openDetail(services);
   await pressButton('Share flyer');
-  return { sharedFiles: services.shareSheet.sharedFiles, pressButton };
+  return services.shareSheet.sharedFiles;
 };
 
 it('names unprintable characters before sharing the flyer', async () => {
-  const { sharedFiles } = await requestJapaneseFlyer();
+  const sharedFiles = await requestJapaneseFlyer();
 
   expect(await screen.findByText(/have these: 東 京$/)).toBeOnTheScreen();
   expect(sharedFiles).toEqual([]);
 });
 
 it('shares the flyer once the user accepts the boxes', async () => {
-  const { sharedFiles, pressButton } = await requestJapaneseFlyer();
+  const sharedFiles = await requestJapaneseFlyer();
 
   await pressButton('Share anyway');
 

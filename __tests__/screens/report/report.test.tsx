@@ -2,11 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { NewInstrument } from '@/types/instruments';
 
-import { pressButton, renderCollection } from '../../support/collection';
-import type { TestServices } from '../../support/createTestServices';
-import { readSharedPdf } from '../../support/reports';
-
-type User = Parameters<typeof pressButton>[0];
+import type { TestServices } from '../../support/app/createTestServices';
+import { readSharedPdf } from '../../support/features/reports';
+import { renderCollection } from '../../support/flows/collection';
+import {
+  longPressButton,
+  pressButton,
+  pressCheckbox,
+  pressSwitch,
+  selectTab,
+} from '../../support/flows/userActions';
 
 const INSTRUMENTS = [
   { model: 'Jaguar', locationName: 'Studio', purchasePriceCents: 80_000 },
@@ -14,54 +19,52 @@ const INSTRUMENTS = [
 ];
 
 const openReport = async (instruments: Partial<NewInstrument>[]) => {
-  const { services, user } = await renderCollection(instruments);
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
-  await pressButton(user, 'Insurance report');
-  return { services, user };
+  const services = await renderCollection(instruments);
+  await selectTab('Settings');
+  await pressButton('Insurance report');
+  return services;
 };
 
-const makePdf = async (services: TestServices, user: User) => {
-  await pressButton(user, 'Make PDF');
+const makePdf = async (services: TestServices) => {
+  await pressButton('Make PDF');
   await waitFor(() => expect(services.shareSheet.sharedFiles).toHaveLength(1));
   await screen.findByRole('button', { name: 'Make PDF' });
   return (await readSharedPdf(services)).lines.join('|');
 };
 
 it('reports the items of a chosen location', async () => {
-  const { services, user } = await openReport(INSTRUMENTS);
-  await pressButton(user, 'Location, Any');
-  await user.press(await screen.findByRole('checkbox', { name: 'Studio' }));
-  await pressButton(user, 'Done');
+  const services = await openReport(INSTRUMENTS);
+  await pressButton('Location, Any');
+  await pressCheckbox('Studio');
+  await pressButton('Done');
 
-  const text = await makePdf(services, user);
+  const text = await makePdf(services);
 
   expect(text).toMatch(/Location: Studio\|Items\|1\|.*1\. Jaguar/);
 });
 
 it('reports the items selected in Collection', async () => {
-  const { services, user } = await renderCollection(INSTRUMENTS);
-  await user.longPress(await screen.findByRole('button', { name: 'Mustang' }));
-  await pressButton(user, 'Report');
+  const services = await renderCollection(INSTRUMENTS);
+  await longPressButton('Mustang');
+  await pressButton('Report');
 
-  const text = await makePdf(services, user);
+  const text = await makePdf(services);
 
   expect(text).toMatch(/Selected items\|Items\|1\|.*1\. Mustang/);
 });
 
 it('leaves out prices on request', async () => {
-  const { services, user } = await openReport(INSTRUMENTS);
+  const services = await openReport(INSTRUMENTS);
 
-  await user.press(
-    await screen.findByRole('switch', { name: /^Leave out prices/ }),
-  );
+  await pressSwitch(/^Leave out prices/);
 
-  expect(await makePdf(services, user)).not.toContain('$');
+  expect(await makePdf(services)).not.toContain('$');
 });
 
 it('opens the editor of an incomplete item', async () => {
-  const { user } = await openReport(INSTRUMENTS);
+  await openReport(INSTRUMENTS);
 
-  await pressButton(user, 'Mustang, No serial, photo or value');
+  await pressButton('Mustang, No serial, photo or value');
 
   expect(await screen.findByDisplayValue('Mustang')).toBeOnTheScreen();
 });
@@ -81,12 +84,12 @@ it('says that a report of 301 items is a table', async () => {
 });
 
 it('shows a failure to write the PDF', async () => {
-  const { services, user } = await openReport(INSTRUMENTS);
+  const services = await openReport(INSTRUMENTS);
   jest
     .spyOn(services.fileStorage, 'writeBytes')
     .mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButton(user, 'Make PDF');
+  await pressButton('Make PDF');
 
   expect(await screen.findByText(/^Couldn’t make the PDF/)).toBeOnTheScreen();
 });

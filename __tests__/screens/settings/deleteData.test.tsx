@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { listRecords } from '@/services/database/recordQueries';
 import {
@@ -10,30 +10,29 @@ import {
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { openSettings } from '../../support/settings';
+} from '../../support/app/createTestServices';
 import {
   advanceSync,
   createSignedInDevice,
   getServerEnvelope,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import { openTab } from '../../support/flows/navigation';
+import { pressButton } from '../../support/flows/userActions';
+import { insertInstrument } from '../../support/records/instruments';
 
 const openDeleteScreen = async (services: TestServices) => {
   await insertInstrument(services, { estimatedValueCents: 95_000 });
-  const settings = await openSettings(services);
-  await settings.pressButton('Delete all data');
-  const confirmDeletion = async () => {
-    await settings.pressButton('Delete everything');
-    await settings.pressButton('Delete permanently');
-  };
-  return { ...settings, confirmDeletion };
+  await openTab(services, 'Settings');
+  await pressButton('Delete all data');
+};
+
+const confirmDeletion = async () => {
+  await pressButton('Delete everything');
+  await pressButton('Delete permanently');
 };
 
 it('returns to the first-launch Collection', async () => {
-  const { confirmDeletion } = await openDeleteScreen(
-    await createTestServices(),
-  );
+  await openDeleteScreen(await createTestServices());
 
   await confirmDeletion();
 
@@ -49,7 +48,7 @@ it('resets the preferences', async () => {
     theme: 'dark',
     lastExportAt: 1,
   });
-  const { confirmDeletion } = await openDeleteScreen(services);
+  await openDeleteScreen(services);
 
   await confirmDeletion();
   await screen.findByText('Add your first instrument');
@@ -63,7 +62,7 @@ it('resets the preferences', async () => {
 
 it('keeps the data when the confirmation is cancelled', async () => {
   const services = await createTestServices();
-  const { pressButton } = await openDeleteScreen(services);
+  await openDeleteScreen(services);
 
   await pressButton('Delete everything');
   await pressButton('Cancel');
@@ -76,7 +75,7 @@ it('keeps the data when the confirmation is cancelled', async () => {
 
 it('reports a failed erase', async () => {
   const services = await createTestServices();
-  const { confirmDeletion } = await openDeleteScreen(services);
+  await openDeleteScreen(services);
   services.database.failNextWrite();
 
   await confirmDeletion();
@@ -94,7 +93,7 @@ describe('when signed in', () => {
     const services = await createSignedInDevice();
     const id = await insertInstrument(services);
     await advanceSync();
-    const { confirmDeletion } = await openDeleteScreen(services);
+    await openDeleteScreen(services);
 
     await confirmDeletion();
     await screen.findByText('Add your first instrument');
@@ -106,8 +105,8 @@ describe('when signed in', () => {
 
   it('deletes the account on request', async () => {
     const services = await createSignedInDevice();
-    const { user, confirmDeletion } = await openDeleteScreen(services);
-    await user.press(await findAccountSwitch());
+    await openDeleteScreen(services);
+    await userEvent.press(await findAccountSwitch());
 
     await confirmDeletion();
     await screen.findByText('Add your first instrument');
@@ -118,8 +117,8 @@ describe('when signed in', () => {
   it('erases nothing when the account cannot be deleted', async () => {
     const services = await createSignedInDevice();
     services.networkMonitor.setOnline(false);
-    const { user, confirmDeletion } = await openDeleteScreen(services);
-    await user.press(await findAccountSwitch());
+    await openDeleteScreen(services);
+    await userEvent.press(await findAccountSwitch());
 
     await confirmDeletion();
     await screen.findByText(/^Couldn’t delete your account/);

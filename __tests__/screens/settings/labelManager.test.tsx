@@ -1,20 +1,22 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { getInstrumentSummary } from '@/services/repositories/instrumentSummaries';
 import { listLabels } from '@/services/repositories/labels';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertRecords } from '../../support/insertRecords';
-import { insertWishlistReference, openSettings } from '../../support/settings';
+import { createTestServices } from '../../support/app/createTestServices';
+import { openTab } from '../../support/flows/navigation';
+import { fillField, pressButton } from '../../support/flows/userActions';
+import { insertRecords } from '../../support/records/insertRecords';
+import { insertInstrument } from '../../support/records/instruments';
+import { insertWishlistItem } from '../../support/records/wishlists';
 
 it('counts owned, sold and wishlist items as uses of a brand', async () => {
   const services = await createTestServices();
   await insertRecords(services, 'brand', [{ id: 'fender', name: 'Fender' }]);
   await insertInstrument(services, { brandName: 'Fender' });
   await insertInstrument(services, { brandName: 'Fender', status: 'sold' });
-  await insertWishlistReference(services, { brandId: 'fender' });
-  const { pressButton } = await openSettings(services);
+  await insertWishlistItem(services, { brandId: 'fender' });
+  await openTab(services, 'Settings');
 
   await pressButton('Brands, 1');
 
@@ -24,11 +26,11 @@ it('counts owned, sold and wishlist items as uses of a brand', async () => {
 });
 
 it('adds the first location', async () => {
-  const { user, pressButton } = await openSettings(await createTestServices());
+  await openTab(await createTestServices(), 'Settings');
   await pressButton('Locations, 0');
 
   await pressButton('Add a location');
-  await user.paste(await screen.findByLabelText('Name'), ' Studio ');
+  await fillField('Name', ' Studio ');
   await pressButton('Save');
 
   expect(
@@ -39,11 +41,11 @@ it('adds the first location', async () => {
 it('rejects a name that differs from another only in case', async () => {
   const services = await createTestServices();
   await insertInstrument(services, { tagNames: ['Vintage'] });
-  const { user, pressButton } = await openSettings(services);
+  await openTab(services, 'Settings');
   await pressButton('Tags, 1');
 
   await pressButton('Add tag');
-  await user.paste(await screen.findByLabelText('Name'), 'VINTAGE');
+  await fillField('Name', 'VINTAGE');
   await pressButton('Save');
 
   expect(await screen.findByText('“VINTAGE” already exists')).toBeOnTheScreen();
@@ -55,12 +57,12 @@ it('renames brands with equal names as one', async () => {
     { id: 'a', name: 'Fendr' },
     { id: 'b', name: 'fendr' },
   ]);
-  const { user, pressButton } = await openSettings(services);
+  await openTab(services, 'Settings');
   await pressButton('Brands, 1');
 
   await pressButton('Fendr, Not used');
   await pressButton('Rename');
-  await user.paste(await screen.findByDisplayValue('Fendr'), 'Fender');
+  await userEvent.paste(await screen.findByDisplayValue('Fendr'), 'Fender');
   await pressButton('Save');
   await screen.findByRole('button', { name: 'Fender, Not used' });
 
@@ -76,7 +78,7 @@ it('shows a tag’s sold items in the Collection', async () => {
     tagNames: ['Vintage'],
     status: 'sold',
   });
-  const { pressButton } = await openSettings(services);
+  await openTab(services, 'Settings');
   await pressButton('Tags, 1');
 
   await pressButton('Vintage, 1 item');
@@ -90,7 +92,7 @@ it('shows a tag’s sold items in the Collection', async () => {
 it('deletes an unused tag without a confirmation', async () => {
   const services = await createTestServices();
   await insertRecords(services, 'tag', [{ id: 'a', name: 'Vintage' }]);
-  const { pressButton } = await openSettings(services);
+  await openTab(services, 'Settings');
   await pressButton('Tags, 1');
 
   await pressButton('Vintage, Not used');
@@ -103,11 +105,11 @@ describe('deleting a brand in use', () => {
   const requestDeletion = async () => {
     const services = await createTestServices();
     const id = await insertInstrument(services, { brandName: 'Fender' });
-    const { pressButton } = await openSettings(services);
+    await openTab(services, 'Settings');
     await pressButton('Brands, 1');
     await pressButton('Fender, 1 item');
     await pressButton('Delete');
-    return { services, id, pressButton };
+    return { services, id };
   };
 
   it('names the consequence first', async () => {
@@ -121,7 +123,7 @@ describe('deleting a brand in use', () => {
   });
 
   it('clears the instrument’s brand', async () => {
-    const { services, id, pressButton } = await requestDeletion();
+    const { services, id } = await requestDeletion();
 
     await pressButton('Delete brand');
     await screen.findByText('No brands yet');
@@ -132,7 +134,7 @@ describe('deleting a brand in use', () => {
   });
 
   it('restores the references on Undo', async () => {
-    const { pressButton } = await requestDeletion();
+    await requestDeletion();
     await pressButton('Delete brand');
     await screen.findByText('No brands yet');
 
@@ -144,7 +146,7 @@ describe('deleting a brand in use', () => {
   });
 
   it('reports a failed write', async () => {
-    const { services, pressButton } = await requestDeletion();
+    const { services } = await requestDeletion();
     services.database.failNextWrite();
 
     await pressButton('Delete brand');

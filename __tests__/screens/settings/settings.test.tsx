@@ -2,27 +2,33 @@ import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_PREFERENCES, savePreferences } from '@/services/preferences';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { restartApp } from '../../support/renderApp';
-import { openSettings } from '../../support/settings';
+import { createTestServices } from '../../support/app/createTestServices';
+import { restartApp } from '../../support/app/renderApp';
+import { openTab } from '../../support/flows/navigation';
+import {
+  fillSearchField,
+  pressButton,
+  pressRadio,
+  selectTab,
+} from '../../support/flows/userActions';
+import { insertInstrument } from '../../support/records/instruments';
 
 it('keeps the chosen theme after a restart', async () => {
   const services = await createTestServices();
-  const { user } = await openSettings(services);
-  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+  await openTab(services, 'Settings');
+  await pressRadio('Dark');
 
   restartApp(services);
-  await user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await selectTab('Settings');
 
   expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
 it('applies the chosen theme to system dialogs', async () => {
   const services = await createTestServices();
-  const { user } = await openSettings(services);
+  await openTab(services, 'Settings');
 
-  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressRadio('Dark');
 
   expect(services.systemAppearance.theme).toBe('dark');
 });
@@ -30,20 +36,20 @@ it('applies the chosen theme to system dialogs', async () => {
 it('changes the currency without converting amounts', async () => {
   const services = await createTestServices();
   await insertInstrument(services, { estimatedValueCents: 95_000 });
-  const { user, pressButton } = await openSettings(services);
+  await openTab(services, 'Settings');
 
   await pressButton('Currency, USD');
-  await user.press(await screen.findByRole('radio', { name: 'Euro, EUR' }));
-  await user.press(await screen.findByRole('tab', { name: 'Value' }));
+  await pressRadio('Euro, EUR');
+  await selectTab('Value');
 
   expect(await screen.findByLabelText('Current value, €950')).toBeOnTheScreen();
 });
 
 it('finds a currency by its country', async () => {
-  const { user, pressButton } = await openSettings(await createTestServices());
+  await openTab(await createTestServices(), 'Settings');
   await pressButton('Currency, USD');
 
-  await user.paste(await screen.findByRole('searchbox'), 'poland');
+  await fillSearchField('poland');
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('Zloty, PLN · Poland');
 });
@@ -66,13 +72,13 @@ it.each([
     lastExportAt: exportTime.getTime(),
   });
 
-  await openSettings(services);
+  await openTab(services, 'Settings');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('shows the version in About', async () => {
-  const { pressButton } = await openSettings(await createTestServices());
+  await openTab(await createTestServices(), 'Settings');
 
   await pressButton('About');
 
@@ -80,7 +86,7 @@ it('shows the version in About', async () => {
 });
 
 it('shows the font license to its last sentence', async () => {
-  const { pressButton } = await openSettings(await createTestServices());
+  await openTab(await createTestServices(), 'Settings');
 
   await pressButton('About');
   await pressButton(/^Font licenses/);

@@ -1,37 +1,38 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { listRecords } from '@/services/database/recordQueries';
 
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertRecords } from '../../support/insertRecords';
-import { insertWishlistReference, openSettings } from '../../support/settings';
+} from '../../support/app/createTestServices';
+import { openTab } from '../../support/flows/navigation';
+import { pressButton, pressRadio } from '../../support/flows/userActions';
+import { insertRecords } from '../../support/records/insertRecords';
+import { insertInstrument } from '../../support/records/instruments';
+import { insertWishlistItem } from '../../support/records/wishlists';
 
 const openTypeMenu = async (services: TestServices) => {
   await insertRecords(services, 'instrument_type', [
     { id: 'keytar', name: 'Keytar', category: 'keys', isGuitarLike: false },
   ]);
-  const settings = await openSettings(services);
-  await settings.pressButton('Custom types, 1');
-  await settings.pressButton(/^Keytar/);
-  return settings;
+  await openTab(services, 'Settings');
+  await pressButton('Custom types, 1');
+  await pressButton(/^Keytar/);
 };
 
 const replaceType = async (services: TestServices, replacementName: string) => {
-  const { user, pressButton } = await openTypeMenu(services);
+  await openTypeMenu(services);
   await pressButton('Delete');
   await pressButton('Choose a new type');
-  await user.press(await screen.findByRole('radio', { name: replacementName }));
+  await pressRadio(replacementName);
 };
 
 it('renames a custom type', async () => {
-  const { user, pressButton } = await openTypeMenu(await createTestServices());
+  await openTypeMenu(await createTestServices());
 
   await pressButton('Edit');
-  await user.paste(await screen.findByDisplayValue('Keytar'), 'Omnichord');
+  await userEvent.paste(await screen.findByDisplayValue('Keytar'), 'Omnichord');
   await pressButton('Save');
 
   expect(
@@ -40,7 +41,7 @@ it('renames a custom type', async () => {
 });
 
 it('deletes an unused custom type', async () => {
-  const { pressButton } = await openTypeMenu(await createTestServices());
+  await openTypeMenu(await createTestServices());
 
   await pressButton('Delete');
   await pressButton('Delete type');
@@ -62,7 +63,7 @@ it('reassigns instruments before it deletes their type', async () => {
 
 it('reassigns wishlist items before it deletes their type', async () => {
   const services = await createTestServices();
-  await insertWishlistReference(services, { typeId: 'keytar' });
+  await insertWishlistItem(services, { typeId: 'keytar' });
 
   await replaceType(services, 'Bass');
   await screen.findByText('No custom types yet');

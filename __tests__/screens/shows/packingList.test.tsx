@@ -4,25 +4,23 @@ import { act, screen } from '@testing-library/react-native';
 
 import { saveRecord, updateRecord } from '@/services/database/recordWrites';
 
-import { pressButton } from '../../support/collection';
-import { insertLoan, insertMissingReport } from '../../support/insertCustody';
-import { restartApp } from '../../support/renderApp';
+import { restartApp, writeConcurrently } from '../../support/app/renderApp';
+import { expectSetlist, openShow, renderShow } from '../../support/flows/shows';
 import {
-  expectSetlist,
-  openShow,
+  pressButton,
+  pressCheckbox,
   pressRadio,
-  pressTab,
-  renderShow,
-} from '../../support/showActions';
+  selectTab,
+} from '../../support/flows/userActions';
+import { insertLoan, insertMissingReport } from '../../support/records/custody';
 
 // The packing list has its own tab only in a narrow window.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 const renderPackingList = async songs => {
-  const { services, user } = await renderShow(songs);
-  await pressTab(user, /^Packing list/);
-  const writeRecords = write => act(() => services.recordStore.write(write));
-  return { services, user, writeRecords };
+  const { services } = await renderShow(songs);
+  await selectTab(/^Packing list/);
+  return services;
 };
 
 it('lists each instrument once, with its tunings and location', async () => {
@@ -41,16 +39,13 @@ it('lists each instrument once, with its tunings and location', async () => {
 });
 
 it('keeps a checked instrument after a restart', async () => {
-  const { services, user } = await renderPackingList([
-    {},
-    { instrumentId: 'les-paul' },
-  ]);
-  await user.press(screen.getByRole('checkbox', { name: /^Les Paul/ }));
+  const services = await renderPackingList([{}, { instrumentId: 'les-paul' }]);
+  await pressCheckbox(/^Les Paul/);
   await screen.findByText('1 of 2 packed');
 
   restartApp(services);
-  await openShow(user);
-  await pressTab(user, /^Packing list/);
+  await openShow();
+  await selectTab(/^Packing list/);
 
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
     /^Les Paul/,
@@ -58,9 +53,9 @@ it('keeps a checked instrument after a restart', async () => {
 });
 
 it('warns about an old battery', async () => {
-  const { writeRecords } = await renderPackingList([{}]);
+  const services = await renderPackingList([{}]);
 
-  await writeRecords(transaction =>
+  await writeConcurrently(services, transaction =>
     saveRecord(transaction, 'battery', {
       id: 'strat',
       instrumentId: 'strat',
@@ -75,9 +70,9 @@ it('warns about an old battery', async () => {
 });
 
 it('warns about a sold instrument', async () => {
-  const { writeRecords } = await renderPackingList([{}]);
+  const services = await renderPackingList([{}]);
 
-  await writeRecords(transaction =>
+  await writeConcurrently(services, transaction =>
     updateRecord(transaction, 'instrument', 'strat', {
       status: 'sold',
       soldPriceCents: 90_000,
@@ -97,7 +92,7 @@ it.each([
     services => insertMissingReport(services, { instrumentId: 'strat' }),
   ],
 ])('warns "%s"', async (expected, insertEntry) => {
-  const { services } = await renderPackingList([{}]);
+  const services = await renderPackingList([{}]);
 
   await act(() => insertEntry(services));
 
@@ -105,7 +100,7 @@ it.each([
 });
 
 it('replaces a removed instrument in all of its songs', async () => {
-  const { user } = await renderPackingList([
+  await renderPackingList([
     { instrumentId: 'deleted' },
     { songTitle: 'Iron Bridge' },
     {
@@ -115,9 +110,9 @@ it('replaces a removed instrument in all of its songs', async () => {
     },
   ]);
 
-  await pressButton(user, 'Replace removed instrument');
-  await pressRadio(user, /^Les Paul/);
-  await pressTab(user, /^Setlist/);
+  await pressButton('Replace removed instrument');
+  await pressRadio(/^Les Paul/);
+  await selectTab(/^Setlist/);
 
   await expectSetlist([
     '1. Northbound, Les Paul · Standard',

@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { restartApp } from '../../support/renderApp';
+import { restartApp } from '../../support/app/renderApp';
 import {
   chooseShowAction,
   expectSetlist,
-  moveRowUp,
   openShow,
   renderShow,
-} from '../../support/showActions';
+} from '../../support/flows/shows';
+import { moveRow } from '../../support/flows/userActions';
 
 const SONGS = [
   { songTitle: 'Northbound', capo: 2 },
@@ -18,10 +18,11 @@ const SONGS = [
 it('acceptance 8: keeps the third song first after a restart', async () => {
   const { services } = await renderShow(SONGS);
 
-  await moveRowUp('Iron Bridge');
-  await moveRowUp('Iron Bridge');
+  await moveRow('Iron Bridge', 'moveUp');
+  await moveRow('Iron Bridge', 'moveUp');
   await screen.findByText('Switch to Stratocaster');
-  await openShow(restartApp(services).user);
+  restartApp(services);
+  await openShow();
 
   await expectSetlist([
     '1. Iron Bridge, Les Paul · Standard',
@@ -45,10 +46,10 @@ it('shows "Instrument removed" for a song whose instrument no longer exists', as
 });
 
 it('shares the setlist as text', async () => {
-  const { services, user } = await renderShow(SONGS);
+  const { services } = await renderShow(SONGS);
   const { sharedTexts } = services.shareSheet;
 
-  await chooseShowAction(user, 'Share setlist');
+  await chooseShowAction('Share setlist');
 
   await waitFor(() => expect(sharedTexts).toHaveLength(1));
   expect(sharedTexts[0].split('\n')).toEqual([

@@ -3,83 +3,83 @@ import { act, screen } from '@testing-library/react-native';
 import { createRecord } from '@/services/database/recordWrites';
 import { listSetlistPresets } from '@/services/repositories/songQueries';
 
-import { pressButton } from '../../support/collection';
-import { insertInstrument } from '../../support/insertInstrument';
+import { writeConcurrently } from '../../support/app/renderApp';
+import { expectSetlist, renderShow } from '../../support/flows/shows';
 import {
-  expectSetlist,
-  moveRowUp,
+  fillField,
+  fillSearchField,
+  moveRow,
+  pressButton,
   pressRadio,
-  renderShow,
-} from '../../support/showActions';
+} from '../../support/flows/userActions';
+import { insertInstrument } from '../../support/records/instruments';
 
-const startNewSong = async (user, songTitle) => {
-  await pressButton(user, 'Add song');
-  await pressButton(user, 'New song');
-  await user.paste(await screen.findByLabelText('Song title'), songTitle);
+const startNewSong = async songTitle => {
+  await pressButton('Add song');
+  await pressButton('New song');
+  await fillField('Song title', songTitle);
 };
 
-const chooseInstrument = async (user, model) => {
-  await pressButton(user, /^Instrument, /);
-  await pressRadio(user, new RegExp(`^${model}`));
+const chooseInstrument = async model => {
+  await pressButton(/^Instrument, /);
+  await pressRadio(new RegExp(`^${model}`));
   await screen.findByLabelText(`Instrument, ${model}`);
 };
 
 /** Opens the editor on a show's only song. `saveSong` resolves to the stored preset. */
 const renderSongEditor = async (song = {}) => {
-  const { services, showId, user } = await renderShow([song]);
-  await pressButton(user, /^1\. /);
+  const { services, showId } = await renderShow([song]);
+  await pressButton(/^1\. /);
   await screen.findByLabelText(/^Tuning, /);
 
   const saveSong = async () => {
-    await pressButton(user, 'Save');
+    await pressButton('Save');
     await screen.findByText('Song saved');
     const [preset] = await listSetlistPresets(services.recordStore, showId);
     return preset;
   };
-  return { services, user, saveSong };
+  return { services, saveSong };
 };
 
 it('defaults a new song to the tuning of the current string set', async () => {
-  const { services, user } = await renderShow();
-  await act(() =>
-    services.recordStore.write(transaction =>
-      createRecord(transaction, 'string_set', {
-        instrumentId: 'les-paul',
-        brand: '',
-        gauge: '',
-        stringCount: 6,
-        tuningId: 'guitar-6-drop-d',
-        installedDate: '2027-01-01',
-        createdAt: 0,
-      }),
-    ),
+  const { services } = await renderShow();
+  await writeConcurrently(services, transaction =>
+    createRecord(transaction, 'string_set', {
+      instrumentId: 'les-paul',
+      brand: '',
+      gauge: '',
+      stringCount: 6,
+      tuningId: 'guitar-6-drop-d',
+      installedDate: '2027-01-01',
+      createdAt: 0,
+    }),
   );
 
-  await startNewSong(user, 'Low Tide');
-  await chooseInstrument(user, 'Les Paul');
-  await pressButton(user, 'Save');
+  await startNewSong('Low Tide');
+  await chooseInstrument('Les Paul');
+  await pressButton('Save');
 
   await expectSetlist(['1. Low Tide, Les Paul · Drop D']);
 });
 
 it('blocks a song without an instrument', async () => {
-  const { user } = await renderShow();
+  await renderShow();
 
-  await startNewSong(user, 'Low Tide');
-  await pressButton(user, 'Save');
+  await startNewSong('Low Tide');
+  await pressButton('Save');
 
   expect(await screen.findByText('Choose an instrument')).toBeOnTheScreen();
 });
 
 it('starts each further song on the instrument and tuning of the last', async () => {
-  const { user } = await renderShow([{ tuningId: 'guitar-6-open-g' }]);
+  await renderShow([{ tuningId: 'guitar-6-open-g' }]);
 
-  await startNewSong(user, 'Low Tide');
-  await pressButton(user, 'Increase capo');
-  await pressButton(user, 'Save and add another');
+  await startNewSong('Low Tide');
+  await pressButton('Increase capo');
+  await pressButton('Save and add another');
   await screen.findByText('No capo');
-  await user.paste(screen.getByLabelText('Song title'), 'Iron Bridge');
-  await pressButton(user, 'Save');
+  await fillField('Song title', 'Iron Bridge');
+  await pressButton('Save');
 
   await expectSetlist([
     '1. Northbound, Stratocaster · Open G',
@@ -89,19 +89,19 @@ it('starts each further song on the instrument and tuning of the last', async ()
 });
 
 it('keeps a saved tuning that fits the new instrument', async () => {
-  const { user } = await renderSongEditor({ tuningId: 'guitar-6-open-g' });
+  await renderSongEditor({ tuningId: 'guitar-6-open-g' });
 
-  await chooseInstrument(user, 'Les Paul');
+  await chooseInstrument('Les Paul');
 
   expect(screen.getByLabelText('Tuning, Open G')).toBeOnTheScreen();
 });
 
 it('keeps the prefilled tuning when the same instrument is chosen again', async () => {
-  const { user } = await renderShow([{ tuningId: 'guitar-6-open-g' }]);
-  await startNewSong(user, 'Low Tide');
+  await renderShow([{ tuningId: 'guitar-6-open-g' }]);
+  await startNewSong('Low Tide');
 
-  await chooseInstrument(user, 'Stratocaster');
-  await pressButton(user, 'Save');
+  await chooseInstrument('Stratocaster');
+  await pressButton('Save');
 
   await expectSetlist([
     '1. Northbound, Stratocaster · Open G',
@@ -111,24 +111,23 @@ it('keeps the prefilled tuning when the same instrument is chosen again', async 
 
 describe('a custom tuning', () => {
   const createTuning = async notes => {
-    const { user } = await renderSongEditor({
+    await renderSongEditor({
       instrumentId: 'bass',
       tuningId: null,
     });
-    await pressButton(user, 'Tuning, Not set');
-    await pressButton(user, 'Custom tuning');
+    await pressButton('Tuning, Not set');
+    await pressButton('Custom tuning');
     for (const note of notes) {
-      await pressButton(user, note);
+      await pressButton(note);
     }
-    await pressButton(user, 'Create tuning');
-    return user;
+    await pressButton('Create tuning');
   };
 
   it('becomes the tuning of the song', async () => {
-    const user = await createTuning(['C', 'G', 'D', 'A']);
+    await createTuning(['C', 'G', 'D', 'A']);
     await screen.findByLabelText('Tuning, CGDA');
 
-    await pressButton(user, 'Save');
+    await pressButton('Save');
 
     await expectSetlist(['1. Northbound, Precision · CGDA']);
   });
@@ -145,20 +144,20 @@ describe('a custom tuning', () => {
 });
 
 it('clears the tuning and capo for an instrument without strings', async () => {
-  const { user, saveSong } = await renderSongEditor({ capo: 2 });
+  const { saveSong } = await renderSongEditor({ capo: 2 });
 
-  await chooseInstrument(user, 'Juno');
+  await chooseInstrument('Juno');
 
   expect(await saveSong()).toMatchObject({ tuningId: null, capo: 0 });
 });
 
 it('offers only the tunings that fit the instrument', async () => {
-  const { user } = await renderSongEditor({
+  await renderSongEditor({
     instrumentId: 'bass',
     tuningId: null,
   });
 
-  await pressButton(user, 'Tuning, Not set');
+  await pressButton('Tuning, Not set');
 
   const options = await screen.findAllByRole('radio');
   expect(options.map(option => option.props.accessibilityLabel)).toEqual([
@@ -170,9 +169,9 @@ it('offers only the tunings that fit the instrument', async () => {
 });
 
 it('lists the instruments of recent songs first in the picker', async () => {
-  const { user } = await renderSongEditor();
+  await renderSongEditor();
 
-  await pressButton(user, /^Instrument, /);
+  await pressButton(/^Instrument, /);
 
   const options = await screen.findAllByRole('radio');
   expect(options.map(option => option.props.accessibilityLabel)).toEqual([
@@ -184,20 +183,20 @@ it('lists the instruments of recent songs first in the picker', async () => {
 });
 
 it('searches the instrument picker', async () => {
-  const { user } = await renderSongEditor();
-  await pressButton(user, /^Instrument, /);
+  await renderSongEditor();
+  await pressButton(/^Instrument, /);
   await screen.findByRole('radio', { name: /^Juno/ });
 
-  await user.paste(screen.getByRole('searchbox'), 'theremin');
+  await fillSearchField('theremin');
 
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
 it('adds an amp setting from a suggested key', async () => {
-  const { user, saveSong } = await renderSongEditor();
+  const { saveSong } = await renderSongEditor();
 
-  await pressButton(user, 'Add Gain');
-  await user.paste(screen.getByLabelText('Gain value'), '6.5');
+  await pressButton('Add Gain');
+  await fillField('Gain value', '6.5');
 
   expect((await saveSong()).ampSettings).toEqual([
     { key: 'Gain', value: '6.5' },
@@ -205,13 +204,13 @@ it('adds an amp setting from a suggested key', async () => {
 });
 
 it('adds an effect from the user’s own pedals', async () => {
-  const { services, user, saveSong } = await renderSongEditor();
+  const { services, saveSong } = await renderSongEditor();
   await act(() =>
     insertInstrument(services, { typeId: 'pedal', model: 'TS9' }),
   );
 
-  await pressButton(user, 'Add TS9');
-  await user.paste(screen.getByLabelText('TS9 settings'), 'Drive 3');
+  await pressButton('Add TS9');
+  await fillField('TS9 settings', 'Drive 3');
 
   expect((await saveSong()).effects).toEqual([
     { name: 'TS9', settings: 'Drive 3' },
@@ -225,27 +224,27 @@ describe('with two effects', () => {
   it('reorders them with their settings', async () => {
     const { saveSong } = await renderSongEditor({ effects: [FUZZ, DELAY] });
 
-    await moveRowUp('Delay');
+    await moveRow('Delay', 'moveUp');
 
     expect((await saveSong()).effects).toEqual([DELAY, FUZZ]);
   });
 
   it('removes the first', async () => {
-    const { user, saveSong } = await renderSongEditor({
+    const { saveSong } = await renderSongEditor({
       effects: [FUZZ, DELAY],
     });
 
-    await pressButton(user, 'Remove Fuzz');
+    await pressButton('Remove Fuzz');
 
     expect((await saveSong()).effects).toEqual([DELAY]);
   });
 });
 
 it('deletes a song from the setlist', async () => {
-  const { user } = await renderSongEditor();
+  await renderSongEditor();
 
-  await pressButton(user, 'Delete song');
-  await pressButton(user, 'Delete');
+  await pressButton('Delete song');
+  await pressButton('Delete');
 
   expect(await screen.findByText('No songs yet')).toBeOnTheScreen();
 });

@@ -2,38 +2,36 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteShow } from '@/services/repositories/shows';
 
-import { pressButton } from '../../support/collection';
+import { writeConcurrently } from '../../support/app/renderApp';
+import { openTab } from '../../support/flows/navigation';
+import { expectSetlist, renderShow } from '../../support/flows/shows';
+import {
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  pressSwitch,
+} from '../../support/flows/userActions';
 import {
   createShowServices,
   insertLibrarySong,
   insertShow,
-} from '../../support/insertShow';
-import {
-  expectSetlist,
-  pressRadio,
-  renderShow,
-  renderShowsTab,
-} from '../../support/showActions';
+} from '../../support/records/shows';
 
-const openCopySongs = async user => {
-  await pressButton(user, 'Add song');
-  await pressButton(user, /^Copy songs/);
+const openCopySongs = async () => {
+  await pressButton('Add song');
+  await pressButton(/^Copy songs/);
 };
-
-const selectSong = async (user, name) =>
-  user.press(await screen.findByRole('checkbox', { name }));
 
 const openLibrarySong = async () => {
   const services = await createShowServices();
   await insertLibrarySong(services);
-  const user = await renderShowsTab(services);
-  await pressButton(user, 'Song library');
-  await pressButton(user, /^Northbound/);
-  return user;
+  await openTab(services, 'Shows');
+  await pressButton('Song library');
+  await pressButton(/^Northbound/);
 };
 
 it('copies songs from the library and another show in the order of selection', async () => {
-  const { services, user } = await renderShow([{}]);
+  const { services } = await renderShow([{}]);
   await act(async () => {
     await insertLibrarySong(services, { songTitle: 'Iron Bridge', capo: 3 });
     await insertShow(services, { title: 'Festival' }, [
@@ -41,10 +39,10 @@ it('copies songs from the library and another show in the order of selection', a
     ]);
   });
 
-  await openCopySongs(user);
-  await selectSong(user, /^Low Tide/);
-  await selectSong(user, /^Iron Bridge/);
-  await pressButton(user, 'Add 2 songs');
+  await openCopySongs();
+  await pressCheckbox(/^Low Tide/);
+  await pressCheckbox(/^Iron Bridge/);
+  await pressButton('Add 2 songs');
 
   await expectSetlist([
     '1. Northbound, Stratocaster · Standard',
@@ -54,7 +52,7 @@ it('copies songs from the library and another show in the order of selection', a
 });
 
 it('copies all songs of an earlier show in setlist order', async () => {
-  const { services, user } = await renderShow();
+  const { services } = await renderShow();
   await act(() =>
     insertShow(services, { title: 'Festival', date: '2026-08-01' }, [
       { songTitle: 'Zenith' },
@@ -62,11 +60,11 @@ it('copies all songs of an earlier show in setlist order', async () => {
     ]),
   );
 
-  await openCopySongs(user);
-  await pressRadio(user, 'From a show');
-  await pressRadio(user, /^Festival, Aug 1, 2026/);
-  await pressButton(user, 'Select all');
-  await pressButton(user, 'Add 2 songs');
+  await openCopySongs();
+  await pressRadio('From a show');
+  await pressRadio(/^Festival, Aug 1, 2026/);
+  await pressButton('Select all');
+  await pressButton('Add 2 songs');
 
   await expectSetlist([
     '1. Zenith, Stratocaster · Standard',
@@ -75,15 +73,15 @@ it('copies all songs of an earlier show in setlist order', async () => {
 });
 
 it('says that the show was deleted while its songs were being chosen', async () => {
-  const { services, showId, user } = await renderShow();
+  const { services, showId } = await renderShow();
   await act(() => insertLibrarySong(services));
-  await openCopySongs(user);
-  await selectSong(user, /^Northbound/);
-  await act(() =>
-    services.recordStore.write(transaction => deleteShow(transaction, showId)),
+  await openCopySongs();
+  await pressCheckbox(/^Northbound/);
+  await writeConcurrently(services, transaction =>
+    deleteShow(transaction, showId),
   );
 
-  await pressButton(user, 'Add 1 song');
+  await pressButton('Add 1 song');
 
   expect(
     await screen.findByText(/this was deleted on another device/),
@@ -91,15 +89,13 @@ it('says that the show was deleted while its songs were being chosen', async () 
 });
 
 it('saves a show’s song to the library', async () => {
-  const { user } = await renderShow([{}]);
+  await renderShow([{}]);
 
-  await pressButton(user, /^1\. /);
-  await user.press(
-    await screen.findByRole('switch', { name: /^Save to library/ }),
-  );
-  await pressButton(user, 'Save');
-  await pressButton(user, 'Back');
-  await pressButton(user, 'Song library');
+  await pressButton(/^1\. /);
+  await pressSwitch(/^Save to library/);
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Song library');
 
   expect(
     await screen.findByLabelText('Northbound, Stratocaster · Standard'),
@@ -107,10 +103,10 @@ it('saves a show’s song to the library', async () => {
 });
 
 it('edits a library song', async () => {
-  const user = await openLibrarySong();
+  await openLibrarySong();
 
-  await pressButton(user, 'Increase capo');
-  await pressButton(user, 'Save');
+  await pressButton('Increase capo');
+  await pressButton('Save');
 
   expect(
     await screen.findByText('Stratocaster · Standard · Capo 1'),

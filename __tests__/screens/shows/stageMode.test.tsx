@@ -1,12 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { deleteRecords } from '@/services/database/recordWrites';
 import { listSetlistPresets } from '@/services/repositories/songQueries';
 import { saveSetlistOrder } from '@/services/repositories/songWrites';
 
-import { pressButton } from '../../support/collection';
-import { renderShow } from '../../support/showActions';
-import { swipeToPage } from '../../support/TestPager';
+import { writeConcurrently } from '../../support/app/renderApp';
+import { swipeToPage } from '../../support/app/TestPager';
+import { renderShow } from '../../support/flows/shows';
+import { pressButton } from '../../support/flows/userActions';
 
 const renderStageMode = async () => {
   const result = await renderShow([
@@ -17,7 +18,7 @@ const renderStageMode = async () => {
     },
     { songTitle: 'Low Tide', instrumentId: 'les-paul' },
   ]);
-  await pressButton(result.user, 'Stage mode');
+  await pressButton('Stage mode');
   await screen.findByText('1 of 2');
   return result;
 };
@@ -40,9 +41,9 @@ it('uses the dark colors while the app is light', async () => {
 });
 
 it('advances with the button that names the next change', async () => {
-  const { user } = await renderStageMode();
+  await renderStageMode();
 
-  await pressButton(user, 'Next, Low Tide, Switch to Les Paul');
+  await pressButton('Next, Low Tide, Switch to Les Paul');
 
   expect(screen.getByRole('heading', { name: 'Low Tide' })).toBeOnTheScreen();
 });
@@ -62,10 +63,10 @@ it('keeps the screen awake', async () => {
 });
 
 it('releases the wake lock after the last song', async () => {
-  const { services, user } = await renderStageMode();
+  const { services } = await renderStageMode();
   await swipeToPage(1);
 
-  await pressButton(user, /^Last song/);
+  await pressButton(/^Last song/);
 
   expect(services.screenWakeLock.isAcquired).toBe(false);
 });
@@ -74,12 +75,10 @@ it('moves to the last song when the current one is deleted', async () => {
   const { services, showId } = await renderStageMode();
   await swipeToPage(1);
 
-  await act(() =>
-    services.recordStore.write(async transaction => {
-      const [, preset] = await listSetlistPresets(transaction, showId);
-      await deleteRecords(transaction, 'song_preset', [preset.id]);
-    }),
-  );
+  await writeConcurrently(services, async transaction => {
+    const [, preset] = await listSetlistPresets(transaction, showId);
+    await deleteRecords(transaction, 'song_preset', [preset.id]);
+  });
 
   expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
 });
@@ -87,12 +86,10 @@ it('moves to the last song when the current one is deleted', async () => {
 it('stays on the current song when the setlist is reordered', async () => {
   const { services, showId } = await renderStageMode();
 
-  await act(() =>
-    services.recordStore.write(async transaction => {
-      const [first, second] = await listSetlistPresets(transaction, showId);
-      await saveSetlistOrder(transaction, showId, [second.id, first.id]);
-    }),
-  );
+  await writeConcurrently(services, async transaction => {
+    const [first, second] = await listSetlistPresets(transaction, showId);
+    await saveSetlistOrder(transaction, showId, [second.id, first.id]);
+  });
 
   expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
 });

@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { listRecords } from '@/services/database/recordQueries';
 
-import { listFilePaths } from '../../support/backups';
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { renderApp } from '../../support/renderApp';
-import { readFixture } from '../../support/spreadsheets';
+} from '../../support/app/createTestServices';
+import { listFilePaths } from '../../support/features/backups';
+import { readFixture } from '../../support/features/spreadsheets';
+import { openImportFile } from '../../support/flows/navigation';
+import {
+  pressButton,
+  pressRadio,
+  pressSwitch,
+} from '../../support/flows/userActions';
+import { insertInstrument } from '../../support/records/instruments';
 
 let services: TestServices;
 
@@ -20,26 +25,13 @@ beforeEach(async () => {
 const listInstruments = () => listRecords(services.recordStore, 'instrument');
 
 /** Returns a function that presses a control once it is enabled. */
-const openSpreadsheet = async (
-  content: string | Uint8Array,
-  name = 'gear.csv',
-) => {
-  services.documentPicker.enqueueDocument(name, content);
-  const { user } = renderApp(services);
-  const pressControl = async (role: string, name: string | RegExp) =>
-    user.press(
-      await screen.findByRole(role, { name, disabled: false, busy: false }),
-    );
-  await pressControl('tab', 'Settings');
-  await pressControl('button', 'Import');
-  await pressControl('button', 'Choose a file');
-  return pressControl;
-};
+const openSpreadsheet = (content: string | Uint8Array, name = 'gear.csv') =>
+  openImportFile(services, name, content);
 
 it('shows the imported items in the collection', async () => {
-  const pressControl = await openSpreadsheet(readFixture('clean.csv'));
+  await openSpreadsheet(readFixture('clean.csv'));
 
-  await pressControl('button', 'Import 3 items');
+  await pressButton('Import 3 items');
 
   expect(await screen.findByText('Imported 3 items')).toBeOnTheScreen();
   expect(
@@ -57,12 +49,10 @@ it('writes nothing while a question is open', async () => {
 });
 
 it('imports the valid rows with the chosen date order', async () => {
-  const pressControl = await openSpreadsheet(
-    readFixture('ambiguous-values.csv'),
-  );
+  await openSpreadsheet(readFixture('ambiguous-values.csv'));
 
-  await pressControl('radio', 'Day first, Apr 3, 2021');
-  await pressControl('button', 'Skip 2 rows and import 1 item');
+  await pressRadio('Day first, Apr 3, 2021');
+  await pressButton('Skip 2 rows and import 1 item');
   await screen.findByText('Imported 1 item');
 
   expect(await listInstruments()).toMatchObject([
@@ -71,22 +61,22 @@ it('imports the valid rows with the chosen date order', async () => {
 });
 
 it('gives the chosen type to rows that have none', async () => {
-  const pressControl = await openSpreadsheet('Brand,Model\nFender,Mustang');
+  await openSpreadsheet('Brand,Model\nFender,Mustang');
 
-  await pressControl('button', /^No type/);
-  await pressControl('radio', 'Bass');
+  await pressButton(/^No type/);
+  await pressRadio('Bass');
   await screen.findByRole('button', { name: 'No type, 1 item, Bass' });
-  await pressControl('button', 'Import 1 item');
+  await pressButton('Import 1 item');
   await screen.findByText('Imported 1 item');
 
   expect(await listInstruments()).toMatchObject([{ typeId: 'bass' }]);
 });
 
 it('lets the user say which column is the model', async () => {
-  const pressControl = await openSpreadsheet('Brand,Axe\nFender,Mustang');
+  await openSpreadsheet('Brand,Axe\nFender,Mustang');
 
-  await pressControl('button', /^Axe/);
-  await pressControl('radio', 'Model');
+  await pressButton(/^Axe/);
+  await pressRadio('Model');
 
   expect(
     await screen.findByRole('button', { name: 'Import 1 item' }),
@@ -107,10 +97,10 @@ describe('a likely duplicate', () => {
   });
 
   it('is imported on request', async () => {
-    const pressControl = await openSpreadsheet(content);
+    await openSpreadsheet(content);
 
-    await pressControl('switch', 'Skip duplicates');
-    await pressControl('button', 'Import 1 item');
+    await pressSwitch('Skip duplicates');
+    await pressButton('Import 1 item');
     await screen.findByText('Imported 1 item');
 
     expect(await listInstruments()).toHaveLength(2);
@@ -118,11 +108,11 @@ describe('a likely duplicate', () => {
 });
 
 it('reports a failed write and adds nothing', async () => {
-  const pressControl = await openSpreadsheet(readFixture('clean.csv'));
+  await openSpreadsheet(readFixture('clean.csv'));
   await screen.findByText('3 items');
   services.database.failNextWrite();
 
-  await pressControl('button', 'Import 3 items');
+  await pressButton('Import 3 items');
 
   expect(await screen.findByText(/^Couldn’t import/)).toBeOnTheScreen();
   expect(await listInstruments()).toEqual([]);
@@ -135,9 +125,9 @@ it('says to save a workbook as CSV', async () => {
 });
 
 it('leaves no copy of a rejected file', async () => {
-  const pressControl = await openSpreadsheet('%PDF-1.7');
+  await openSpreadsheet('%PDF-1.7');
 
-  await pressControl('button', 'Choose another file');
+  await pressButton('Choose another file');
 
   expect(await listFilePaths(services, '')).toEqual([]);
 });

@@ -1,32 +1,23 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import type { NewInstrument } from '@/types/instruments';
-
 import {
-  createTestServices,
-  type TestServices,
-} from '../../support/createTestServices';
-import { insertMissingReport } from '../../support/insertCustody';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertInstruments } from '../../support/insertInstruments';
-import { insertRecords } from '../../support/insertRecords';
-import { renderApp } from '../../support/renderApp';
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
-const createServicesWith = async (...instruments: Partial<NewInstrument>[]) => {
-  const services = await createTestServices();
-  await insertInstruments(services, instruments);
-  return services;
-};
-
-const openValueTab = async (services: TestServices) => {
-  const { user } = renderApp(services);
-  await user.press(await screen.findByRole('tab', { name: 'Value' }));
-  return user;
-};
+import { openTab } from '../../support/flows/navigation';
+import { pressButton, pressRadio } from '../../support/flows/userActions';
+import { insertMissingReport } from '../../support/records/custody';
+import { insertRecords } from '../../support/records/insertRecords';
+import {
+  createServicesWithInstruments,
+  insertInstrument,
+} from '../../support/records/instruments';
 
 describe('totals', () => {
   it('asks for values when no instrument has one', async () => {
-    await openValueTab(await createServicesWith({}));
+    await openTab(await createServicesWithInstruments([{}]), 'Value');
 
     expect(
       await screen.findByText('Add values to see totals'),
@@ -34,11 +25,12 @@ describe('totals', () => {
   });
 
   it('shows the value, the cost and their difference', async () => {
-    await openValueTab(
-      await createServicesWith(
+    await openTab(
+      await createServicesWithInstruments([
         { purchasePriceCents: 80_000, estimatedValueCents: 95_000 },
         { purchasePriceCents: 40_000 },
-      ),
+      ]),
+      'Value',
     );
 
     expect(
@@ -49,11 +41,12 @@ describe('totals', () => {
   });
 
   it('replaces the percentage with a count of the items that have no price', async () => {
-    await openValueTab(
-      await createServicesWith(
+    await openTab(
+      await createServicesWithInstruments([
         { purchasePriceCents: 80_000, estimatedValueCents: 95_000 },
         { estimatedValueCents: 30_000 },
-      ),
+      ]),
+      'Value',
     );
 
     expect(await screen.findByText('+$450')).toBeOnTheScreen();
@@ -61,11 +54,12 @@ describe('totals', () => {
   });
 
   it('states the difference without the items that have no price', async () => {
-    await openValueTab(
-      await createServicesWith(
+    await openTab(
+      await createServicesWithInstruments([
         { purchasePriceCents: 80_000, estimatedValueCents: 95_000 },
         { estimatedValueCents: 30_000 },
-      ),
+      ]),
+      'Value',
     );
 
     expect(
@@ -74,8 +68,10 @@ describe('totals', () => {
   });
 
   it('follows a write that happens while the tab is open', async () => {
-    const services = await createServicesWith({ estimatedValueCents: 95_000 });
-    await openValueTab(services);
+    const services = await createServicesWithInstruments([
+      { estimatedValueCents: 95_000 },
+    ]);
+    await openTab(services, 'Value');
     await screen.findByLabelText('Current value, $950');
 
     await act(() => insertInstrument(services, { estimatedValueCents: 5000 }));
@@ -86,11 +82,12 @@ describe('totals', () => {
   });
 
   it('realizes a gain only on sold items that have a purchase price', async () => {
-    await openValueTab(
-      await createServicesWith(
+    await openTab(
+      await createServicesWithInstruments([
         { status: 'sold', purchasePriceCents: 80_000, soldPriceCents: 90_000 },
         { status: 'sold', soldPriceCents: 50_000 },
-      ),
+      ]),
+      'Value',
     );
 
     expect(await screen.findByText('+$100 (12.5%)')).toBeOnTheScreen();
@@ -98,17 +95,17 @@ describe('totals', () => {
   });
 
   it('says how much is missing, without recovered items', async () => {
-    const services = await createServicesWith(
+    const services = await createServicesWithInstruments([
       { id: 'stolen', estimatedValueCents: 95_000 },
       { id: 'recovered', estimatedValueCents: 40_000 },
-    );
+    ]);
     await insertMissingReport(services, { instrumentId: 'stolen' });
     await insertMissingReport(services, {
       instrumentId: 'recovered',
       recoveredDate: '2027-01-05',
     });
 
-    await openValueTab(services);
+    await openTab(services, 'Value');
 
     expect(
       await screen.findByText('$950 of gear is missing'),
@@ -116,15 +113,18 @@ describe('totals', () => {
   });
 
   it('opens an instrument from the biggest losses', async () => {
-    const user = await openValueTab(
-      await createServicesWith({
-        model: 'AC15',
-        purchasePriceCents: 70_000,
-        estimatedValueCents: 64_000,
-      }),
+    await openTab(
+      await createServicesWithInstruments([
+        {
+          model: 'AC15',
+          purchasePriceCents: 70_000,
+          estimatedValueCents: 64_000,
+        },
+      ]),
+      'Value',
     );
 
-    await user.press(await screen.findByRole('button', { name: 'AC15, −$60' }));
+    await pressButton('AC15, −$60');
 
     expect(
       await screen.findByRole('heading', { name: 'AC15' }),
@@ -134,7 +134,9 @@ describe('totals', () => {
 
 describe('chart', () => {
   const openHistory = async (valuesByMonth: Record<string, number>) => {
-    const services = await createServicesWith({ estimatedValueCents: 95_000 });
+    const services = await createServicesWithInstruments([
+      { estimatedValueCents: 95_000 },
+    ]);
     await insertRecords(
       services,
       'value_snapshot',
@@ -144,7 +146,7 @@ describe('chart', () => {
         totalCostCents: 0,
       })),
     );
-    return openValueTab(services);
+    await openTab(services, 'Value');
   };
 
   it.each([
@@ -152,13 +154,13 @@ describe('chart', () => {
     ['1 year', '+$250 in the past year'],
     ['2 years', '+$450 since Feb 2025'],
   ])('shows the change over %s', async (range, expected) => {
-    const user = await openHistory({
+    await openHistory({
       '2024-06': 50_000,
       '2025-12': 70_000,
       '2026-07': 100_000,
     });
 
-    await user.press(await screen.findByRole('radio', { name: range }));
+    await pressRadio(range);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -196,8 +198,8 @@ describe('breakdown', () => {
   ])(
     'opens the filtered Collection from a %s row',
     async (dimension, rowName) => {
-      const user = await openValueTab(
-        await createServicesWith(
+      await openTab(
+        await createServicesWithInstruments([
           { brandName: 'Fender', estimatedValueCents: 95_000 },
           {
             typeId: 'amp',
@@ -205,11 +207,12 @@ describe('breakdown', () => {
             locationName: 'Studio',
             estimatedValueCents: 64_000,
           },
-        ),
+        ]),
+        'Value',
       );
 
-      await user.press(await screen.findByRole('radio', { name: dimension }));
-      await user.press(await screen.findByRole('button', { name: rowName }));
+      await pressRadio(dimension);
+      await pressButton(rowName);
 
       expect(
         await screen.findByRole('button', { name: /^AC15/ }),
@@ -225,8 +228,8 @@ describe('breakdown', () => {
       brandName: `Brand ${number}`,
       estimatedValueCents: number * 100,
     }));
-    const user = await openValueTab(await createServicesWith(...instruments));
-    await user.press(await screen.findByRole('radio', { name: 'Brand' }));
+    await openTab(await createServicesWithInstruments(instruments), 'Value');
+    await pressRadio('Brand');
     const showAllButton = await screen.findByRole('button', {
       name: 'Show all 7',
     });
@@ -234,7 +237,7 @@ describe('breakdown', () => {
       screen.queryByLabelText('Brand 1, 1 item, $1'),
     ).not.toBeOnTheScreen();
 
-    await user.press(showAllButton);
+    await userEvent.press(showAllButton);
 
     expect(
       await screen.findByLabelText('Brand 1, 1 item, $1'),

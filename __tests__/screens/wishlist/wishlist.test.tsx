@@ -2,22 +2,23 @@ import { screen } from '@testing-library/react-native';
 
 import { listRecords } from '@/services/database/recordQueries';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
+import { openTab } from '../../support/flows/navigation';
 import {
-  insertWishlist,
-  insertWishlistItem,
-} from '../../support/insertWishlist';
+  fillField,
+  pressButton,
+  pressRadio,
+} from '../../support/flows/userActions';
+import { insertInstrument } from '../../support/records/instruments';
 import {
   createServicesWithItem,
-  openWishlist,
-} from '../../support/openWishlist';
+  insertWishlist,
+  insertWishlistItem,
+} from '../../support/records/wishlists';
 
 describe('items', () => {
   it('adds the first item without a list being created', async () => {
-    const { pressButton, pressRadio, fillField } = await openWishlist(
-      await createTestServices(),
-    );
+    await openTab(await createTestServices(), 'Wishlist');
 
     await pressButton('Add an item');
     await fillField('Model', 'CE-2');
@@ -31,7 +32,7 @@ describe('items', () => {
   });
 
   it('requires a model', async () => {
-    const { pressButton } = await openWishlist(await createTestServices());
+    await openTab(await createTestServices(), 'Wishlist');
 
     await pressButton('Add item');
     await pressButton('Save');
@@ -40,9 +41,7 @@ describe('items', () => {
   });
 
   it('updates the list total after an edit', async () => {
-    const { pressButton, fillField } = await openWishlist(
-      await createServicesWithItem(),
-    );
+    await openTab(await createServicesWithItem(), 'Wishlist');
 
     await pressButton(/^Fender Jaguar/);
     await fillField('Target price', '1500');
@@ -54,7 +53,7 @@ describe('items', () => {
   });
 
   it('deletes an item from its editor', async () => {
-    const { pressButton } = await openWishlist(await createServicesWithItem());
+    await openTab(await createServicesWithItem(), 'Wishlist');
 
     await pressButton(/^Fender Jaguar/);
     await pressButton('Delete item');
@@ -72,11 +71,11 @@ describe('lists', () => {
     const wishlistId = await insertWishlist(services, 'Someday');
     await insertWishlistItem(services, { wishlistId });
     await insertWishlistItem(services, { wishlistId, model: 'Mustang' });
-    return openWishlist(services);
+    await openTab(services, 'Wishlist');
   };
 
   it('selects a new list', async () => {
-    const { pressButton, fillField } = await openListWithTwoItems();
+    await openListWithTwoItems();
 
     await pressButton('New list');
     await fillField('Name', 'Studio');
@@ -86,7 +85,7 @@ describe('lists', () => {
   });
 
   it('renames a list', async () => {
-    const { pressButton, fillField } = await openListWithTwoItems();
+    await openListWithTwoItems();
 
     await pressButton('List options');
     await pressButton('Rename list');
@@ -97,7 +96,7 @@ describe('lists', () => {
   });
 
   it('gives the item count before it deletes a list', async () => {
-    const { pressButton } = await openListWithTwoItems();
+    await openListWithTwoItems();
 
     await pressButton('List options');
     await pressButton('Delete list');
@@ -108,7 +107,7 @@ describe('lists', () => {
   });
 
   it('restores a deleted list and its items on Undo', async () => {
-    const { pressButton } = await openListWithTwoItems();
+    await openListWithTwoItems();
     await pressButton('List options');
     await pressButton('Delete list');
     await pressButton('Delete');
@@ -124,7 +123,7 @@ describe('lists', () => {
 describe('bought items', () => {
   it('acceptance 7: "Bought" opens a prefilled editor, and saving links the item to the new instrument', async () => {
     const services = await createServicesWithItem();
-    const { pressButton } = await openWishlist(services);
+    await openTab(services, 'Wishlist');
 
     await pressButton('Bought, Fender Jaguar');
     expect(await screen.findByLabelText('Model')).toHaveDisplayValue('Jaguar');
@@ -147,7 +146,7 @@ describe('bought items', () => {
       model: 'Jaguar',
       purchasePriceCents: 150_000,
     });
-    const { pressButton } = await openWishlist(services);
+    await openTab(services, 'Wishlist');
 
     await pressButton('Jaguar, Paid $1,500');
 
@@ -157,8 +156,9 @@ describe('bought items', () => {
   });
 
   const openWithDeletedInstrument = async () =>
-    openWishlist(
+    openTab(
       await createServicesWithItem({ boughtInstrumentId: 'deleted' }),
+      'Wishlist',
     );
 
   it('says that the instrument was deleted', async () => {
@@ -170,7 +170,7 @@ describe('bought items', () => {
   });
 
   it('reopens an item whose instrument was deleted', async () => {
-    const { pressButton } = await openWithDeletedInstrument();
+    await openWithDeletedInstrument();
 
     await pressButton(/^Put back on the list/);
 
@@ -178,7 +178,7 @@ describe('bought items', () => {
   });
 
   it('removes a bought item from the list', async () => {
-    const { pressButton } = await openWithDeletedInstrument();
+    await openWithDeletedInstrument();
 
     await pressButton('Remove Fender Jaguar');
     await pressButton('Remove');

@@ -3,12 +3,12 @@ import {
   saveCurrencyCode,
 } from '@/services/repositories/currency';
 
-import { exportZip, importZip, openZip } from '../../support/backups';
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/app/createTestServices';
+import { exportZip, importZip, openZip } from '../../support/features/backups';
+import { insertInstrument } from '../../support/records/instruments';
 
 const createDevice = async (
   currencyCode: string,

@@ -3,17 +3,19 @@ import { unzipSync } from 'fflate';
 import { exportBackup, getExportSummary } from '@/services/backup/exportBackup';
 import { CancelledError } from '@/types/errors';
 
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   createDeviceWithPhotos,
   createProgress,
-  deleteInstrument,
   exportZip,
   listFilePaths,
   readBackupJson,
-} from '../../support/backups';
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertInstruments } from '../../support/insertInstruments';
+} from '../../support/features/backups';
+import {
+  deleteInstrument,
+  insertInstrument,
+  insertInstruments,
+} from '../../support/records/instruments';
 
 it('shares a dated zip of data.json and the photos', async () => {
   const device = await createDeviceWithPhotos();

@@ -6,21 +6,24 @@ import { queryIds } from '@/services/database/sql';
 import { deleteShow } from '@/services/repositories/shows';
 import { CancelledError } from '@/types/errors';
 
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   createDeviceWithPhotos,
   createProgress,
-  deleteInstrument,
   dumpDevice,
   editBackupJson,
   exportZip,
   importZip,
   listFilePaths,
   openZip,
-} from '../../support/backups';
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertShow } from '../../support/insertShow';
-import { editInstrument, listModels } from '../../support/syncDevices';
+} from '../../support/features/backups';
+import {
+  deleteInstrument,
+  editInstrument,
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
+import { insertShow } from '../../support/records/shows';
 
 const CHOICES = { restoresDeleted: false, currencyCode: 'USD' };
 

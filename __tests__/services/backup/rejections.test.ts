@@ -5,6 +5,7 @@ import { CancelledError } from '@/types/errors';
 import type { ZipEntry } from '@/types/files';
 import { describeImportError } from '@/utils/backup/backupMessages';
 
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   createDeviceWithPhotos,
   createProgress,
@@ -13,8 +14,7 @@ import {
   listFilePaths,
   openZip,
   replaceEntry,
-} from '../../support/backups';
-import { createTestServices } from '../../support/createTestServices';
+} from '../../support/features/backups';
 
 const MEGABYTE = 1024 * 1024;
 

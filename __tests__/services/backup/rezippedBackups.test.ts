@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { isBackupDocument } from '@/services/backup/extractBackup';
 
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   createDeviceWithPhotos,
   dumpDevice,
@@ -9,8 +10,7 @@ import {
   importZip,
   readBackupJson,
   replaceEntry,
-} from '../../support/backups';
-import { createTestServices } from '../../support/createTestServices';
+} from '../../support/features/backups';
 
 const METADATA = strToU8('Finder metadata');
 

@@ -8,8 +8,12 @@ import { storeUnknownRecords } from '@/services/database/unknownRecords';
 import { getPhotoDirectory, getPhotoPath } from '@/services/files/photoFiles';
 import { DATA_SCHEMAS, ENTITIES, type Entity } from '@/types/records';
 
-import { dumpDevice, exportZip, importZip } from '../../support/backups';
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
+import {
+  dumpDevice,
+  exportZip,
+  importZip,
+} from '../../support/features/backups';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 

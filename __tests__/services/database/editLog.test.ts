@@ -10,8 +10,8 @@ import {
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/app/createTestServices';
+import { insertInstrument } from '../../support/records/instruments';
 
 const SALE = { status: 'sold', soldPriceCents: 90_000, soldDate: '2027-01-10' };
 

@@ -1,7 +1,7 @@
 import { migrateDatabase } from '@/services/database/migrateDatabase';
 import { TABLES } from '@/services/database/tables';
 
-import { createTestDatabase } from '../../support/createTestDatabase';
+import { createTestDatabase } from '../../support/app/createTestDatabase';
 
 const FIRST_MIGRATION = [
   'CREATE TABLE item (name TEXT)',

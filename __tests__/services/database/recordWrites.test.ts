@@ -10,7 +10,7 @@ import { RecordNotFoundError } from '@/types/errors';
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
+} from '../../support/app/createTestServices';
 
 let services: TestServices;
 

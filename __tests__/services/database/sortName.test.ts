@@ -1,8 +1,8 @@
 import { deleteRecords, updateRecord } from '@/services/database/recordWrites';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertRecords } from '../../support/insertRecords';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertRecords } from '../../support/records/insertRecords';
+import { insertInstrument } from '../../support/records/instruments';
 
 /** The instrument refers to the brand `maker`, which has not synced yet. */
 const createFixture = async () => {

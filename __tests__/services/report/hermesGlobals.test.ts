@@ -8,9 +8,9 @@ import {
 } from '@/services/report/insuranceReport';
 import { DEFAULT_FILTER } from '@/utils/instruments';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertJpegPhoto } from '../../support/syncDevices';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertInstrument } from '../../support/records/instruments';
+import { insertJpegPhoto } from '../../support/records/photos';
 
 const MISSING_IN_HERMES: [object, string][] = [
   [globalThis, 'TextDecoder'],
@@ -55,6 +55,6 @@ it('makes a report without the globals that Hermes lacks', async () => {
   });
 
   // A static import would load pdf-lib while the globals exist.
-  const { readSharedPdf } = await import('../../support/reports');
+  const { readSharedPdf } = await import('../../support/features/reports');
   expect((await readSharedPdf(services)).lines).toContain('1. Höfner Урал');
 });

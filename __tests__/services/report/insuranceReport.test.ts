@@ -6,14 +6,15 @@ import { CancelledError } from '@/types/errors';
 import type { NewInstrument } from '@/types/instruments';
 import { DEFAULT_FILTER } from '@/utils/instruments';
 
-import { createProgress, listFilePaths } from '../../support/backups';
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstruments } from '../../support/insertInstruments';
-import { insertTheftReport, readSharedPdf } from '../../support/reports';
-import { insertJpegPhoto } from '../../support/syncDevices';
+} from '../../support/app/createTestServices';
+import { createProgress, listFilePaths } from '../../support/features/backups';
+import { readSharedPdf } from '../../support/features/reports';
+import { insertMissingReport } from '../../support/records/custody';
+import { insertInstruments } from '../../support/records/instruments';
+import { insertJpegPhoto } from '../../support/records/photos';
 
 const JAGUAR: Partial<NewInstrument> = {
   id: 'jaguar',
@@ -128,7 +129,11 @@ describe.each([
 
   it('marks a missing item', async () => {
     const services = await createCollection(instruments);
-    await insertTheftReport(services, 'jaguar');
+    await insertMissingReport(services, {
+      instrumentId: 'jaguar',
+      date: '2027-01-03',
+      policeReference: 'PPB 27-4512',
+    });
 
     const { lines } = await printReport(services);
 

@@ -2,8 +2,8 @@ import { reviewReport } from '@/services/report/insuranceReport';
 import '@/services/report/missingFlyer';
 import { DEFAULT_FILTER } from '@/utils/instruments';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertInstrument } from '../../support/records/instruments';
 
 jest.mock('@cantoo/pdf-lib', () => {
   throw new Error('@cantoo/pdf-lib was evaluated before its use');

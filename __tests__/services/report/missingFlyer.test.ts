@@ -5,14 +5,17 @@ import {
 import { RecordNotFoundError } from '@/types/errors';
 import type { RecordData } from '@/types/records';
 
-import { deleteInstrument } from '../../support/backups';
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertTheftReport, readSharedPdf } from '../../support/reports';
-import { insertJpegPhoto } from '../../support/syncDevices';
+} from '../../support/app/createTestServices';
+import { readSharedPdf } from '../../support/features/reports';
+import { insertMissingReport } from '../../support/records/custody';
+import {
+  deleteInstrument,
+  insertInstrument,
+} from '../../support/records/instruments';
+import { insertJpegPhoto } from '../../support/records/photos';
 
 const createStolenJaguar = async (
   overrides: Partial<RecordData<'missing_report'>> = {},
@@ -29,17 +32,27 @@ const createStolenJaguar = async (
     purchasePriceCents: 80_000,
     estimatedValueCents: 95_000,
   });
-  await insertTheftReport(services, 'jaguar', overrides);
-  return services;
+  const reportId = await insertMissingReport(services, {
+    instrumentId: 'jaguar',
+    date: '2027-01-03',
+    lastSeenLocation: 'The Lantern Room',
+    policeReference: 'PPB 27-4512',
+    distinguishingMarks: 'Burn on the headstock',
+    contact: 'jo@example.com',
+    ...overrides,
+  });
+  return { services, reportId };
 };
 
-const printFlyer = async (services: TestServices) => {
-  await shareMissingFlyer(services, await loadMissingFlyer(services, 'report'));
+const printFlyer = async (services: TestServices, reportId: string) => {
+  await shareMissingFlyer(services, await loadMissingFlyer(services, reportId));
   return readSharedPdf(services);
 };
 
 it('prints what identifies the item, and no price, home location or note', async () => {
-  const { lines } = await printFlyer(await createStolenJaguar());
+  const { services, reportId } = await createStolenJaguar();
+
+  const { lines } = await printFlyer(services, reportId);
 
   expect(lines).toEqual([
     'Stolen',
@@ -61,20 +74,20 @@ it('prints what identifies the item, and no price, home location or note', async
 });
 
 it('prints the first five photos', async () => {
-  const services = await createStolenJaguar();
+  const { services, reportId } = await createStolenJaguar();
   for (const byteCount of [11, 12, 13, 14, 15, 16]) {
     await insertJpegPhoto(services, 'jaguar', byteCount);
   }
 
-  expect((await printFlyer(services)).photoCount).toBe(5);
+  expect((await printFlyer(services, reportId)).photoCount).toBe(5);
 });
 
 it('cuts long distinguishing marks after eight lines', async () => {
-  const services = await createStolenJaguar({
+  const { services, reportId } = await createStolenJaguar({
     distinguishingMarks: 'Dent\n'.repeat(100),
   });
 
-  const { lines } = await printFlyer(services);
+  const { lines } = await printFlyer(services, reportId);
 
   expect(lines.filter(line => line.startsWith('Dent'))).toEqual([
     ...Array(7).fill('Dent'),
@@ -83,26 +96,30 @@ it('cuts long distinguishing marks after eight lines', async () => {
 });
 
 it('leaves out the label of an empty field', async () => {
-  const { lines } = await printFlyer(
-    await createStolenJaguar({ policeReference: '' }),
-  );
+  const { services, reportId } = await createStolenJaguar({
+    policeReference: '',
+  });
+
+  const { lines } = await printFlyer(services, reportId);
 
   expect(lines).not.toContain('Police reference');
 });
 
 it('finds unprintable characters in the report', async () => {
-  const services = await createStolenJaguar({ lastSeenLocation: '東京' });
+  const { services, reportId } = await createStolenJaguar({
+    lastSeenLocation: '東京',
+  });
 
-  const flyer = await loadMissingFlyer(services, 'report');
+  const flyer = await loadMissingFlyer(services, reportId);
 
   expect(flyer.unprintableCharacters).toEqual(['東', '京']);
 });
 
 it('rejects when the instrument was deleted', async () => {
-  const services = await createStolenJaguar();
+  const { services, reportId } = await createStolenJaguar();
   await deleteInstrument(services, 'jaguar');
 
-  await expect(loadMissingFlyer(services, 'report')).rejects.toThrow(
+  await expect(loadMissingFlyer(services, reportId)).rejects.toThrow(
     RecordNotFoundError,
   );
 });

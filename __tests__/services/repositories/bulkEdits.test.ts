@@ -8,8 +8,8 @@ import { deleteInstruments } from '@/services/repositories/instruments';
 import { listInstrumentSummaries } from '@/services/repositories/instrumentSummaries';
 import type { BulkEdit } from '@/types/collection';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstruments } from '../../support/insertInstruments';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertInstruments } from '../../support/records/instruments';
 
 const IDS = ['first', 'second'];
 const MOVE: BulkEdit = { kind: 'move', locationName: 'Studio' };

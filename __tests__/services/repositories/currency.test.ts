@@ -3,8 +3,8 @@ import {
   saveCurrencyCode,
 } from '@/services/repositories/currency';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertInstrument } from '../../support/records/instruments';
 
 it('stores no currency before the first amount', async () => {
   const services = await createTestServices();

@@ -8,8 +8,8 @@ import {
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertLoan, insertMissingReport } from '../../support/insertCustody';
+} from '../../support/app/createTestServices';
+import { insertLoan, insertMissingReport } from '../../support/records/custody';
 
 let services: TestServices;
 

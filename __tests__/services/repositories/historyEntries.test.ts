@@ -2,7 +2,7 @@ import { saveBattery } from '@/services/repositories/electronics';
 import { saveEntry } from '@/services/repositories/historyEntries';
 import { RecordNotFoundError } from '@/types/errors';
 
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
 
 const NEW_ENTRY = { instrumentId: 'deleted', initial: null };
 

@@ -4,9 +4,9 @@ import { searchInstrumentIds } from '@/services/repositories/instrumentSearch';
 import type { InstrumentFilter } from '@/types/instruments';
 import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertLoan } from '../../support/insertCustody';
-import { insertInstruments } from '../../support/insertInstruments';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertLoan } from '../../support/records/custody';
+import { insertInstruments } from '../../support/records/instruments';
 
 const createFixture = async () => {
   const { recordStore } = await createTestServices();

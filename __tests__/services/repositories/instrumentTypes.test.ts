@@ -7,9 +7,9 @@ import {
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertRecords } from '../../support/insertRecords';
+} from '../../support/app/createTestServices';
+import { insertRecords } from '../../support/records/insertRecords';
+import { insertInstrument } from '../../support/records/instruments';
 
 const FIELDS = {
   name: 'Theremin',

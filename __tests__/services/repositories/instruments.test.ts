@@ -12,8 +12,8 @@ import { getInstrumentSummary } from '@/services/repositories/instrumentSummarie
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/app/createTestServices';
+import { insertInstrument } from '../../support/records/instruments';
 
 let services: TestServices;
 

@@ -1,9 +1,9 @@
 import { listLabels, saveLabel } from '@/services/repositories/labels';
 import { addUsageCounts } from '@/services/repositories/usageCounts';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertRecords } from '../../support/insertRecords';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertRecords } from '../../support/records/insertRecords';
+import { insertInstrument } from '../../support/records/instruments';
 
 it('accepts a rename that changes only the case', async () => {
   const services = await createTestServices();

@@ -8,7 +8,7 @@ import {
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
+} from '../../support/app/createTestServices';
 
 let services: TestServices;
 

@@ -11,10 +11,10 @@ import {
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertLoan, insertMissingReport } from '../../support/insertCustody';
-import { insertBattery } from '../../support/insertHistory';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/app/createTestServices';
+import { insertLoan, insertMissingReport } from '../../support/records/custody';
+import { insertBattery } from '../../support/records/history';
+import { insertInstrument } from '../../support/records/instruments';
 
 const TODAY = '2027-01-15';
 const NO_REMINDERS = { loan: 0, battery: 0, value: 0 };

@@ -20,7 +20,7 @@ import {
   buildSongFields,
   createShowServices,
   insertShow,
-} from '../../support/insertShow';
+} from '../../support/records/shows';
 
 it('orders upcoming shows from the soonest and past shows from the latest', async () => {
   const services = await createShowServices();

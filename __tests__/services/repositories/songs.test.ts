@@ -17,7 +17,7 @@ import {
   createShowServices,
   insertLibrarySong,
   insertShow,
-} from '../../support/insertShow';
+} from '../../support/records/shows';
 
 let services;
 let recordStore;

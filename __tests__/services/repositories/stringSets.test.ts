@@ -4,9 +4,9 @@ import {
   listStringSuggestions,
 } from '@/services/repositories/stringSets';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertStringSet } from '../../support/insertHistory';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertStringSet } from '../../support/records/history';
+import { insertInstrument } from '../../support/records/instruments';
 
 describe('getStringHistory', () => {
   it('keeps the latest installed set active when an older one is entered later', async () => {

@@ -6,9 +6,9 @@ import {
   updateValuation,
 } from '@/services/repositories/valuations';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertValuation } from '../../support/insertHistory';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertValuation } from '../../support/records/history';
+import { insertInstrument } from '../../support/records/instruments';
 
 const createValuedGuitar = async () => {
   const services = await createTestServices();

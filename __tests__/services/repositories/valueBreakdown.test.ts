@@ -1,9 +1,9 @@
 import { deleteRecords } from '@/services/database/recordWrites';
 import { listValueBreakdown } from '@/services/repositories/valueBreakdown';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { insertRecords } from '../../support/insertRecords';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertRecords } from '../../support/records/insertRecords';
+import { insertInstrument } from '../../support/records/instruments';
 
 it('sums owned instruments by type, from the most valuable', async () => {
   const services = await createTestServices();

@@ -1,7 +1,7 @@
 import { getValueOverview } from '@/services/repositories/valueOverview';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
+import { insertInstrument } from '../../support/records/instruments';
 
 const getOverviewOfGains = async (gainsCents: number[]) => {
   const services = await createTestServices();

@@ -7,8 +7,8 @@ import {
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+} from '../../support/app/createTestServices';
+import { insertInstrument } from '../../support/records/instruments';
 
 let services: TestServices;
 

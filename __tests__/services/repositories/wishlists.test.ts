@@ -15,11 +15,11 @@ import { DuplicateNameError } from '@/types/errors';
 import {
   createTestServices,
   type TestServices,
-} from '../../support/createTestServices';
+} from '../../support/app/createTestServices';
 import {
   insertWishlist,
   insertWishlistItem,
-} from '../../support/insertWishlist';
+} from '../../support/records/wishlists';
 
 let services: TestServices;
 

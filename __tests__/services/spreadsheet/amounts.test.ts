@@ -3,7 +3,7 @@ import {
   previewContent,
   readCell,
   readInstruments,
-} from '../../support/spreadsheets';
+} from '../../support/features/spreadsheets';
 
 it.each([
   ['$ 1,250.50', 125_050],

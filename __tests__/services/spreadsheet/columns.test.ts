@@ -6,7 +6,7 @@ import {
   buildColumn,
   previewContent,
   readInstruments,
-} from '../../support/spreadsheets';
+} from '../../support/features/spreadsheets';
 
 const listTargets = async (content: string) =>
   (await previewContent(content)).columns.map(column => column.target);

@@ -11,13 +11,13 @@ import { BUILT_IN_TYPES } from '@/utils/builtInTypes';
 import { UNSOLD_FIELDS } from '@/utils/instrument/sale';
 import { getNameKey } from '@/utils/searchText';
 
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   createDeviceWithPhotos,
   createProgress,
   listFilePaths,
-} from '../../support/backups';
-import { createTestServices } from '../../support/createTestServices';
-import { previewContent } from '../../support/spreadsheets';
+} from '../../support/features/backups';
+import { previewContent } from '../../support/features/spreadsheets';
 
 const exportInstruments = async (
   instruments: NewInstrument[],

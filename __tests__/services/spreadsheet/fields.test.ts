@@ -5,7 +5,7 @@ import {
   previewContent,
   readCell,
   readInstruments,
-} from '../../support/spreadsheets';
+} from '../../support/features/spreadsheets';
 
 it.each([
   ['Type', 'Bass Guitars', { typeId: 'bass', notes: '' }],

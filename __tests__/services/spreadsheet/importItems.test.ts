@@ -4,8 +4,11 @@ import { importItems } from '@/services/spreadsheet/importItems';
 import { CancelledError } from '@/types/errors';
 import { DEFAULT_FILTER } from '@/utils/instruments';
 
-import { createTestServices } from '../../support/createTestServices';
-import { previewContent, readFixture } from '../../support/spreadsheets';
+import { createTestServices } from '../../support/app/createTestServices';
+import {
+  previewContent,
+  readFixture,
+} from '../../support/features/spreadsheets';
 
 const importCleanFile = async () => {
   const { recordStore } = await createTestServices();

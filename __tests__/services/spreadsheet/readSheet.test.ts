@@ -1,6 +1,6 @@
 import { readSheet } from '@/services/spreadsheet/readSheet';
 
-import { readContent } from '../../support/spreadsheets';
+import { readContent } from '../../support/features/spreadsheets';
 
 const readCells = async (content: string | Uint8Array) =>
   (await readContent(content)).rows.map(row => row.cells);

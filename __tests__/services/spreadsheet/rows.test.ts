@@ -1,4 +1,7 @@
-import { previewContent, readInstruments } from '../../support/spreadsheets';
+import {
+  previewContent,
+  readInstruments,
+} from '../../support/features/spreadsheets';
 
 const previewLastRow = (row: string) =>
   previewContent(

@@ -2,7 +2,7 @@ import {
   previewContent,
   readFixture,
   readInstruments,
-} from '../../support/spreadsheets';
+} from '../../support/features/spreadsheets';
 
 it('reads every column of a clean file', async () => {
   expect(await readInstruments(readFixture('clean.csv'))).toMatchObject([

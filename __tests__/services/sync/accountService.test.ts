@@ -1,7 +1,6 @@
 import { eraseDeviceData } from '@/services/eraseDeviceData';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   advanceSync,
   createDevicePair,
@@ -9,13 +8,15 @@ import {
   createSignedInDevice,
   delayResponse,
   getServerAccount,
-  hasPhotoFile,
-  insertJpegPhoto,
-  listModels,
   restartDevice,
   signIn,
   verifyEmail,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
+import { hasPhotoFile, insertJpegPhoto } from '../../support/records/photos';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

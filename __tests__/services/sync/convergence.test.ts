@@ -8,9 +8,12 @@ import {
   getServerAccount,
   getServerEnvelope,
   getSummary,
-  hasPhotoFile,
-} from '../../support/syncDevices';
-import { createSimulation, stepArbitrary } from '../../support/syncSimulation';
+} from '../../support/features/syncDevices';
+import {
+  createSimulation,
+  stepArbitrary,
+} from '../../support/features/syncSimulation';
+import { hasPhotoFile } from '../../support/records/photos';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 20);

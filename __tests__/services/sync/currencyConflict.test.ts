@@ -4,14 +4,16 @@ import {
 } from '@/services/repositories/currency';
 import { resolveCurrencyConflict } from '@/services/sync/currencyConflict';
 
-import { insertInstrument } from '../../support/insertInstrument';
 import {
   advanceSync,
   createOtherDevice,
   createSignedInDevice,
-  listModels,
   signIn,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -2,8 +2,7 @@ import { listRecords } from '@/services/database/recordQueries';
 import { deleteRecords } from '@/services/database/recordWrites';
 import { hasUploadFailed, listFailedItems } from '@/services/sync/failedItems';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   advanceSync,
   countRequests,
@@ -13,12 +12,14 @@ import {
   delayResponse,
   getServerAccount,
   getSummary,
-  hasPhotoFile,
-  insertJpegPhoto,
-  listModels,
   rejectRequest,
   signIn,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
+import { hasPhotoFile, insertJpegPhoto } from '../../support/records/photos';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -4,21 +4,23 @@ import { listRecords } from '@/services/database/recordQueries';
 import { deleteRecords } from '@/services/database/recordWrites';
 import { listValueSnapshots } from '@/services/repositories/valueSnapshots';
 
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   advanceSync,
   createDevicePair,
   createOtherDevice,
   createSignedInDevice,
   getServerEnvelope,
-  insertJpegPhoto,
   insertServerRecord,
-  listModels,
   rejectRequest,
   restartDevice,
   signIn,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
+import { insertJpegPhoto } from '../../support/records/photos';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -2,19 +2,21 @@ import { listRecords } from '@/services/database/recordQueries';
 import { saveRecords } from '@/services/database/recordWrites';
 import { listFailedItems } from '@/services/sync/failedItems';
 
-import { insertInstrument } from '../../support/insertInstrument';
 import {
   advanceSync,
   countRequests,
   createDevicePair,
   createSignedInDevice,
   delayResponse,
-  editInstrument,
   getSummary,
-  listModels,
   loseResponse,
   rejectRequest,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  editInstrument,
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -4,14 +4,16 @@ import {
   undoRestore,
 } from '@/services/sync/replacedEdits';
 
-import { insertInstrument } from '../../support/insertInstrument';
 import {
   advanceSync,
   createDevicePair,
   delayResponse,
+} from '../../support/features/syncDevices';
+import {
   editInstrument,
+  insertInstrument,
   listModels,
-} from '../../support/syncDevices';
+} from '../../support/records/instruments';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -5,14 +5,11 @@ import { listRecords } from '@/services/database/recordQueries';
 import { saveRecords } from '@/services/database/recordWrites';
 
 import { startRealServer, type RealServer } from '../../../dev/realServer';
-import type { TestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
-import { createHttpDevice } from '../../support/realServerDevices';
-import {
-  getSummary,
-  hasPhotoFile,
-  insertJpegPhoto,
-} from '../../support/syncDevices';
+import type { TestServices } from '../../support/app/createTestServices';
+import { createHttpDevice } from '../../support/features/realServerDevices';
+import { getSummary } from '../../support/features/syncDevices';
+import { insertInstrument } from '../../support/records/instruments';
+import { hasPhotoFile, insertJpegPhoto } from '../../support/records/photos';
 
 let server: RealServer;
 let phone: TestServices;

@@ -1,6 +1,5 @@
 import { saveRecords } from '@/services/database/recordWrites';
 
-import { insertInstrument } from '../../support/insertInstrument';
 import {
   advanceSync,
   countRequests,
@@ -8,12 +7,15 @@ import {
   createSignedInDevice,
   getServerAccount,
   getSummary,
-  insertJpegPhoto,
   insertServerRecord,
-  listModels,
   rejectRequest,
   signIn,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
+import { insertJpegPhoto } from '../../support/records/photos';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

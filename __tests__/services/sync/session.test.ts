@@ -1,4 +1,4 @@
-import { createTestServices } from '../../support/createTestServices';
+import { createTestServices } from '../../support/app/createTestServices';
 import {
   advanceSync,
   countRequests,
@@ -8,7 +8,7 @@ import {
   rejectRequest,
   restartDevice,
   signIn,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -1,7 +1,6 @@
 import { listRecords } from '@/services/database/recordQueries';
 import { deleteRecords } from '@/services/database/recordWrites';
 
-import { insertInstrument } from '../../support/insertInstrument';
 import {
   advanceSync,
   countRequests,
@@ -9,10 +8,13 @@ import {
   createOtherDevice,
   createSignedInDevice,
   insertServerRecord,
-  listModels,
   rejectRequest,
   signIn,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  insertInstrument,
+  listModels,
+} from '../../support/records/instruments';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -4,18 +4,20 @@ import { storeUnknownRecords } from '@/services/database/unknownRecords';
 import { adoptUnknownRecords } from '@/services/sync/recordAdoption';
 import { listReplacedEdits } from '@/services/sync/replacedEdits';
 
-import { exportZip, importZip } from '../../support/backups';
-import { createTestServices } from '../../support/createTestServices';
-import { insertInstrument } from '../../support/insertInstrument';
+import { createTestServices } from '../../support/app/createTestServices';
+import { exportZip, importZip } from '../../support/features/backups';
 import {
   advanceSync,
   createSignedInDevice,
-  editInstrument,
-  getInstrument,
   getServerEnvelope,
   getSummary,
   insertServerRecord,
-} from '../../support/syncDevices';
+} from '../../support/features/syncDevices';
+import {
+  editInstrument,
+  getInstrument,
+  insertInstrument,
+} from '../../support/records/instruments';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -1,22 +1,22 @@
 import { createAppServices } from '@/services/appServices';
 import type { PlatformServices } from '@/types/platform';
 
-import { createFakeClipboard } from '../../dev/fakes/fakeClipboard';
-import { createFakeClock } from '../../dev/fakes/fakeClock';
-import { createFakeDocumentPicker } from '../../dev/fakes/fakeDocumentPicker';
-import { createFakeForegroundMonitor } from '../../dev/fakes/fakeForegroundMonitor';
-import { createFakeImageResizer } from '../../dev/fakes/fakeImageResizer';
-import { createFakeMarketplaceApi } from '../../dev/fakes/fakeMarketplaceApi';
-import { createFakeNetworkMonitor } from '../../dev/fakes/fakeNetworkMonitor';
-import { createFakePhotoPicker } from '../../dev/fakes/fakePhotoPicker';
-import { createFakeScreenWakeLock } from '../../dev/fakes/fakeScreenWakeLock';
-import { createFakeShareSheet } from '../../dev/fakes/fakeShareSheet';
-import { createFakeSystemAppearance } from '../../dev/fakes/fakeSystemAppearance';
-import { createFflateZipArchiver } from '../../dev/fakes/fflateZipArchiver';
-import { createMemoryBackend } from '../../dev/fakes/memoryBackend';
-import { createMemoryPreferenceStorage } from '../../dev/fakes/memoryPreferenceStorage';
-import { createMemoryServer } from '../../dev/fakes/memoryServer';
-import { createMemoryTokenStorage } from '../../dev/fakes/memoryTokenStorage';
+import { createFakeClipboard } from '../../../dev/fakes/fakeClipboard';
+import { createFakeClock } from '../../../dev/fakes/fakeClock';
+import { createFakeDocumentPicker } from '../../../dev/fakes/fakeDocumentPicker';
+import { createFakeForegroundMonitor } from '../../../dev/fakes/fakeForegroundMonitor';
+import { createFakeImageResizer } from '../../../dev/fakes/fakeImageResizer';
+import { createFakeMarketplaceApi } from '../../../dev/fakes/fakeMarketplaceApi';
+import { createFakeNetworkMonitor } from '../../../dev/fakes/fakeNetworkMonitor';
+import { createFakePhotoPicker } from '../../../dev/fakes/fakePhotoPicker';
+import { createFakeScreenWakeLock } from '../../../dev/fakes/fakeScreenWakeLock';
+import { createFakeShareSheet } from '../../../dev/fakes/fakeShareSheet';
+import { createFakeSystemAppearance } from '../../../dev/fakes/fakeSystemAppearance';
+import { createFflateZipArchiver } from '../../../dev/fakes/fflateZipArchiver';
+import { createMemoryBackend } from '../../../dev/fakes/memoryBackend';
+import { createMemoryPreferenceStorage } from '../../../dev/fakes/memoryPreferenceStorage';
+import { createMemoryServer } from '../../../dev/fakes/memoryServer';
+import { createMemoryTokenStorage } from '../../../dev/fakes/memoryTokenStorage';
 
 import { createTestDatabase } from './createTestDatabase';
 import { createTestFileStorage } from './createTestFileStorage';

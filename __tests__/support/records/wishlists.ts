@@ -3,9 +3,12 @@ import { ensureLabel } from '@/services/repositories/labels';
 import { createWishlist } from '@/services/repositories/wishlists';
 import type { RecordData } from '@/types/records';
 
-import type { TestServices } from './createTestServices';
+import {
+  createTestServices,
+  type TestServices,
+} from '../app/createTestServices';
 
-export type ItemOverrides = Partial<RecordData<'wishlist_item'>>;
+type ItemOverrides = Partial<RecordData<'wishlist_item'>>;
 
 /** Returns the new list's id. */
 export const insertWishlist = ({ recordStore }: TestServices, name: string) =>
@@ -30,3 +33,9 @@ export const insertWishlistItem = (
       ...overrides,
     }),
   );
+
+export const createServicesWithItem = async (overrides: ItemOverrides = {}) => {
+  const services = await createTestServices();
+  await insertWishlistItem(services, overrides);
+  return services;
+};

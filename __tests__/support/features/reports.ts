@@ -11,10 +11,7 @@ import {
   type PDFRawStream,
 } from '@cantoo/pdf-lib';
 
-import type { RecordData } from '@/types/records';
-
-import type { TestServices } from './createTestServices';
-import { insertRecords } from './insertRecords';
+import type { TestServices } from '../app/createTestServices';
 
 const readStream = (stream: PDFObject | undefined) =>
   inflateSync((stream as PDFRawStream).contents).toString('latin1');
@@ -77,25 +74,3 @@ export const readSharedPdf = async ({ shareSheet }: TestServices) => {
     ).length,
   };
 };
-
-/** Its id is `report`. */
-export const insertTheftReport = (
-  services: TestServices,
-  instrumentId: string,
-  overrides: Partial<RecordData<'missing_report'>> = {},
-) =>
-  insertRecords(services, 'missing_report', [
-    {
-      id: 'report',
-      instrumentId,
-      kind: 'stolen',
-      date: '2027-01-03',
-      lastSeenLocation: 'The Lantern Room',
-      policeReference: 'PPB 27-4512',
-      distinguishingMarks: 'Burn on the headstock',
-      contact: 'jo@example.com',
-      recoveredDate: null,
-      createdAt: 0,
-      ...overrides,
-    },
-  ]);

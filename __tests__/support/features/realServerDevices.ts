@@ -2,11 +2,10 @@ import WebSocket from 'ws';
 
 import { createHttpBackend } from '@/api/httpBackend';
 
-import { createFetchFileTransfer } from '../../dev/fakes/fetchFileTransfer';
-import type { RealServer } from '../../dev/realServer';
-
-import { createTestFileStorage } from './createTestFileStorage';
-import { createTestServices } from './createTestServices';
+import { createFetchFileTransfer } from '../../../dev/fakes/fetchFileTransfer';
+import type { RealServer } from '../../../dev/realServer';
+import { createTestFileStorage } from '../app/createTestFileStorage';
+import { createTestServices } from '../app/createTestServices';
 
 // Node 20 has no global WebSocket.
 Object.assign(globalThis, { WebSocket });

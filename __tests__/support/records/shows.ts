@@ -4,22 +4,18 @@ import { appendSongs, saveSong } from '@/services/repositories/songWrites';
 import type { Show, SongFields } from '@/types/shows';
 import { createId } from '@/utils/ids';
 
-import { createTestServices } from './createTestServices';
-import { insertInstruments } from './insertInstruments';
+import { createServicesWithInstruments } from './instruments';
 
 type Services = Pick<AppServices, 'recordStore'>;
 
 /** Returns services whose collection has the ids `strat`, `les-paul`, `bass` and `keys`. */
-export const createShowServices = async () => {
-  const services = await createTestServices();
-  await insertInstruments(services, [
+export const createShowServices = () =>
+  createServicesWithInstruments([
     { id: 'strat', model: 'Stratocaster', locationName: 'Studio' },
     { id: 'les-paul', model: 'Les Paul' },
     { id: 'bass', model: 'Precision', typeId: 'bass' },
     { id: 'keys', model: 'Juno', typeId: 'keys' },
   ]);
-  return services;
-};
 
 export const buildSongFields = (
   overrides: Partial<SongFields> = {},

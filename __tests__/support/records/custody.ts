@@ -1,7 +1,7 @@
 import { createRecord } from '@/services/database/recordWrites';
 import type { RecordData } from '@/types/records';
 
-import type { TestServices } from './createTestServices';
+import type { TestServices } from '../app/createTestServices';
 
 /** Returns the id of the new loan, by default an open one of `guitar`. */
 export const insertLoan = (

@@ -3,14 +3,13 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { exportBackup } from '@/services/backup/exportBackup';
 import { mergeBackup } from '@/services/backup/mergeBackup';
 import { openBackup } from '@/services/backup/openBackup';
-import { deleteRecords } from '@/services/database/recordWrites';
 import type { BackupChoices } from '@/types/backup';
 import type { ProgressOptions } from '@/types/files';
 import { ENTITIES, type RecordEnvelope } from '@/types/records';
 
-import { createTestServices, type TestServices } from './createTestServices';
-import { insertInstruments } from './insertInstruments';
-import { insertJpegPhoto } from './syncDevices';
+import type { TestServices } from '../app/createTestServices';
+import { createServicesWithInstruments } from '../records/instruments';
+import { insertJpegPhoto } from '../records/photos';
 
 type BackupJson = Record<string, unknown> & {
   records: RecordEnvelope[];
@@ -32,8 +31,7 @@ export const createProgress = (abortFraction = Infinity) => {
 
 /** A device with a Jaguar and a Mustang, each with one photo. */
 export const createDeviceWithPhotos = async () => {
-  const device = await createTestServices();
-  await insertInstruments(device, [
+  const device = await createServicesWithInstruments([
     { id: 'jaguar', model: 'Jaguar' },
     { id: 'mustang', model: 'Mustang' },
   ]);
@@ -41,11 +39,6 @@ export const createDeviceWithPhotos = async () => {
   await insertJpegPhoto(device, 'mustang', 32);
   return device;
 };
-
-export const deleteInstrument = ({ recordStore }: TestServices, id: string) =>
-  recordStore.write(transaction =>
-    deleteRecords(transaction, 'instrument', [id]),
-  );
 
 export const exportZip = async (device: TestServices) => {
   await exportBackup(device, createProgress());

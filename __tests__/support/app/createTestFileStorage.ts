@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createMemoryFileStorage } from '../../dev/fakes/memoryFileStorage';
+import { createMemoryFileStorage } from '../../../dev/fakes/memoryFileStorage';
 
-const FONT_DIRECTORY = join(__dirname, '../../src/assets/fonts');
+const FONT_DIRECTORY = join(__dirname, '../../../src/assets/fonts');
 
 /** Uses synchronous Node APIs, because a wait under fake timers can expire before real I/O ends. */
 export const createTestFileStorage = () =>

@@ -44,7 +44,8 @@ export const advanceTime = (durationMs: number) =>
 
 export const finishAnimations = () => advanceTime(300);
 
-export const pressButton = async (name: string | RegExp) => {
+/** Unlike `pressButton`, it also presses a disabled button, and it waits for the animations. */
+export const pressButtonAndWait = async (name: string | RegExp) => {
   fireEvent.press(screen.getByRole('button', { name }));
   await finishAnimations();
 };

@@ -7,16 +7,15 @@ import { deleteRecords, saveRecord } from '@/services/database/recordWrites';
 import { requeueFailedItems } from '@/services/sync/failedItems';
 import type { RecordEnvelope } from '@/types/records';
 
-import type { Interceptor } from '../../dev/fakes/memoryBackend';
+import type { Interceptor } from '../../../dev/fakes/memoryBackend';
+import { createTestServices } from '../app/createTestServices';
+import { getInstrument, insertInstrument } from '../records/instruments';
+import { insertJpegPhoto } from '../records/photos';
 
-import { createTestServices } from './createTestServices';
-import { insertInstrument } from './insertInstrument';
 import {
   advanceSync,
   createOtherDevice,
   delayResponse,
-  getInstrument,
-  insertJpegPhoto,
   loseResponse,
   rejectRequest,
   restartDevice,

@@ -14,7 +14,7 @@ type Content = string | Uint8Array;
 
 export const readFixture = (name: string) =>
   new Uint8Array(
-    readFileSync(join(__dirname, '../fixtures/spreadsheets', name)),
+    readFileSync(join(__dirname, '../../fixtures/spreadsheets', name)),
   );
 
 export const readContent = (content: Content, name = 'gear.csv') => {

@@ -1,7 +1,7 @@
 import { createRecord, saveRecord } from '@/services/database/recordWrites';
 import type { RecordData } from '@/types/records';
 
-import type { TestServices } from './createTestServices';
+import type { TestServices } from '../app/createTestServices';
 
 const ENTRY_FIELDS = { instrumentId: 'guitar', createdAt: 1 };
 

@@ -1,16 +1,15 @@
 import { createAppServices } from '@/services/appServices';
-import { getRecord, listRecords } from '@/services/database/recordQueries';
-import { createRecord, updateRecord } from '@/services/database/recordWrites';
-import { getPhotoPath, storePhotoFile } from '@/services/files/photoFiles';
 import { getSyncSummary } from '@/services/sync/syncSummary';
 import { ApiError } from '@/types/backend';
 import type { PlatformServices } from '@/types/platform';
-import type { RecordData, RecordEnvelope } from '@/types/records';
+import type { RecordEnvelope } from '@/types/records';
 
-import { applyPush } from '../../dev/fakes/memoryAccount';
-import type { Interceptor } from '../../dev/fakes/memoryBackend';
-
-import { createTestServices, type TestServices } from './createTestServices';
+import { applyPush } from '../../../dev/fakes/memoryAccount';
+import type { Interceptor } from '../../../dev/fakes/memoryBackend';
+import {
+  createTestServices,
+  type TestServices,
+} from '../app/createTestServices';
 
 // These helpers need Jest's fake timers.
 
@@ -52,51 +51,8 @@ export const restartDevice = async (device: TestServices) => {
   await device.account.restoreSession();
 };
 
-export const editInstrument = (
-  { recordStore }: TestServices,
-  id: string,
-  changes: Partial<RecordData<'instrument'>>,
-) =>
-  recordStore.write(transaction =>
-    updateRecord(transaction, 'instrument', id, changes),
-  );
-
-export const getInstrument = ({ recordStore }: TestServices, id: string) =>
-  getRecord(recordStore, 'instrument', id);
-
-export const listModels = async ({ recordStore }: TestServices) => {
-  const instruments = await listRecords(recordStore, 'instrument');
-  return instruments.map(instrument => instrument.model).sort();
-};
-
 export const getSummary = ({ recordStore }: TestServices) =>
   getSyncSummary(recordStore);
-
-/** Adds a JPEG of `byteCount` bytes to the instrument, and returns its media key. */
-export const insertJpegPhoto = async (
-  { recordStore, fileStorage }: TestServices,
-  instrumentId: string,
-  byteCount = 16,
-) => {
-  const bytes = new Uint8Array(byteCount);
-  bytes.set([0xff, 0xd8, 0xff]);
-  const path = `${fileStorage.cacheDirectory}/photo.jpg`;
-  await fileStorage.writeBytes(path, bytes);
-  const mediaKey = await fileStorage.hashFile(path);
-  await recordStore.write(async transaction => {
-    await storePhotoFile(fileStorage, path, mediaKey);
-    await createRecord(transaction, 'photo', {
-      instrumentId,
-      customizationId: null,
-      mediaKey,
-      createdAt: transaction.now,
-    });
-  });
-  return mediaKey;
-};
-
-export const hasPhotoFile = ({ fileStorage }: TestServices, mediaKey: string) =>
-  fileStorage.exists(getPhotoPath(fileStorage, mediaKey));
 
 export const getServerAccount = ({ server }: TestServices, email = EMAIL) =>
   server.accounts.get(email)!;

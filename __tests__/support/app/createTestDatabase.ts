@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { SqlDatabase, SqlExecutor } from '@/types/sql';
 
-import { createSqlJsDatabase } from '../../dev/fakes/sqlJsDatabase';
+import { createSqlJsDatabase } from '../../../dev/fakes/sqlJsDatabase';
 
 type TestDatabase = SqlDatabase & {
   /** Makes one `execute` call reject as on a full disk, after `skipCount` successful ones. */
