@@ -10,7 +10,7 @@ import type { SqlReader } from '@/types/sql';
 
 type RecordQueryOptions<Data> = Pick<
   UseQueryOptions<Data>,
-  'queryKey' | 'enabled' | 'placeholderData'
+  'queryKey' | 'enabled' | 'placeholderData' | 'gcTime'
 > & {
   /** Every table that `read` depends on. */
   tables: readonly Table[];

@@ -91,3 +91,13 @@ it('shows an edit to a distant row after scrolling back to it', async () => {
 
   expect(await screen.findByLabelText('Unit 000, 1999')).toBeOnTheScreen();
 });
+
+it('reads a released row again after scrolling back to it', async () => {
+  await renderUnits(400);
+  await scrollDownToIndex(360);
+
+  jumpToIndex(60);
+
+  expect(screen.queryByText('Unit 062')).not.toBeOnTheScreen();
+  expect(await screen.findByText('Unit 062')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import type { ViewabilityConfig } from 'react-native';
 
@@ -20,11 +20,15 @@ import type {
   InstrumentSort,
   InstrumentSummary,
 } from '@/types/instruments';
+import { indexById } from '@/utils/collections';
 
 const PAGE_SIZE = 24;
 
 /** The number of pages before and from the viewport's page that each read covers. */
 const PAGE_RADIUS = 2;
+
+/** Pages further from the viewport's are released, except the first. */
+const RETAINED_PAGE_COUNT = 10;
 
 const VIEWABILITY_CONFIG: ViewabilityConfig = {
   itemVisiblePercentThreshold: 1,
@@ -34,8 +38,11 @@ const VIEWABILITY_CONFIG: ViewabilityConfig = {
 type ViewabilityChange = { viewableItems: { index: number | null }[] };
 
 export type InstrumentSearchResult = {
-  /** The pages loaded so far. Those of the previous search stay until the next one loads. */
-  data: InstrumentSummary[] | undefined;
+  /**
+   * The rows loaded so far, with null for a released one.
+   * Those of the previous search stay until the next one loads.
+   */
+  data: (InstrumentSummary | null)[] | undefined;
   isError: boolean;
   refetch: () => unknown;
   /** Spread onto the FlashList or FlatList of `data`, to load pages as it scrolls. */
@@ -46,15 +53,15 @@ export type InstrumentSearchResult = {
 };
 
 /**
- * Each read gets the order from SQL, but summaries only near the viewport, so a refresh stays
- * quick at any scroll position. Rows further up are read again as the viewport approaches them.
+ * Each read gets the order from SQL, but summaries only near the viewport, so neither a refresh
+ * nor memory grows much with the scroll position. Rows further up are read again on approach.
  */
 export const useInstrumentSearch = (
   filter: InstrumentFilter,
   sort: InstrumentSort,
 ): InstrumentSearchResult => {
   const { recordStore } = useServices();
-  const [summaryCache] = useState(() => new Map<string, InstrumentSummary>());
+  const summaryCacheRef = useRef(new Map<string, InstrumentSummary>());
   const [pageIndex, setPageIndex] = useState(0);
   const [furthestPageIndex, setFurthestPageIndex] = useState(0);
 
@@ -72,19 +79,30 @@ export const useInstrumentSearch = (
     const isNearViewport = (index: number) =>
       index >= (pageIndex - PAGE_RADIUS) * PAGE_SIZE &&
       index < (pageIndex + PAGE_RADIUS) * PAGE_SIZE;
+    const isRetained = (index: number) =>
+      index < PAGE_SIZE ||
+      Math.abs(index / PAGE_SIZE - pageIndex) <= RETAINED_PAGE_COUNT;
     const limit = (furthestPageIndex + PAGE_RADIUS) * PAGE_SIZE;
     const page = { offset: 0, limit };
     const ids = await searchInstrumentIds(recordStore, { filter, sort, page });
+
+    const cache = new Map(summaryCacheRef.current);
     const summaries = await listInstrumentSummaries(
       recordStore,
-      ids.filter((id, index) => isNearViewport(index) || !summaryCache.has(id)),
+      ids.filter(
+        (id, index) =>
+          isNearViewport(index) || (isRetained(index) && !cache.has(id)),
+      ),
     );
     for (const summary of summaries) {
       // An unchanged summary keeps its identity, so that its memoized row does not render.
-      const cachedSummary = summaryCache.get(summary.id);
-      summaryCache.set(summary.id, replaceEqualDeep(cachedSummary, summary));
+      cache.set(summary.id, replaceEqualDeep(cache.get(summary.id), summary));
     }
-    return ids.flatMap(id => summaryCache.get(id) ?? []);
+    const rows = ids.map((id, index) =>
+      isRetained(index) ? (cache.get(id) ?? null) : null,
+    );
+    summaryCacheRef.current = indexById(rows.filter(row => row !== null));
+    return rows;
   };
 
   const { data, isError, refetch } = useQuery({

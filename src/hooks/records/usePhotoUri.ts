@@ -5,6 +5,9 @@ import { findPhotoFile } from '@/services/files/photoFiles';
 import { useServices } from '@/store/ServicesContext';
 import type { PhotoSize } from '@/types/photos';
 
+/** Scrolling a grid leaves a query behind for each photo that it passes. */
+const UNUSED_QUERY_LIFETIME_MS = 5_000;
+
 /** The data is null until the photo has been downloaded. */
 export const usePhotoUri = (
   mediaKey: string,
@@ -13,6 +16,7 @@ export const usePhotoUri = (
   const services = useServices();
   return useRecordQuery({
     queryKey: ['photoUri', mediaKey, size],
+    gcTime: UNUSED_QUERY_LIFETIME_MS,
     // A save, an import and a download each write this table after storing the file.
     tables: ['media_upload'],
     read: async () => {

@@ -6,10 +6,10 @@ import { screenStyles } from '@/components/screen/screenStyles';
 import { Skeleton, SkeletonGroup } from '@/components/states/Skeleton';
 import { useCollectionLayout } from '@/hooks/collection/useCollectionLayout';
 import { radius, spacing } from '@/theme/theme';
-import type { CollectionLayout } from '@/types/preferences';
+
+import { SKELETON_HEIGHTS } from './list/listMetrics';
 
 const ROW_COUNT = 6;
-const ROW_HEIGHTS: Record<CollectionLayout, number> = { grid: 280, list: 76 };
 
 export const CollectionSkeleton = (): ReactNode => {
   const { layout, columnCount } = useCollectionLayout();
@@ -24,7 +24,7 @@ export const CollectionSkeleton = (): ReactNode => {
           {Array.from({ length: columnCount }, (_, columnIndex) => (
             <Skeleton
               key={columnIndex}
-              height={ROW_HEIGHTS[layout]}
+              height={SKELETON_HEIGHTS[layout]}
               borderRadius={radius.card}
               style={screenStyles.fill}
             />

@@ -15,6 +15,7 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 
+import { Skeleton } from '@/components/states/Skeleton';
 import { useCollectionLayout } from '@/hooks/collection/useCollectionLayout';
 import type { Selection } from '@/hooks/collection/useSelection';
 import { useToggleFavorite } from '@/hooks/collection/useToggleFavorite';
@@ -25,7 +26,7 @@ import type { InstrumentSummary } from '@/types/instruments';
 
 import { InstrumentCard } from './InstrumentCard';
 import { InstrumentRow } from './InstrumentRow';
-import { CELL_MARGIN, LIST_PADDING } from './listMetrics';
+import { CELL_MARGIN, LIST_PADDING, SKELETON_HEIGHTS } from './listMetrics';
 import { useScrollAnchor } from './useScrollAnchor';
 
 type InstrumentListProps = {
@@ -47,7 +48,7 @@ export const InstrumentList = ({
   const navigation = useNavigation();
   const { layout, columnCount } = useCollectionLayout();
   const toggleFavorite = useToggleFavorite();
-  const listRef = useRef<FlashListRef<InstrumentSummary>>(null);
+  const listRef = useRef<FlashListRef<InstrumentSummary | null>>(null);
   const updateScrollAnchor = useScrollAnchor(listRef, layout);
   useScrollToTop(listRef);
   useColumnLayoutReset(listRef, columnCount);
@@ -62,7 +63,15 @@ export const InstrumentList = ({
     [navigation],
   );
 
-  const renderItem: ListRenderItem<InstrumentSummary> = ({ item, index }) => {
+  const renderItem: ListRenderItem<InstrumentSummary | null> = ({
+    item,
+    index,
+  }) => {
+    if (item === null) {
+      return (
+        <Skeleton height={SKELETON_HEIGHTS[layout]} style={styles.skeleton} />
+      );
+    }
     const itemProps = {
       instrument: item,
       isSelected: selection.ids?.has(item.id),
@@ -88,7 +97,7 @@ export const InstrumentList = ({
       testID="instrument-list"
       data={instruments}
       renderItem={renderItem}
-      keyExtractor={instrument => instrument.id}
+      keyExtractor={(instrument, index) => instrument?.id ?? String(index)}
       numColumns={columnCount}
       {...pagingProps}
       onScroll={updateScrollAnchor}
@@ -106,6 +115,7 @@ export const InstrumentList = ({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.md },
+  skeleton: { margin: CELL_MARGIN },
   header: {
     gap: spacing.md,
     paddingHorizontal: CELL_MARGIN,

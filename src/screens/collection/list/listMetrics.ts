@@ -4,3 +4,5 @@ import { spacing } from '@/theme/theme';
 export const CELL_MARGIN = spacing.md / 2;
 
 export const LIST_PADDING = spacing.gutter - CELL_MARGIN;
+
+export const SKELETON_HEIGHTS = { grid: 280, list: 76 };

@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { BottomSheet, type SheetProps } from '@/components/sheets/BottomSheet';
 import { EmptyState } from '@/components/states/EmptyState';
 import { QueryContent } from '@/components/states/QueryContent';
+import { Skeleton } from '@/components/states/Skeleton';
 import { useInstrumentSearch } from '@/hooks/records/useInstrumentSearch';
 import { useRecentInstruments } from '@/hooks/shows/useSongs';
 import { spacing } from '@/theme/theme';
@@ -18,6 +19,8 @@ import type { InstrumentFilter, InstrumentSummary } from '@/types/instruments';
 import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
 
 import { InstrumentOption } from './InstrumentOption';
+
+const OPTION_HEIGHT = 66;
 
 type InstrumentOptionsProps = {
   category?: InstrumentFilter['category'];
@@ -59,7 +62,7 @@ const InstrumentOptions = ({
   );
 
   const renderList = (
-    matches: InstrumentSummary[],
+    matches: (InstrumentSummary | null)[],
     recent: InstrumentSummary[],
   ) => {
     if (matches.length === 0) {
@@ -76,14 +79,16 @@ const InstrumentOptions = ({
       );
     }
     const others = matches.filter(match =>
-      recent.every(({ id }) => id !== match.id),
+      recent.every(({ id }) => id !== match?.id),
     );
     return (
       <FlatList
         {...search.pagingProps}
         data={others}
-        keyExtractor={instrument => instrument.id}
-        renderItem={({ item }) => renderOption(item)}
+        keyExtractor={(instrument, index) => instrument?.id ?? String(index)}
+        renderItem={({ item }) =>
+          item ? renderOption(item) : <Skeleton height={OPTION_HEIGHT} />
+        }
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={

@@ -34,7 +34,7 @@ export const EffectFields = ({ control }: EffectFieldsProps): ReactNode => {
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const suggestions = listUnusedNames(
-    pedals.map(pedal => pedal.model),
+    pedals.flatMap(pedal => pedal?.model ?? []),
     names,
   );
   const canAddRow = fields.length < MAX_ROW_COUNT;
