@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 /** Each value is both the file name (Android) and the PostScript name (iOS). */
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
