@@ -18,14 +18,13 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import type { ConfirmOptions } from '@/store/FeedbackContext';
 import { spacing } from '@/theme/theme';
-import { CancelledError, RecordNotFoundError } from '@/types/errors';
+import { CancelledError } from '@/types/errors';
+import { describeFailure } from '@/utils/failureMessages';
 
 import { FieldRegistryContext, useFieldRegistry } from './fieldRegistry';
 
-const describeSaveError = (error: unknown): string =>
-  error instanceof RecordNotFoundError
-    ? 'Couldn’t save, because this was deleted on another device.'
-    : 'Couldn’t save. Your changes are still here. Check your free storage, then try again.';
+const SAVE_FAILURE_MESSAGE =
+  'Couldn’t save. Your changes are still here. Check your free storage, then try again.';
 
 type FormScreenProps<Input extends FieldValues, Output, Result> = {
   title: string;
@@ -92,7 +91,7 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
         runUnguarded(() => onSuccess(result));
       } catch (error) {
         if (!(error instanceof CancelledError)) {
-          setErrorMessage(describeSaveError(error));
+          setErrorMessage(describeFailure(error, SAVE_FAILURE_MESSAGE));
         }
       }
     })();
