@@ -49,7 +49,7 @@ export type NewInstrument = Pick<InstrumentInput, 'typeId' | 'model'> &
   Partial<InstrumentInput> & { id?: string };
 
 export type InstrumentChanges = Partial<
-  Omit<InstrumentInput, 'guitarSpecs'>
+  Omit<InstrumentInput, 'guitarSpecs' | 'tagNames'>
 > & {
   guitarSpecs?: Partial<GuitarSpecs> | null;
 };

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { applyBulkEdit } from '@/services/repositories/bulkEdits';
 import { ensureLabel, listLabels } from '@/services/repositories/labels';
+import type { BulkEdit } from '@/types/collection';
 
 import { createTestServices } from '../../support/app/createTestServices';
+import { writeConcurrently } from '../../support/app/renderApp';
 import {
   addLabel,
   openExistingEditor,
@@ -17,6 +20,7 @@ import {
   pressRadio,
 } from '../../support/flows/userActions';
 import {
+  createServicesWithGuitar,
   insertInstrument,
   listSavedInstruments,
 } from '../../support/records/instruments';
@@ -86,4 +90,46 @@ it('removes a tag through its chip', async () => {
   expect(await listSavedInstruments(services)).toMatchObject([
     { tagNames: ['Touring'] },
   ]);
+});
+
+describe('when a tag change arrives while the editor is open', () => {
+  const openEditorThenApply = async (edit: BulkEdit) => {
+    const services = await createServicesWithGuitar({ tagNames: ['Vintage'] });
+    await openExistingEditor(services);
+    await writeConcurrently(services, transaction =>
+      applyBulkEdit(transaction, ['guitar'], edit),
+    );
+    return services;
+  };
+
+  it('keeps the tag that was added elsewhere', async () => {
+    const services = await openEditorThenApply({
+      kind: 'addTag',
+      tagName: 'Touring',
+    });
+
+    await pressButton('Remove tag Vintage');
+    await saveEditor();
+
+    expect(await listSavedInstruments(services)).toMatchObject([
+      { tagNames: ['Touring'] },
+    ]);
+  });
+
+  it('does not restore the tag that was removed elsewhere', async () => {
+    const services = await openEditorThenApply({
+      kind: 'removeTag',
+      tagName: 'Vintage',
+    });
+
+    await pressButton('Add tag');
+    await fillField('Search or add', 'Studio');
+    await pressButton('Add “Studio”');
+    await pressSheetButton('Done');
+    await saveEditor();
+
+    expect(await listSavedInstruments(services)).toMatchObject([
+      { tagNames: ['Studio'] },
+    ]);
+  });
 });

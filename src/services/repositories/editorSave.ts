@@ -6,8 +6,30 @@ import { getRecord } from '../database/recordQueries';
 import { saveRecord, updateRecords } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
 
+import { applyBulkEdit } from './bulkEdits';
 import { createInstrument, updateInstrument } from './instruments';
 import { savePhotos } from './photos';
+
+/** Applies only the user's additions and removals, so a tag change that synced in survives. */
+const saveTagChanges = async (
+  transaction: Transaction,
+  id: string,
+  initialNames: string[],
+  submittedNames: string[],
+): Promise<void> => {
+  const removedNames = initialNames.filter(
+    name => !submittedNames.includes(name),
+  );
+  const addedNames = submittedNames.filter(
+    name => !initialNames.includes(name),
+  );
+  for (const tagName of removedNames) {
+    await applyBulkEdit(transaction, [id], { kind: 'removeTag', tagName });
+  }
+  for (const tagName of addedNames) {
+    await applyBulkEdit(transaction, [id], { kind: 'addTag', tagName });
+  }
+};
 
 const writeInstrument = async (
   transaction: Transaction,
@@ -33,7 +55,13 @@ const writeInstrument = async (
   if ((await getRecord(transaction, 'instrument', id)) === null) {
     await saveRecord(transaction, 'instrument', target.instrument);
   }
-  await updateInstrument(transaction, id, getInstrumentChanges(draft, fields));
+  const { tagNames, ...otherFields } = fields;
+  await updateInstrument(
+    transaction,
+    id,
+    getInstrumentChanges(draft, otherFields),
+  );
+  await saveTagChanges(transaction, id, draft.tagNames, tagNames);
   return id;
 };
 

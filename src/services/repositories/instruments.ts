@@ -138,13 +138,7 @@ export const createInstrument = async (
 export const updateInstrument = async (
   transaction: Transaction,
   id: string,
-  {
-    brandName,
-    locationName,
-    tagNames,
-    guitarSpecs,
-    ...fields
-  }: InstrumentChanges,
+  { brandName, locationName, guitarSpecs, ...fields }: InstrumentChanges,
 ): Promise<void> => {
   const current = await getRecord(transaction, 'instrument', id);
   if (current === null) {
@@ -161,10 +155,6 @@ export const updateInstrument = async (
       'location',
       locationName,
     );
-  }
-  if (tagNames !== undefined) {
-    const getTagId = await ensureLabels(transaction, 'tag', tagNames);
-    changes.tagIds = removeDuplicates(tagNames.map(getTagId));
   }
   if (guitarSpecs !== undefined) {
     changes.guitarSpecs = guitarSpecs && {

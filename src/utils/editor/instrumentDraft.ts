@@ -69,7 +69,7 @@ export const toInstrumentDraft = (
 /** Compares guitar specs field by field, like the other fields. */
 export const getInstrumentChanges = (
   draft: InstrumentDraft,
-  fields: Omit<EditorFields, 'photos'>,
+  fields: Omit<EditorFields, 'photos' | 'tagNames'>,
 ): InstrumentChanges => {
   const changes: InstrumentChanges = pickChangedFields(
     { ...draft, typeId: draft.typeId ?? '' },
