@@ -15,7 +15,7 @@ export const DEFAULT_FILTER: InstrumentFilter = {
   missingOnly: false,
 };
 
-export const DEFAULT_SORT: InstrumentSort = {
+export const SORT_BY_NAME: InstrumentSort = {
   field: 'name',
   direction: 'ascending',
 };

@@ -2,7 +2,7 @@ import { saveRecord } from '@/services/database/recordWrites';
 import { deleteInstruments } from '@/services/repositories/instruments';
 import { searchInstrumentIds } from '@/services/repositories/instrumentSearch';
 import type { InstrumentFilter } from '@/types/instruments';
-import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
+import { DEFAULT_FILTER, SORT_BY_NAME } from '@/utils/instruments';
 
 import { createTestServices } from '../../support/app/createTestServices';
 import { insertLoan } from '../../support/records/custody';
@@ -44,7 +44,7 @@ const createFixture = async () => {
   );
   const searchIds = (
     conditions: Partial<InstrumentFilter>,
-    sort = DEFAULT_SORT,
+    sort = SORT_BY_NAME,
   ) =>
     searchInstrumentIds(recordStore, {
       filter: { ...DEFAULT_FILTER, ...conditions },
@@ -140,7 +140,7 @@ it('omits a sold instrument from the On loan filter', async () => {
 
   const ids = await searchInstrumentIds(services.recordStore, {
     filter: { ...DEFAULT_FILTER, status: 'all', onLoanOnly: true },
-    sort: DEFAULT_SORT,
+    sort: SORT_BY_NAME,
   });
 
   expect(ids).toEqual(['owned']);

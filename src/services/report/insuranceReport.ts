@@ -6,7 +6,7 @@ import type {
   ReportScope,
 } from '@/types/report';
 import type { SqlReader } from '@/types/sql';
-import { DEFAULT_SORT } from '@/utils/instruments';
+import { SORT_BY_NAME } from '@/utils/instruments';
 import { isTableReport, listEmptyFields } from '@/utils/report/reportItems';
 import { listUserTexts } from '@/utils/report/reportTexts';
 
@@ -34,7 +34,7 @@ const listReportItems = async (
 ): Promise<InstrumentSummary[]> => {
   const matchingIds = await searchInstrumentIds(reader, {
     filter,
-    sort: DEFAULT_SORT,
+    sort: SORT_BY_NAME,
   });
   const selectedIds = new Set(instrumentIds ?? matchingIds);
   const items: InstrumentSummary[] = [];

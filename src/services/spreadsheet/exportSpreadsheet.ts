@@ -1,6 +1,6 @@
 import type { ShareOutcome } from '@/types/files';
 import { toCalendarDate } from '@/utils/dates';
-import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
+import { DEFAULT_FILTER, SORT_BY_NAME } from '@/utils/instruments';
 import {
   buildExportHeader,
   buildExportRow,
@@ -41,7 +41,7 @@ const writeSpreadsheet = async (
   };
   const instrumentIds = await searchInstrumentIds(recordStore, {
     filter: { ...DEFAULT_FILTER, status: 'all' },
-    sort: DEFAULT_SORT,
+    sort: SORT_BY_NAME,
   });
   await forEachChunk(instrumentIds, appendInstruments, progress);
 };

@@ -16,7 +16,7 @@ import { useInstrumentSearch } from '@/hooks/records/useInstrumentSearch';
 import { useRecentInstruments } from '@/hooks/shows/useSongs';
 import { spacing } from '@/theme/theme';
 import type { InstrumentFilter, InstrumentSummary } from '@/types/instruments';
-import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
+import { DEFAULT_FILTER, SORT_BY_NAME } from '@/utils/instruments';
 
 import { InstrumentOption } from './InstrumentOption';
 
@@ -40,7 +40,7 @@ const InstrumentOptions = ({
   const recentQuery = useRecentInstruments();
   const search = useInstrumentSearch(
     { ...DEFAULT_FILTER, category, searchText },
-    DEFAULT_SORT,
+    SORT_BY_NAME,
   );
   const isFiltered = category !== null || searchText !== '';
 

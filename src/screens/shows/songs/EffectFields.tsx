@@ -11,7 +11,7 @@ import { ReorderableList } from '@/components/reorder/ReorderableList';
 import { useInstrumentSearch } from '@/hooks/records/useInstrumentSearch';
 import type { SongFormControl } from '@/hooks/shows/useSongForm';
 import { spacing } from '@/theme/theme';
-import { DEFAULT_FILTER, DEFAULT_SORT } from '@/utils/instruments';
+import { DEFAULT_FILTER, SORT_BY_NAME } from '@/utils/instruments';
 import { listUnusedNames, MAX_ROW_COUNT } from '@/utils/shows/songForm';
 
 import { InstrumentPicker } from '../picker/InstrumentPicker';
@@ -30,7 +30,7 @@ export const EffectFields = ({ control }: EffectFieldsProps): ReactNode => {
   const names = useWatch({ control, name: 'effects' }).map(row => row.name);
   const { data: pedals = [] } = useInstrumentSearch(
     { ...DEFAULT_FILTER, category: 'effects' },
-    DEFAULT_SORT,
+    SORT_BY_NAME,
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const suggestions = listUnusedNames(
