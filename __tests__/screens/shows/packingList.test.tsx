@@ -2,7 +2,7 @@ import { Dimensions } from 'react-native';
 
 import { act, screen } from '@testing-library/react-native';
 
-import { saveRecord, updateRecord } from '@/services/database/recordWrites';
+import { updateRecord } from '@/services/database/recordWrites';
 
 import { restartApp, writeConcurrently } from '../../support/app/renderApp';
 import { expectSetlist, openShow, renderShow } from '../../support/flows/shows';
@@ -13,6 +13,7 @@ import {
   selectTab,
 } from '../../support/flows/userActions';
 import { insertLoan, insertMissingReport } from '../../support/records/custody';
+import { insertBattery } from '../../support/records/history';
 
 // The packing list has its own tab only in a narrow window.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
@@ -55,14 +56,7 @@ it('keeps a checked instrument after a restart', async () => {
 it('warns about an old battery', async () => {
   const services = await renderPackingList([{}]);
 
-  await writeConcurrently(services, transaction =>
-    saveRecord(transaction, 'battery', {
-      id: 'strat',
-      instrumentId: 'strat',
-      type: '9V',
-      changedDate: '2026-03-01',
-    }),
-  );
+  await act(() => insertBattery(services, '2026-03-01', 'strat'));
 
   expect(
     await screen.findByText('The battery is due for a change.'),

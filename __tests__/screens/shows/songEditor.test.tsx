@@ -1,9 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createRecord } from '@/services/database/recordWrites';
 import { listSetlistPresets } from '@/services/repositories/songQueries';
 
-import { writeConcurrently } from '../../support/app/renderApp';
 import { expectSetlist, renderShow } from '../../support/flows/shows';
 import {
   fillField,
@@ -12,6 +10,7 @@ import {
   pressButton,
   pressRadio,
 } from '../../support/flows/userActions';
+import { insertStringSet } from '../../support/records/history';
 import { insertInstrument } from '../../support/records/instruments';
 
 const startNewSong = async songTitle => {
@@ -43,15 +42,10 @@ const renderSongEditor = async (song = {}) => {
 
 it('defaults a new song to the tuning of the current string set', async () => {
   const { services } = await renderShow();
-  await writeConcurrently(services, transaction =>
-    createRecord(transaction, 'string_set', {
+  await act(() =>
+    insertStringSet(services, {
       instrumentId: 'les-paul',
-      brand: '',
-      gauge: '',
-      stringCount: 6,
       tuningId: 'guitar-6-drop-d',
-      installedDate: '2027-01-01',
-      createdAt: 0,
     }),
   );
 

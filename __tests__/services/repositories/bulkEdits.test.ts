@@ -4,12 +4,14 @@ import {
   applyBulkEdit,
   summarizeSelection,
 } from '@/services/repositories/bulkEdits';
-import { deleteInstruments } from '@/services/repositories/instruments';
 import { listInstrumentSummaries } from '@/services/repositories/instrumentSummaries';
 import type { BulkEdit } from '@/types/collection';
 
 import { createTestServices } from '../../support/app/createTestServices';
-import { insertInstruments } from '../../support/records/instruments';
+import {
+  deleteInstrument,
+  insertInstruments,
+} from '../../support/records/instruments';
 
 const IDS = ['first', 'second'];
 const MOVE: BulkEdit = { kind: 'move', locationName: 'Studio' };
@@ -63,9 +65,7 @@ it('changes nothing when a write fails partway', async () => {
 
 it('does not restore an instrument that was deleted after its selection', async () => {
   const { recordStore, applyEdit, listInstruments } = await createFixture();
-  await recordStore.write(transaction =>
-    deleteInstruments(transaction, ['first']),
-  );
+  await deleteInstrument({ recordStore }, 'first');
 
   await applyEdit(MOVE);
 

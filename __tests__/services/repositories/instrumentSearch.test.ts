@@ -1,12 +1,13 @@
-import { saveRecord } from '@/services/database/recordWrites';
-import { deleteInstruments } from '@/services/repositories/instruments';
 import { searchInstrumentIds } from '@/services/repositories/instrumentSearch';
 import type { InstrumentFilter } from '@/types/instruments';
 import { DEFAULT_FILTER, SORT_BY_NAME } from '@/utils/instruments';
 
 import { createTestServices } from '../../support/app/createTestServices';
-import { insertLoan } from '../../support/records/custody';
-import { insertInstruments } from '../../support/records/instruments';
+import { insertLoan, insertMissingReport } from '../../support/records/custody';
+import {
+  deleteInstrument,
+  insertInstruments,
+} from '../../support/records/instruments';
 
 const createFixture = async () => {
   const { recordStore } = await createTestServices();
@@ -39,9 +40,7 @@ const createFixture = async () => {
     { id: 'sold', model: 'Mustang', status: 'sold' },
     { id: 'deleted' },
   ]);
-  await recordStore.write(transaction =>
-    deleteInstruments(transaction, ['deleted']),
-  );
+  await deleteInstrument({ recordStore }, 'deleted');
   const searchIds = (
     conditions: Partial<InstrumentFilter>,
     sort = SORT_BY_NAME,
@@ -92,19 +91,9 @@ it.each([
   'filters missing gear whose recoveredDate is %j',
   async (recoveredDate, expectedIds) => {
     const { recordStore, searchIds } = await createFixture();
-    await recordStore.write(transaction =>
-      saveRecord(transaction, 'missing_report', {
-        id: 'report',
-        instrumentId: 'amp',
-        kind: 'stolen',
-        date: '2027-01-01',
-        lastSeenLocation: '',
-        policeReference: '',
-        distinguishingMarks: '',
-        contact: '',
-        recoveredDate,
-        createdAt: 0,
-      }),
+    await insertMissingReport(
+      { recordStore },
+      { instrumentId: 'amp', recoveredDate },
     );
 
     expect(await searchIds({ missingOnly: true })).toEqual(expectedIds);

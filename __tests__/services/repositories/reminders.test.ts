@@ -1,5 +1,4 @@
 import {
-  deleteInstruments,
   revalueInstrument,
   updateInstrument,
 } from '@/services/repositories/instruments';
@@ -14,7 +13,10 @@ import {
 } from '../../support/app/createTestServices';
 import { insertLoan, insertMissingReport } from '../../support/records/custody';
 import { insertBattery } from '../../support/records/history';
-import { insertInstrument } from '../../support/records/instruments';
+import {
+  deleteInstrument,
+  insertInstrument,
+} from '../../support/records/instruments';
 
 const TODAY = '2027-01-15';
 const NO_REMINDERS = { loan: 0, battery: 0, value: 0 };
@@ -120,9 +122,7 @@ describe('an instrument with a reminder of each kind', () => {
   });
 
   it('has none once it is deleted', async () => {
-    await services.recordStore.write(transaction =>
-      deleteInstruments(transaction, ['guitar']),
-    );
+    await deleteInstrument(services, 'guitar');
 
     expect(await getCounts()).toEqual(NO_REMINDERS);
   });

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { createInstruments } from '@/services/repositories/instruments';
 import { exportSpreadsheet } from '@/services/spreadsheet/exportSpreadsheet';
 import { CancelledError } from '@/types/errors';
 import type { NewInstrument } from '@/types/instruments';
@@ -18,6 +17,7 @@ import {
   listFilePaths,
 } from '../../support/features/backups';
 import { previewContent } from '../../support/features/spreadsheets';
+import { insertInstruments } from '../../support/records/instruments';
 
 const exportInstruments = async (
   instruments: NewInstrument[],
@@ -26,9 +26,7 @@ const exportInstruments = async (
   const services = await createTestServices({
     locale: { languageTag: 'en-US', currencyCode: 'USD', decimalSeparator },
   });
-  await services.recordStore.write(transaction =>
-    createInstruments(transaction, instruments),
-  );
+  await insertInstruments(services, instruments);
   await exportSpreadsheet(services);
   return services.shareSheet.sharedFiles[0];
 };

@@ -1,7 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { listRecords } from '@/services/database/recordQueries';
-import { deleteRecords } from '@/services/database/recordWrites';
 import { listValueSnapshots } from '@/services/repositories/valueSnapshots';
 
 import { createTestServices } from '../../support/app/createTestServices';
@@ -17,6 +16,7 @@ import {
   signIn,
 } from '../../support/features/syncDevices';
 import {
+  deleteInstrument,
   insertInstrument,
   listModels,
 } from '../../support/records/instruments';
@@ -108,9 +108,7 @@ describe('an instrument deleted 31 days ago', () => {
     const phone = await createSignedInDevice();
     const id = await insertInstrument(phone);
     await insertJpegPhoto(phone, id);
-    await phone.recordStore.write(transaction =>
-      deleteRecords(transaction, 'instrument', [id]),
-    );
+    await deleteInstrument(phone, id);
     await advanceSync();
     phone.clock.advanceBy(31 * millisecondsInDay);
     return phone;

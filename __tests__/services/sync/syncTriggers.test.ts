@@ -1,5 +1,4 @@
 import { listRecords } from '@/services/database/recordQueries';
-import { deleteRecords } from '@/services/database/recordWrites';
 
 import {
   advanceSync,
@@ -12,6 +11,7 @@ import {
   signIn,
 } from '../../support/features/syncDevices';
 import {
+  deleteInstrument,
   insertInstrument,
   listModels,
 } from '../../support/records/instruments';
@@ -33,9 +33,7 @@ it('delivers a deletion to another device', async () => {
   const id = await insertInstrument(phone);
   await advanceSync();
 
-  await tablet.recordStore.write(transaction =>
-    deleteRecords(transaction, 'instrument', [id]),
-  );
+  await deleteInstrument(tablet, id);
   await advanceSync();
 
   expect(await listModels(phone)).toEqual([]);

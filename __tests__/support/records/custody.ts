@@ -5,7 +5,7 @@ import type { TestServices } from '../app/createTestServices';
 
 /** Returns the id of the new loan, by default an open one of `guitar`. */
 export const insertLoan = (
-  { recordStore }: TestServices,
+  { recordStore }: Pick<TestServices, 'recordStore'>,
   overrides: Partial<RecordData<'loan'>> = {},
 ) =>
   recordStore.write(transaction =>
@@ -23,7 +23,7 @@ export const insertLoan = (
 
 /** Returns the id of the new report, by default an open one of `guitar`. */
 export const insertMissingReport = (
-  { recordStore }: TestServices,
+  { recordStore }: Pick<TestServices, 'recordStore'>,
   overrides: Partial<RecordData<'missing_report'>> = {},
 ) =>
   recordStore.write(transaction =>

@@ -47,11 +47,12 @@ export const insertPickup = (
 export const insertBattery = (
   { recordStore }: TestServices,
   changedDate: string,
+  instrumentId = 'guitar',
 ) =>
   recordStore.write(transaction =>
     saveRecord(transaction, 'battery', {
-      id: 'guitar',
-      instrumentId: 'guitar',
+      id: instrumentId,
+      instrumentId,
       type: '9V',
       changedDate,
     }),

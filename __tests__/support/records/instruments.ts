@@ -51,8 +51,10 @@ export const createServicesWithGuitar = (
   overrides: Partial<NewInstrument> = {},
 ) => createServicesWithInstruments([{ id: 'guitar', ...overrides }]);
 
-export const deleteInstrument = ({ recordStore }: TestServices, id: string) =>
-  recordStore.write(transaction => deleteInstruments(transaction, [id]));
+export const deleteInstrument = (
+  { recordStore }: Pick<TestServices, 'recordStore'>,
+  id: string,
+) => recordStore.write(transaction => deleteInstruments(transaction, [id]));
 
 export const editInstrument = (
   { recordStore }: TestServices,

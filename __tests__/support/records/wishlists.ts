@@ -8,7 +8,9 @@ import {
   type TestServices,
 } from '../app/createTestServices';
 
-type ItemOverrides = Partial<RecordData<'wishlist_item'>>;
+type ItemOverrides = Partial<
+  RecordData<'wishlist_item'> & { brandName: string }
+>;
 
 /** Returns the new list's id. */
 export const insertWishlist = ({ recordStore }: TestServices, name: string) =>
@@ -17,13 +19,13 @@ export const insertWishlist = ({ recordStore }: TestServices, name: string) =>
 /** Returns the id of the new item, by default a Fender Jaguar in the default list. */
 export const insertWishlistItem = (
   { recordStore }: TestServices,
-  overrides: ItemOverrides = {},
+  { brandName = 'Fender', ...overrides }: ItemOverrides = {},
 ) =>
   recordStore.write(async transaction =>
     createRecord(transaction, 'wishlist_item', {
       wishlistId: 'default',
       typeId: 'electric-guitar',
-      brandId: await ensureLabel(transaction, 'brand', 'Fender'),
+      brandId: await ensureLabel(transaction, 'brand', brandName),
       model: 'Jaguar',
       targetPriceCents: 165_000,
       priority: 2,
