@@ -1,12 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
 
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { SearchField } from '@/components/controls/SearchField';
-import { Divider } from '@/components/layout/Divider';
+import { CardRow } from '@/components/layout/CardRow';
 import { EmptyState } from '@/components/states/EmptyState';
-import { useThemedStyles } from '@/hooks/useThemedStyles';
-import type { Theme } from '@/theme/theme';
+import { spacing } from '@/theme/theme';
 import { matchesSearchText } from '@/utils/searchText';
 
 const MAX_ITEM_COUNT_WITHOUT_SEARCH = 8;
@@ -27,7 +26,6 @@ export const SearchableList = <Item,>({
   getSearchText,
   renderRow,
 }: SearchableListProps<Item>): ReactNode => {
-  const styles = useThemedStyles(createStyles);
   const listRef = useRef<FlatList<Item>>(null);
   const [searchText, setSearchText] = useState('');
   const matches =
@@ -57,16 +55,12 @@ export const SearchableList = <Item,>({
         data={matches}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.firstRow,
-              index === matches.length - 1 && styles.lastRow,
-            ]}
+          <CardRow
+            startsCard={index === 0}
+            endsCard={index === matches.length - 1}
           >
-            {index > 0 && <Divider />}
             {renderRow(item)}
-          </View>
+          </CardRow>
         )}
         ListEmptyComponent={
           <EmptyState
@@ -84,25 +78,7 @@ export const SearchableList = <Item,>({
   );
 };
 
-const createStyles = ({ colors, radius, spacing }: Theme) =>
-  StyleSheet.create({
-    searchField: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
-    content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-    row: {
-      paddingHorizontal: spacing.lg,
-      borderLeftWidth: 1,
-      borderRightWidth: 1,
-      borderColor: colors.divider,
-      backgroundColor: colors.surface,
-    },
-    firstRow: {
-      borderTopWidth: 1,
-      borderTopLeftRadius: radius.card,
-      borderTopRightRadius: radius.card,
-    },
-    lastRow: {
-      borderBottomWidth: 1,
-      borderBottomLeftRadius: radius.card,
-      borderBottomRightRadius: radius.card,
-    },
-  });
+const styles = StyleSheet.create({
+  searchField: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+});

@@ -1,16 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FlashList } from '@shopify/flash-list';
 
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
-import { Divider } from '@/components/layout/Divider';
+import { CardRow } from '@/components/layout/CardRow';
 import { ListRow } from '@/components/layout/ListRow';
-import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { ColorName } from '@/theme/colors';
-import type { Theme } from '@/theme/theme';
+import { spacing } from '@/theme/theme';
 import { joinWithCommas } from '@/utils/text';
 
 const TITLE_ROW_INDEX = -1;
@@ -47,7 +46,6 @@ export const SectionCardList = ({
   header,
   sections,
 }: SectionCardListProps): ReactNode => {
-  const styles = useThemedStyles(createStyles);
   const [expansionByKey, setExpansionByKey] = useState<Record<string, boolean>>(
     {},
   );
@@ -97,12 +95,13 @@ export const SectionCardList = ({
   const renderEntry = ({ section, rowIndex, isLast }: Entry) => {
     const isTitle = rowIndex === TITLE_ROW_INDEX;
     return (
-      <View
-        style={[styles.cell, isTitle && styles.top, isLast && styles.bottom]}
+      <CardRow
+        startsCard={isTitle}
+        endsCard={isLast}
+        style={isLast && styles.lastRow}
       >
         {isTitle ? renderTitle(section) : section.renderRow(rowIndex)}
-        {!isLast && <Divider />}
-      </View>
+      </CardRow>
     );
   };
 
@@ -121,25 +120,7 @@ export const SectionCardList = ({
   );
 };
 
-const createStyles = ({ colors, radius, spacing }: Theme) =>
-  StyleSheet.create({
-    content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-    cell: {
-      paddingHorizontal: spacing.lg,
-      borderLeftWidth: 1,
-      borderRightWidth: 1,
-      borderColor: colors.divider,
-      backgroundColor: colors.surface,
-    },
-    top: {
-      borderTopWidth: 1,
-      borderTopLeftRadius: radius.card,
-      borderTopRightRadius: radius.card,
-    },
-    bottom: {
-      marginBottom: spacing.md,
-      borderBottomWidth: 1,
-      borderBottomLeftRadius: radius.card,
-      borderBottomRightRadius: radius.card,
-    },
-  });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  lastRow: { marginBottom: spacing.md },
+});
