@@ -5,29 +5,26 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('restores an exported backup after all data is deleted', async ({
+  app,
   page,
 }) => {
-  const clickButton = (name: string) =>
-    page.getByRole('button', { name, exact: true }).click();
   const totalLabel = await page
     .getByLabel(/^Total value, /)
     .getAttribute('aria-label');
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton('Export');
+  await app.openTab('Settings');
+  await app.pressButton('Export');
   const download = page.waitForEvent('download');
-  await clickButton('Export backup');
+  await app.pressButton('Export backup');
   const backupPath = await (await download).path();
-  await clickButton('Back');
-  await clickButton('Delete all data');
-  await clickButton('Delete everything');
-  await clickButton('Delete permanently');
+  await app.pressButton('Back');
+  await app.pressButton('Delete all data');
+  await app.pressButton('Delete everything');
+  await app.pressButton('Delete permanently');
   await expect(page.getByText('Add your first instrument')).toBeVisible();
 
-  await clickButton('Import');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton('Choose a file');
-  await (await fileChooser).setFiles(backupPath);
-  await clickButton('Import backup');
+  await app.pressButton('Import');
+  await app.chooseFile(backupPath);
+  await app.pressButton('Import backup');
 
   await expect(page.getByLabel(totalLabel!)).toBeVisible();
 });

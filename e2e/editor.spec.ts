@@ -56,3 +56,20 @@ test('reorders photos by drag', async ({ page }) => {
     100,
   );
 });
+
+test('scrolls the photo strip to an added photo', async ({ page }) => {
+  await addLibraryPhotos(page, [100, 150, 200, 250]);
+  await getPhoto(page, 'Photo 4 of 4').waitFor({ state: 'attached' });
+
+  await addLibraryPhotos(page, [300]);
+
+  await expect(getPhoto(page, 'Photo 5 of 5')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('keeps typed text when the window is resized', async ({ app, page }) => {
+  await app.fillField('Model', 'Jaguar');
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  await expect(app.getControl('textbox', 'Model')).toHaveValue('Jaguar');
+});

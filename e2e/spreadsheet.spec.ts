@@ -1,15 +1,14 @@
 import { expect, test } from './support/fixtures';
 
 test('moves a Windows spreadsheet into an empty collection', async ({
+  app,
   page,
 }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Import' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (
-    await fileChooser
-  ).setFiles('__tests__/fixtures/spreadsheets/semicolon-windows-1252.csv');
+  await app.chooseFile(
+    '__tests__/fixtures/spreadsheets/semicolon-windows-1252.csv',
+  );
 
   await page.getByRole('button', { name: /^No type/ }).click();
   await page.getByRole('radio', { name: 'Acoustic Guitar' }).click();

@@ -23,7 +23,7 @@ export const createScriptedBackend = (fileStorage: FileStorage): Backend => {
   const pushChange = (
     entity: string,
     id: string,
-    { data, deleted = false }: Partial<RecordEnvelope>,
+    { data, ...changes }: Partial<RecordEnvelope>,
   ) => {
     for (const account of server.accounts.values()) {
       const records = [...account.records.values()]
@@ -33,7 +33,7 @@ export const createScriptedBackend = (fileStorage: FileStorage): Backend => {
           ...envelope,
           updatedAt: Date.now(),
           changeId: createId(),
-          deleted,
+          ...changes,
           data: { ...envelope.data, ...data },
         }));
       applyPush(account, { records, since: null }, () =>

@@ -5,6 +5,7 @@ import { test } from '../support/sceneFixtures';
 
 // `server` in the evaluated expressions is defined in dev/preview/scriptedBackend.ts.
 
+const MAX_UUID = 'ffffffff-ffff-4fff-bfff-ffffffffffff';
 const EMAIL = 'owner@example.com';
 
 const requestCode = async (app: AppDriver, email: string) => {
@@ -66,10 +67,28 @@ test.describe('with a server', () => {
   });
 
   test('a first sync', async ({ app, captureScene, page }) => {
-    await page.evaluate(`server.stallRequest('pushRecords')`);
+    await page.evaluate(`server.stallRequest('pullRecords')`);
     await signIn(app, page);
     await waitForHeading(app, 'Syncing…');
     await captureScene('syncing');
+  });
+
+  test('uploads and a currency conflict', async ({
+    app,
+    captureScene,
+    page,
+  }) => {
+    await page.evaluate(`server.stallRequest('uploadMedia')`);
+    await signIn(app, page);
+    await waitForHeading(app, /^Uploading/);
+    await captureScene('uploading');
+
+    // Two default currencies, which have `updatedAt` 0, conflict.
+    await page.evaluate(
+      `server.pushChange('currency', 'currency', { updatedAt: 0, changeId: '${MAX_UUID}', data: { code: 'EUR' } })`,
+    );
+    await waitForHeading(app, 'Which currency?');
+    await captureScene('currency-conflict');
   });
 
   test('failures', async ({ app, captureScene, context, page }) => {

@@ -10,7 +10,8 @@ test('a backup', async ({ app, captureScene, page }) => {
 
   const download = page.waitForEvent('download');
   await app.pressButton('Export backup');
-  const backupPath = await (await download).path();
+  const backupPath = test.info().outputPath('tonecase-backup.zip');
+  await (await download).saveAs(backupPath);
   await app.goBack();
   await app.pressButton('Delete all data');
   await app.pressButton('Delete everything');

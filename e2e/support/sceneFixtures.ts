@@ -46,6 +46,14 @@ const waitForIdleDom = (page: Page) =>
     [IDLE_DURATION_MS, IDLE_TIMEOUT_MS],
   );
 
+const waitForPhotos = async (page: Page) => {
+  const pendingPhotos = page.getByTestId('pending-photo');
+  if ((await pendingPhotos.count()) > 0) {
+    await expect(pendingPhotos).toHaveCount(0);
+    await waitForIdleDom(page);
+  }
+};
+
 const listSeriousViolations = async (page: Page) => {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
@@ -68,6 +76,7 @@ export const test = baseTest.extend<{ captureScene: CaptureScene }>({
     const outputDirectory = `screenshots/${basename(file, '.scenes.ts')}`;
     const saveScreenshot = async (fileName: string) => {
       await waitForIdleDom(page);
+      await waitForPhotos(page);
       await page.screenshot({ path: `${outputDirectory}/${fileName}.png` });
     };
 

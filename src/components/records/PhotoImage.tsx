@@ -35,7 +35,12 @@ export const PhotoImage = ({
     );
   }
   if (isPending) {
-    return <View style={[StyleSheet.absoluteFill, styles.placeholder]} />;
+    return (
+      <View
+        testID="pending-photo"
+        style={[StyleSheet.absoluteFill, styles.placeholder]}
+      />
+    );
   }
 
   const message = isError
