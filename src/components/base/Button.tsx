@@ -33,6 +33,9 @@ const DISABLED_PRIMARY_COLORS: ButtonColors = {
   foreground: 'textMuted',
 };
 
+// A text button shares its row with a title, which must keep room.
+const MAX_TEXT_BUTTON_FONT_SCALE = 1.4;
+
 /** A button that its host component styles and positions. */
 export type ButtonAction = {
   label: string;
@@ -84,6 +87,9 @@ export const Button = ({
         variant="bodyStrong"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={
+          background ? undefined : MAX_TEXT_BUTTON_FONT_SCALE
+        }
         style={styles.label}
       >
         {label}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { ColorName } from '@/theme/colors';
 import type { Theme } from '@/theme/theme';
@@ -35,64 +36,64 @@ export const SegmentedControl = <Value extends string | number>({
   kind = 'radio',
 }: SegmentedControlProps<Value>): ReactNode => {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const isTabs = kind === 'tabs';
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+    <View
+      role={isTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
       style={styles.track}
-      contentContainerStyle={styles.content}
     >
-      <View
-        role={isTabs ? 'tablist' : 'radiogroup'}
-        aria-label={label}
-        style={styles.group}
-      >
-        {options.map(option => {
-          const isSelected = option.value === value;
-          const color = isSelected ? 'text' : 'textMuted';
-          return (
-            <Touchable
-              key={option.value}
-              role={isTabs ? 'tab' : 'radio'}
-              aria-label={option['aria-label'] ?? option.label}
-              aria-selected={isTabs ? isSelected : undefined}
-              aria-checked={isTabs ? undefined : isSelected}
-              hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selected]}
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'text' : 'textMuted';
+        return (
+          <Touchable
+            key={option.value}
+            role={isTabs ? 'tab' : 'radio'}
+            aria-label={option['aria-label'] ?? option.label}
+            aria-selected={isTabs ? isSelected : undefined}
+            aria-checked={isTabs ? undefined : isSelected}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              isLargeText && styles.largeSegment,
+              isSelected && styles.selected,
+            ]}
+          >
+            <Typography
+              variant="chip"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.6}
             >
-              <Typography variant="chip" color={color} numberOfLines={1}>
-                {option.label}
-              </Typography>
-              {option.trailingIcon && (
-                <Icon
-                  name={option.trailingIcon}
-                  size={16}
-                  color={option.trailingIconColor ?? color}
-                />
-              )}
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+              {option.label}
+            </Typography>
+            {option.trailingIcon && (
+              <Icon
+                name={option.trailingIcon}
+                size={16}
+                color={option.trailingIconColor ?? color}
+              />
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
   );
 };
 
 const createStyles = ({ colors, radius, spacing }: Theme) =>
   StyleSheet.create({
     track: {
-      flexGrow: 0,
-      flexShrink: 0,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      padding: TRACK_PADDING,
       borderRadius: radius.control,
       backgroundColor: colors.surfaceVariant,
     },
-    content: { flexGrow: 1 },
-    group: { flexGrow: 1, flexDirection: 'row', padding: TRACK_PADDING },
     segment: {
       flexGrow: 1,
       flexDirection: 'row',
@@ -104,6 +105,7 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       paddingHorizontal: spacing.xs,
       borderRadius: radius.control - TRACK_PADDING,
     },
+    largeSegment: { paddingHorizontal: spacing.sm },
     selected: {
       backgroundColor: colors.selectedSegment,
       boxShadow: `0 1px 3px ${colors.shadow}`,

@@ -42,7 +42,12 @@ export const Badge = ({
       style={[styles.badge, { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Typography variant="badge" color={foreground} style={styles.label}>
+      <Typography
+        variant="badge"
+        color={foreground}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </View>

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/theme';
 import { joinWithCommas } from '@/utils/text';
-
-const MAX_INLINE_FONT_SCALE = 1.35;
 
 type ListRowProps = {
   title: string;
@@ -45,7 +44,7 @@ export const ListRow = ({
   checked,
   chevron = onPress !== undefined && role === 'button',
 }: ListRowProps): ReactNode => {
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
 
   const content = (
     <>

@@ -13,6 +13,7 @@ import type { InstrumentType } from '@/types/instruments';
 
 import { TypeImage } from './TypeImage';
 
+const MIN_COLUMN_COUNT = 2;
 const MIN_TILE_WIDTH = 90;
 const MIN_WIDE_TILE_WIDTH = 140;
 const TILE_GAP = spacing.sm;
@@ -24,7 +25,7 @@ const useGridLayout = () => {
   const rowWidth =
     width - insets.left - insets.right - 2 * spacing.gutter + TILE_GAP;
   const columnCount = Math.max(
-    1,
+    MIN_COLUMN_COUNT,
     Math.floor(rowWidth / (minTileWidth * fontScale + TILE_GAP)),
   );
   return { columnCount, tileWidth: rowWidth / columnCount - TILE_GAP };

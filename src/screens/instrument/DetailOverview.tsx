@@ -7,6 +7,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/base/Button';
 import { Typography } from '@/components/base/Typography';
 import { StarRating } from '@/components/controls/StarRating';
+import { TextColumn } from '@/components/layout/TextColumn';
+import { WrappingRow } from '@/components/layout/WrappingRow';
 import {
   InstrumentBadges,
   listInstrumentBadges,
@@ -31,13 +33,11 @@ export const DetailOverview = ({
     <>
       <View>
         <View style={styles.captionRow}>
-          <Typography
-            variant="caption"
-            color="textMuted"
-            style={styles.caption}
-          >
-            {joinWithDots([brandName, year, type.name])}
-          </Typography>
+          <TextColumn minWidth={160}>
+            <Typography variant="caption" color="textMuted">
+              {joinWithDots([brandName, year, type.name])}
+            </Typography>
+          </TextColumn>
           <StarRating value={rating} size={16} />
         </View>
         <Typography role="heading" variant="title">
@@ -45,12 +45,12 @@ export const DetailOverview = ({
         </Typography>
       </View>
       {listInstrumentBadges(instrument, today).length > 0 && (
-        <View style={styles.wrappingRow}>
+        <View style={styles.badges}>
           <InstrumentBadges instrument={instrument} />
         </View>
       )}
       <MoneyCard instrument={instrument} />
-      <View style={styles.wrappingRow}>
+      <WrappingRow minCellWidth={156} gap={spacing.sm}>
         <Button
           label="Edit"
           icon="pencil-outline"
@@ -61,24 +61,24 @@ export const DetailOverview = ({
               instrumentId,
             })
           }
-          style={styles.button}
         />
         <Button
           label="Find similar"
           icon="store-search-outline"
           variant="secondary"
           onPress={() => navigation.navigate('FindSimilar', { instrumentId })}
-          style={[styles.button, styles.longLabelButton]}
         />
-      </View>
+      </WrappingRow>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  caption: { flex: 1 },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flex: 1 },
-  longLabelButton: { minWidth: 156 },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

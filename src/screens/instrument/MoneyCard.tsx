@@ -40,7 +40,7 @@ export const MoneyCard = ({ instrument }: MoneyCardProps): ReactNode => {
         )}
         {renderAmount('Paid', instrument.purchasePriceCents)}
         {gain && (
-          <View accessible>
+          <View accessible style={styles.gain}>
             <Typography variant="caption" color="textMuted">
               {gain.amountCents < 0 ? 'Loss' : 'Gain'}
             </Typography>
@@ -66,4 +66,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
   },
   column: { flexGrow: 1 },
+  gain: { maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/base/Typography';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { sizes, spacing } from '@/theme/theme';
 import type { Spec } from '@/utils/instrument/specs';
 
@@ -12,17 +13,21 @@ export const SpecRow = ({
   label,
   value,
   trailing,
-}: SpecRowProps): ReactNode => (
-  <View style={styles.row}>
-    <Typography color="textMuted" style={styles.label}>
-      {label}
-    </Typography>
-    <Typography align="right" style={styles.value}>
-      {value}
-    </Typography>
-    {trailing}
-  </View>
-);
+}: SpecRowProps): ReactNode => {
+  const isInline = !useIsLargeText();
+
+  return (
+    <View style={styles.row}>
+      <View style={[styles.texts, isInline && styles.inlineTexts]}>
+        <Typography color="textMuted" style={isInline && styles.inlineLabel}>
+          {label}
+        </Typography>
+        <Typography style={isInline && styles.inlineValue}>{value}</Typography>
+      </View>
+      {trailing}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {
@@ -32,6 +37,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.md,
   },
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  texts: { flex: 1 },
+  inlineTexts: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineLabel: { maxWidth: '50%' },
+  inlineValue: { flex: 1, textAlign: 'right' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/base/IconButton';
 import { Typography } from '@/components/base/Typography';
+import { TextColumn } from '@/components/layout/TextColumn';
 import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
 import { useRunAction } from '@/hooks/useRunAction';
 import { useToast } from '@/hooks/useToast';
@@ -29,14 +30,14 @@ export const SubjectHeader = ({ subject }: SubjectHeaderProps): ReactNode => {
   return (
     <View style={styles.row}>
       <InstrumentThumbnail instrument={subject} />
-      <View style={styles.titles}>
+      <TextColumn minWidth={120}>
         <Typography variant="caption" color="textMuted">
           Listings like
         </Typography>
         <Typography variant="subheading" numberOfLines={3}>
           {searchText}
         </Typography>
-      </View>
+      </TextColumn>
       <View style={styles.buttons}>
         <IconButton
           icon="content-copy"
@@ -61,7 +62,12 @@ export const SubjectHeader = ({ subject }: SubjectHeaderProps): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   buttons: { flexDirection: 'row' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/base/Typography';
 import { Badge } from '@/components/display/Badge';
+import { TextColumn } from '@/components/layout/TextColumn';
 import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/theme';
@@ -32,7 +33,7 @@ export const PreviewItemRow = ({
       />
       <View style={styles.content}>
         <View style={styles.summary}>
-          <View style={styles.titles}>
+          <TextColumn minWidth={104}>
             <Typography variant="caption" color="textMuted" numberOfLines={1}>
               {joinWithDots([
                 instrument.brandName ?? type.name,
@@ -42,7 +43,7 @@ export const PreviewItemRow = ({
             <Typography variant="bodyStrong" numberOfLines={2}>
               {model}
             </Typography>
-          </View>
+          </TextColumn>
           <View style={styles.amounts}>
             {valueCents !== null && (
               <Typography variant="bodyStrong" tabular>
@@ -76,6 +77,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexBasis: 104 },
   amounts: { alignItems: 'flex-end', maxWidth: '100%' },
 });

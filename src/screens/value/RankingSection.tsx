@@ -9,6 +9,7 @@ import { Typography } from '@/components/base/Typography';
 import { GainText } from '@/components/display/GainText';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { SectionHeader } from '@/components/layout/SectionHeader';
+import { TextColumn } from '@/components/layout/TextColumn';
 import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/theme';
@@ -36,7 +37,7 @@ const RankingRow = ({ instrument }: RankingRowProps): ReactNode => {
     >
       <InstrumentThumbnail instrument={instrument} width={44} />
       <View style={styles.texts}>
-        <View style={styles.names}>
+        <TextColumn minWidth={100}>
           <Typography variant="caption" color="textMuted" numberOfLines={1}>
             {joinWithDots([
               instrument.brandName ?? instrument.type.name,
@@ -46,7 +47,7 @@ const RankingRow = ({ instrument }: RankingRowProps): ReactNode => {
           <Typography variant="bodyStrong" numberOfLines={2}>
             {instrument.model}
           </Typography>
-        </View>
+        </TextColumn>
         <View style={styles.amounts}>
           <GainText cents={gain.amountCents} align="right" />
           <GainText percent={gain.percent} variant="caption" align="right" />
@@ -86,8 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
   amounts: { maxWidth: '100%', marginLeft: 'auto' },
 });

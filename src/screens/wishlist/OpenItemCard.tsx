@@ -10,6 +10,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { Typography } from '@/components/base/Typography';
 import { ButtonRow } from '@/components/layout/ButtonRow';
 import { Card } from '@/components/layout/Card';
+import { TextColumn } from '@/components/layout/TextColumn';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/theme';
 import type { WishlistItemSummary } from '@/types/wishlist';
@@ -56,7 +57,7 @@ export const OpenItemCard = ({ item }: OpenItemCardProps): ReactNode => {
         <View style={styles.row}>
           <ItemThumbnail item={item} width={64} />
           <View style={styles.texts}>
-            <View style={styles.titles}>
+            <TextColumn minWidth={120}>
               {brandName !== null && (
                 <Typography
                   variant="caption"
@@ -79,7 +80,7 @@ export const OpenItemCard = ({ item }: OpenItemCardProps): ReactNode => {
                   {priorityText}
                 </Typography>
               </View>
-            </View>
+            </TextColumn>
             {targetPrice !== null && (
               <View style={styles.target}>
                 <Typography variant="caption" color="textMuted">
@@ -135,7 +136,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   priority: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   priorityText: { flexShrink: 1 },
   target: { alignItems: 'flex-end' },

@@ -8,6 +8,7 @@ import { CheckboxIndicator } from '@/components/controls/Checkbox';
 import { StarRating } from '@/components/controls/StarRating';
 import { GainText } from '@/components/display/GainText';
 import { Divider } from '@/components/layout/Divider';
+import { TextColumn } from '@/components/layout/TextColumn';
 import { InstrumentBadges } from '@/components/records/InstrumentBadges';
 import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -47,7 +48,7 @@ export const InstrumentRow = memo(function InstrumentRow({
         {isSelected !== undefined && <CheckboxIndicator checked={isSelected} />}
         <InstrumentThumbnail instrument={instrument} />
         <View style={styles.content}>
-          <View style={styles.details}>
+          <TextColumn minWidth={104} gap={2}>
             <InstrumentTitle instrument={instrument} />
             <View style={styles.indicators}>
               {instrument.rating > 0 && (
@@ -58,7 +59,7 @@ export const InstrumentRow = memo(function InstrumentRow({
               )}
               <InstrumentBadges instrument={instrument} />
             </View>
-          </View>
+          </TextColumn>
           {valueCents !== null && (
             <View style={styles.amounts}>
               <Typography variant="bodyStrong" tabular>
@@ -116,7 +117,6 @@ const createStyles = ({ colors, radius, spacing }: Theme) =>
       justifyContent: 'flex-end',
       columnGap: spacing.sm,
     },
-    details: { flexGrow: 1, flexBasis: 104, gap: 2 },
     indicators: {
       flexDirection: 'row',
       flexWrap: 'wrap',

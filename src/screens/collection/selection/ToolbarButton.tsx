@@ -33,7 +33,7 @@ export const ToolbarButton = ({
       style={styles.button}
     >
       <Icon name={icon} size={22} color={color} />
-      <Typography variant="badge" color={color}>
+      <Typography variant="badge" color={color} maxFontSizeMultiplier={1.4}>
         {label}
       </Typography>
     </Touchable>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/base/Typography';
 import { screenStyles } from '@/components/screen/screenStyles';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/theme';
 import type { Show } from '@/types/shows';
@@ -18,6 +19,8 @@ type ShowHeaderProps = { show: Show; action: ReactNode };
 
 export const ShowHeader = ({ show, action }: ShowHeaderProps): ReactNode => {
   const { formatTime } = useFormatters();
+  // The header does not scroll, so it must leave room for the setlist.
+  const maxTitleLineCount = useIsLargeText() ? 2 : 3;
   const today = useToday();
   const status = getShowStatus(show, today);
   const year = toLocalDate(show.date).getFullYear();
@@ -26,7 +29,11 @@ export const ShowHeader = ({ show, action }: ShowHeaderProps): ReactNode => {
     <View style={styles.row}>
       <DateTile date={show.date} highlighted={status === 'planned'} />
       <View style={screenStyles.fill}>
-        <Typography role="heading" variant="heading" numberOfLines={3}>
+        <Typography
+          role="heading"
+          variant="heading"
+          numberOfLines={maxTitleLineCount}
+        >
           {show.title}
         </Typography>
         <Typography variant="caption" color="textMuted" numberOfLines={3}>
