@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { deleteShow } from '@/services/repositories/shows';
 
@@ -16,6 +16,14 @@ import {
   selectTab,
 } from '../../support/flows/userActions';
 import { createShowServices, insertShow } from '../../support/records/shows';
+
+/** A virtualized list renders past its first rows only after it has been measured. */
+const measureSetlist = async () => {
+  const list = await screen.findByTestId('reorderable-column');
+  const layout = { x: 0, y: 0, width: 390, height: 2000 };
+  await fireEventAsync(list, 'layout', { nativeEvent: { layout } });
+  await fireEventAsync(list, 'contentSizeChange', layout.width, layout.height);
+};
 
 it('creates a show from the empty state', async () => {
   await openTab(await createShowServices(), 'Shows');
@@ -112,6 +120,7 @@ it('creates a second show with the same 20 songs in five taps', async () => {
   await pressButton('Save');
 
   await screen.findByLabelText('February 13, 2027');
+  await measureSetlist();
   await expectSetlist(
     numbers.map(number => `${number}. Song ${number}, Stratocaster · Standard`),
   );
