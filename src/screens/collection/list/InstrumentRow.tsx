@@ -7,13 +7,12 @@ import { Typography } from '@/components/base/Typography';
 import { CheckboxIndicator } from '@/components/controls/Checkbox';
 import { StarRating } from '@/components/controls/StarRating';
 import { GainText } from '@/components/display/GainText';
-import { Divider } from '@/components/layout/Divider';
+import { CardRow } from '@/components/layout/CardRow';
 import { TextColumn } from '@/components/layout/TextColumn';
 import { InstrumentBadges } from '@/components/records/InstrumentBadges';
 import { InstrumentThumbnail } from '@/components/records/InstrumentThumbnail';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useThemedStyles } from '@/hooks/useThemedStyles';
-import type { Theme } from '@/theme/theme';
+import { spacing } from '@/theme/theme';
 import { calculateInstrumentGain, getInstrumentValueCents } from '@/utils/gain';
 
 import { InstrumentTitle } from './InstrumentTitle';
@@ -23,7 +22,6 @@ import {
 } from './InstrumentTouchable';
 import { CELL_MARGIN } from './listMetrics';
 
-/** Consecutive rows draw one card, from the row that starts it to the row that ends it. */
 type InstrumentRowProps = InstrumentItemProps & {
   startsCard: boolean;
   endsCard: boolean;
@@ -34,15 +32,16 @@ export const InstrumentRow = memo(function InstrumentRow({
   endsCard,
   ...itemProps
 }: InstrumentRowProps): ReactNode {
-  const styles = useThemedStyles(createStyles);
   const { formatMoney } = useFormatters();
   const { instrument, isSelected } = itemProps;
   const valueCents = getInstrumentValueCents(instrument);
   const gain = calculateInstrumentGain(instrument);
 
   return (
-    <View
-      style={[styles.cell, startsCard && styles.top, endsCard && styles.bottom]}
+    <CardRow
+      startsCard={startsCard}
+      endsCard={endsCard}
+      style={[styles.cell, endsCard && styles.lastCell]}
     >
       <InstrumentTouchable {...itemProps} style={styles.row}>
         {isSelected !== undefined && <CheckboxIndicator checked={isSelected} />}
@@ -72,57 +71,41 @@ export const InstrumentRow = memo(function InstrumentRow({
           )}
         </View>
       </InstrumentTouchable>
-      {!endsCard && <Divider />}
-    </View>
+    </CardRow>
   );
 });
 
-const createStyles = ({ colors, radius, spacing }: Theme) =>
-  StyleSheet.create({
-    cell: {
-      flexGrow: 1,
-      marginHorizontal: CELL_MARGIN,
-      // FlashList rounds row positions, and this overlap covers the gap that it can leave.
-      marginBottom: -1,
-      paddingBottom: 1,
-      paddingHorizontal: spacing.md,
-      borderLeftWidth: 1,
-      borderRightWidth: 1,
-      borderColor: colors.divider,
-      backgroundColor: colors.surface,
-    },
-    top: {
-      borderTopWidth: 1,
-      borderTopLeftRadius: radius.card,
-      borderTopRightRadius: radius.card,
-    },
-    bottom: {
-      marginBottom: 2 * CELL_MARGIN,
-      borderBottomWidth: 1,
-      borderBottomLeftRadius: radius.card,
-      borderBottomRightRadius: radius.card,
-    },
-    row: {
-      flexGrow: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingVertical: 10,
-    },
-    content: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-      columnGap: spacing.sm,
-    },
-    indicators: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: spacing.sm,
-      rowGap: spacing.xs,
-    },
-    amounts: { alignItems: 'flex-end', maxWidth: '100%' },
-  });
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    marginHorizontal: CELL_MARGIN,
+    // FlashList rounds row positions, and this overlap covers the gap that it can leave.
+    marginBottom: -1,
+    paddingBottom: 1,
+    paddingHorizontal: spacing.md,
+  },
+  lastCell: { marginBottom: 2 * CELL_MARGIN },
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  indicators: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  amounts: { alignItems: 'flex-end', maxWidth: '100%' },
+});
