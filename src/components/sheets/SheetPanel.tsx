@@ -102,6 +102,7 @@ export const SheetPanel = ({
                   {fullHeight && (
                     <IconButton
                       icon="close"
+                      variant="plain"
                       label={`Close ${title}`}
                       onPress={onClose}
                     />

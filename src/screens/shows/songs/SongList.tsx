@@ -53,16 +53,16 @@ export const SongList = ({
     />
   );
 
-  const emptyContent =
-    searchText.trim() === '' ? (
-      emptyState
-    ) : (
-      <EmptyState
-        icon="magnify"
-        title="No matches"
-        message="Try another part of the title."
-      />
-    );
+  const isUnfiltered = searchText.trim() === '';
+  const emptyContent = isUnfiltered ? (
+    emptyState
+  ) : (
+    <EmptyState
+      icon="magnify"
+      title="No matches"
+      message="Try another part of the title."
+    />
+  );
 
   return (
     <QueryContent
@@ -79,7 +79,10 @@ export const SongList = ({
           maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={query.isPlaceholderData ? null : emptyContent}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            isUnfiltered && styles.fullHeight,
+          ]}
         />
       )}
     </QueryContent>
@@ -88,5 +91,6 @@ export const SongList = ({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  fullHeight: { flexGrow: 1 },
   removedIcon: { width: THUMBNAIL_WIDTH, alignItems: 'center' },
 });
