@@ -29,5 +29,7 @@ export default defineConfig({
         command: `vite build && vite preview --port ${port}`,
         port,
         timeout: 300_000,
+        // The default, SIGKILL, leaves Vite's lock file behind.
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
       },
 });

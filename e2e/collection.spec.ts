@@ -35,3 +35,21 @@ test('moves the matches of a search to a new location', async ({ page }) => {
     page.getByRole('button', { name: /^Gibson Les Paul/ }),
   ).toBeVisible();
 });
+
+test('keeps the first visible item in view when the window is resized', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp('sample');
+  await app.getControl('button', /^Fender Stratocaster/).hover();
+  await page.mouse.wheel(0, 1900);
+  const card = app.getControl('button', /^Taylor GS Mini/);
+  await expect(card).toBeInViewport();
+
+  await page.setViewportSize({ width: 820, height: 700 });
+
+  await expect(
+    app.getControl('button', /^Fender Stratocaster/),
+  ).not.toBeInViewport();
+  await expect(card).toBeInViewport();
+});

@@ -54,6 +54,10 @@ test.describe('with a server', () => {
     await waitForHeading(app, 'Up to date');
     await captureScene('up-to-date');
 
+    await app.pressButton(/^Sign out/);
+    await captureScene('sign-out');
+
+    await app.closeSheet();
     await app.pressButton(/^Delete account/);
     await captureScene('delete-account');
 

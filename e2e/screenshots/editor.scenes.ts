@@ -56,6 +56,14 @@ test('photos', async ({ app, captureScene, page }) => {
   await captureScene('photo-menu');
 });
 
+test('a denied photo library', async ({ app, captureScene }) => {
+  await app.launchApp('deny=library');
+  await app.pressButton('Add your first instrument');
+  await app.pressButton('Add photo');
+  await app.pressButton('Choose from library');
+  await captureScene('library-denied');
+});
+
 test('an existing instrument', async ({ app, captureScene }) => {
   await app.launchApp('sample');
   await app.openInstrument('Stratocaster');

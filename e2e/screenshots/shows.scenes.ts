@@ -50,6 +50,12 @@ test('songs', async ({ app, captureScene }) => {
   await app.pressButton(/^Low Tide/);
   await captureScene('song-editor', ['tall', 'small']);
 
+  await app.pressButton(/^Tuning/);
+  await app.pressButton('Custom tuning');
+  await app.getControl('textbox', 'Tuning name').waitFor();
+  await captureScene('custom-tuning');
+
+  await app.closeSheet();
   await app.pressButton(/^Instrument/);
   await captureScene('instrument-picker');
 
