@@ -3,12 +3,18 @@ from functools import cache
 from uuid import UUID
 
 import orjson
-from sqlalchemy import Executable, bindparam, func, select, text
+from sqlalchemy import Executable, bindparam, func, literal, select, text
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tonecase.sync.cursor import create_cursor, resolve_cursor
 from tonecase.sync.limits import MAX_PAGE_BYTES, MAX_PAGE_RECORD_COUNT
 from tonecase.sync.models import Record
+
+# PostgreSQL writes each `SyncRecord`, so that a page creates no Python object per record.
+RECORD_JSON_TEMPLATE = (
+    '{"entity":%s,"id":%s,"updatedAt":%s,"changeId":%s,"deleted":%s,"data":%s,"mediaKeys":%s}'
+)
 
 
 async def read_page(
@@ -22,24 +28,11 @@ async def read_page(
     result = await session.execute(
         _build_page_query(), {"account_id": account_id, "previous_sequence": previous_sequence}
     )
-    rows = result.all()
-    last_sequence = rows[-1].sequence if rows else previous_sequence
-    cursor = await create_cursor(session, account_id, last_sequence)
-    records = [
-        {
-            "entity": entity,
-            "id": record_id,
-            "updatedAt": updated_at,
-            "changeId": change_id,
-            "deleted": deleted,
-            "data": orjson.Fragment(data),
-            "mediaKeys": media_keys,
-        }
-        for entity, record_id, updated_at, change_id, deleted, data, media_keys, *_ in rows
-    ]
+    records_json, last_sequence = result.one()
+    cursor = await create_cursor(session, account_id, last_sequence or previous_sequence)
     return orjson.dumps(
         {
-            "records": records,
+            "records": orjson.Fragment(f"[{records_json or ''}]"),
             "cursor": str(cursor),
             "hasMore": cursor.record_sequence < cursor.push_sequence,
             "serverTime": int(now.timestamp() * 1000),
@@ -49,19 +42,10 @@ async def read_page(
 
 @cache
 def _build_page_query() -> Executable:
+    """Selects the page's records as comma-separated JSON, and the last sequence among them."""
     cumulative_bytes = func.sum(Record.byte_count).over(order_by=Record.sequence, rows=(None, 0))
     candidates = (
-        select(
-            Record.entity,
-            Record.id,
-            Record.updated_at,
-            Record.change_id,
-            Record.deleted,
-            Record.data,
-            Record.media_keys,
-            Record.sequence,
-            cumulative_bytes.label("cumulative_bytes"),
-        )
+        select(Record, cumulative_bytes.label("cumulative_bytes"))
         .where(
             Record.account_id == bindparam("account_id"),
             Record.sequence > bindparam("previous_sequence"),
@@ -70,8 +54,18 @@ def _build_page_query() -> Executable:
         .limit(MAX_PAGE_RECORD_COUNT)
         .subquery()
     )
-    return (
-        select(candidates)
-        .where(candidates.c.cumulative_bytes <= MAX_PAGE_BYTES)
-        .order_by(candidates.c.sequence)
+    record = candidates.c
+    record_json = func.format(
+        RECORD_JSON_TEMPLATE,
+        func.to_json(record.entity),
+        func.to_json(record.id),
+        record.updated_at,
+        func.to_json(record.change_id),
+        func.to_json(record.deleted),
+        record.data,
+        func.to_json(record.media_keys),
     )
+    return select(
+        func.string_agg(record_json, aggregate_order_by(literal(","), record.sequence)),
+        func.max(record.sequence),
+    ).where(record.cumulative_bytes <= MAX_PAGE_BYTES)
