@@ -35,6 +35,14 @@ export const queryIds = async (
   return rows.map(row => row.id);
 };
 
+export const isTableEmpty = async (
+  reader: SqlReader,
+  table: string,
+): Promise<boolean> => {
+  const rows = await reader.query(`SELECT 1 FROM ${table} LIMIT 1`);
+  return rows.length === 0;
+};
+
 /** Inserts `rows`, replacing those with the same primary key. */
 export const replaceRows = async (
   executor: SqlExecutor,

@@ -9,7 +9,7 @@ import {
   serializeEnvelope,
   type EnvelopeRow,
 } from './envelopes';
-import { IN_JSON_ARRAY, replaceRows } from './sql';
+import { IN_JSON_ARRAY, isTableEmpty, replaceRows } from './sql';
 import type { Transaction } from './transaction';
 
 // `unknown_record` holds the pulled records that this version of the app cannot parse.
@@ -21,14 +21,19 @@ export const parseEntityRow = (row: EntityRow): RecordEnvelope =>
   parseEnvelopeRow(row.entity, row);
 
 /** Returns the rows of any entity that have one of `ids`. */
-export const listUnknownRows = (
+export const listUnknownRows = async (
   reader: SqlReader,
   ids: string[],
-): Promise<EntityRow[]> =>
-  reader.query<EntityRow>(
+): Promise<EntityRow[]> => {
+  // The table is normally empty, and checking that is cheaper than binding a page of ids.
+  if (await isTableEmpty(reader, 'unknown_record')) {
+    return [];
+  }
+  return reader.query<EntityRow>(
     `SELECT * FROM unknown_record WHERE id ${IN_JSON_ARRAY}`,
     [JSON.stringify(ids)],
   );
+};
 
 /** Returns the stored versions by `formatRecordKey`. */
 export const getUnknownEnvelopes = async (

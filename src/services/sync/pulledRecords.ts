@@ -10,7 +10,7 @@ import { groupByKey, indexById } from '@/utils/collections';
 import { isNewerVersion } from '@/utils/recordVersions';
 
 import { putEnvelopes } from '../database/envelopes';
-import { IN_JSON_ARRAY } from '../database/sql';
+import { IN_JSON_ARRAY, isTableEmpty } from '../database/sql';
 import { enqueueDownloads } from '../database/syncQueue';
 import type { Transaction } from '../database/transaction';
 import {
@@ -92,6 +92,9 @@ const dequeueRecords = async (
   entity: string,
   envelopes: RecordEnvelope[],
 ): Promise<void> => {
+  if (await isTableEmpty(transaction, 'sync_queue')) {
+    return;
+  }
   await transaction.execute(
     `DELETE FROM sync_queue WHERE entity = ? AND id ${IN_JSON_ARRAY}`,
     [entity, JSON.stringify(envelopes.map(({ id }) => id))],

@@ -1,6 +1,5 @@
 import type { SyncProgress } from '@/types/sync';
 import { hasStatus } from '@/utils/apiErrors';
-import { splitIntoChunks } from '@/utils/collections';
 import type { RecordKey } from '@/utils/recordKeys';
 
 import { checkAccountCurrency, pullChanges } from './pull';
@@ -12,20 +11,28 @@ type ProgressListener = (progress: SyncProgress) => void;
 
 const RECORDS_PER_CONFIRMATION = 3_000;
 
-/** A long queue goes in chunks, and the pull that confirms one overlaps the push of the next. */
+/** A long queue is confirmed in parts, while the rest is still being pushed. */
 const pushAndConfirm = async (
   context: SyncContext,
   keys: RecordKey[],
   countRecords: (recordCount: number) => void,
 ): Promise<void> => {
-  let pull = Promise.resolve();
-  for (const chunk of splitIntoChunks(keys, RECORDS_PER_CONFIRMATION)) {
-    const tasks = [pull, pushRecords(context, chunk, countRecords)];
-    // A failure waits for the other task, which must not run into the next cycle.
-    await Promise.all(tasks).finally(() => Promise.allSettled(tasks));
-    pull = pullChanges(context, countRecords);
-  }
-  await pull;
+  let pulls = Promise.resolve();
+  let unconfirmedCount = 0;
+  const handleBatchSent = (recordCount: number) => {
+    countRecords(recordCount);
+    unconfirmedCount += recordCount;
+    if (unconfirmedCount >= RECORDS_PER_CONFIRMATION) {
+      unconfirmedCount = 0;
+      pulls = pulls.then(() => pullChanges(context, countRecords));
+      // Marks a rejection as handled until it is awaited below.
+      pulls.catch(() => undefined);
+    }
+  };
+
+  // Even after a failed push, no pull may run into the next cycle.
+  await pushRecords(context, keys, handleBatchSent).finally(() => pulls);
+  await pullChanges(context, countRecords);
 };
 
 const exchangeRecords = async (
@@ -44,9 +51,11 @@ const exchangeRecords = async (
   await pullChanges(context, createCounter(null));
 
   const pendingKeys = await listPendingKeys(context.recordStore);
-  // Each record counts twice: when it is pushed, and when a pull confirms it.
-  const countRecords = createCounter(pendingKeys.length * 2);
-  await pushAndConfirm(context, pendingKeys, countRecords);
+  if (pendingKeys.length > 0) {
+    // Each record counts twice: when it is pushed, and when a pull confirms it.
+    const countRecords = createCounter(pendingKeys.length * 2);
+    await pushAndConfirm(context, pendingKeys, countRecords);
+  }
 };
 
 /** Pulls, pushes, and pulls again to confirm the push. */
