@@ -80,7 +80,13 @@ const writeArchive = async (
     await zipArchiver.createArchive(
       directory,
       archivePath,
-      scaleProgress(progress, 0.5, 1),
+      scaleProgress(progress, 0.5, 0.9),
+    );
+    // Deleting thousands of copies in one call would stall the progress bar.
+    await forEachFile(
+      await fileStorage.listDirectory(`${directory}/${PHOTO_DIRECTORY_NAME}`),
+      photo => fileStorage.deletePath(photo.path),
+      scaleProgress(progress, 0.9, 1),
     );
   } finally {
     await fileStorage.deletePath(directory);

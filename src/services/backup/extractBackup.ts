@@ -8,7 +8,12 @@ import type {
 import type { PlatformServices } from '@/types/platform';
 import { removeDuplicates } from '@/utils/collections';
 
-import { forEachFile, scaleProgress, type Progress } from '../chunkedWork';
+import {
+  forEachFile,
+  reportProgress,
+  scaleProgress,
+  type Progress,
+} from '../chunkedWork';
 import { getPhotoFileName } from '../files/photoFiles';
 
 import { isDataPath, splitPath, validateEntries } from './archiveEntries';
@@ -85,10 +90,9 @@ export const extractBackup = async (
   if (dataPath === undefined) {
     throw new BackupError('missing_data');
   }
-  const data = await parseBackupData(
-    await fileStorage.readText(dataPath),
-    scaleProgress(progress, 0.4, 0.7),
-  );
+  const text = await fileStorage.readText(dataPath);
+  await reportProgress(progress, 0.45);
+  const data = await parseBackupData(text, scaleProgress(progress, 0.45, 0.7));
   const photoPaths = await verifyPhotos(
     fileStorage,
     filePaths,
