@@ -27,12 +27,22 @@ const matchStatus = (status: InstrumentFilter['status']): SqlFragment =>
     ? createCondition("instrument.status IN ('owned', 'sold')")
     : createCondition('instrument.status = ?', status);
 
-const matchTags = (tagIds: string[]): SqlFragment =>
-  createCondition(
+const matchTags = (tagIds: string[]): SqlFragment => {
+  const hasListedTag = createCondition(
     `EXISTS (SELECT 1 FROM json_each(instrument.tag_ids) AS tag_id
              WHERE tag_id.value ${IN_JSON_ARRAY})`,
     JSON.stringify(tagIds),
   );
+  if (tagIds.length !== 1) {
+    return hasListedTag;
+  }
+  // A substring test rejects most rows without parsing their JSON.
+  const containsId = createCondition(
+    'instr(instrument.tag_ids, ?)',
+    JSON.stringify(tagIds[0]),
+  );
+  return joinConditions([containsId, hasListedTag], 'AND');
+};
 
 /** A null id matches an empty reference, and one to a deleted label. */
 const matchLabels = (
