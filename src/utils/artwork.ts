@@ -3,8 +3,7 @@ import type { InstrumentSummary } from '@/types/instruments';
 
 import { findFinishTint } from './finishes';
 
-const SINGLE_CUTAWAY_MODEL =
-  /les paul|single ?cut|\btele|esquire|duo jet|eclipse|\blp\b/i;
+const SINGLE_CUTAWAY_MODEL = /les paul|single ?cut|duo jet|eclipse|\blp\b/i;
 
 /** Chooses the drawing for an item that has no photo. */
 export const getArtwork = ({
