@@ -19,16 +19,17 @@ export const createScriptedBackend = (fileStorage: FileStorage): Backend => {
   );
   type RequestName = keyof typeof backend.interceptors;
 
-  /** Writes as another device would. */
+  /** Writes as another device would. A null `id` changes every record of `entity`. */
   const pushChange = (
     entity: string,
-    id: string,
+    id: string | null,
     { data, ...changes }: Partial<RecordEnvelope>,
   ) => {
     for (const account of server.accounts.values()) {
       const records = [...account.records.values()]
         .map(record => record.envelope)
-        .filter(envelope => envelope.entity === entity && envelope.id === id)
+        .filter(envelope => envelope.entity === entity)
+        .filter(envelope => id === null || envelope.id === id)
         .map(envelope => ({
           ...envelope,
           updatedAt: Date.now(),

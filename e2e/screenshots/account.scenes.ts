@@ -117,6 +117,20 @@ test.describe('with a server', () => {
     await captureScene('photo-not-synced');
   });
 
+  test('a photo that has not arrived', async ({ app, captureScene, page }) => {
+    const mediaKey = '0'.repeat(64);
+    await signIn(app, page);
+    await waitForHeading(app, 'Up to date');
+    await page.evaluate(
+      `server.pushChange('photo', null, { mediaKeys: ['${mediaKey}'], data: { mediaKey: '${mediaKey}' } })`,
+    );
+    await app.goBack();
+    await app.openTab('Collection');
+    await app.openInstrument('Stratocaster');
+    await page.getByText('Photo hasn’t arrived yet').first().waitFor();
+    await captureScene('photo-not-downloaded');
+  });
+
   test('changes from another device', async ({
     app,
     captureScene,

@@ -5,6 +5,15 @@ test('a database that does not open', async ({ app, captureScene }) => {
   await captureScene('startup-error');
 });
 
+test('a screen that throws', async ({ app, captureScene, page }) => {
+  await app.launchApp('sample');
+  // Shows formats dates while rendering, and React logs the error that the boundary catches.
+  await page.evaluate('Intl.DateTimeFormat = null; console.error = () => {}');
+  await app.openTab('Shows');
+  await app.getControl('heading', 'Something went wrong').waitFor();
+  await captureScene('render-error');
+});
+
 for (const [fault, state] of [
   ['stall', 'loading'],
   ['fail', 'error'],

@@ -1,6 +1,17 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../support/appDriver';
 import { ALL_SIZES, test } from '../support/sceneFixtures';
 
 const SPREADSHEET_DIRECTORY = '__tests__/fixtures/spreadsheets';
+
+const exportBackup = async (app: AppDriver, page: Page) => {
+  const download = page.waitForEvent('download');
+  await app.pressButton('Export backup');
+  const backupPath = test.info().outputPath('tonecase-backup.zip');
+  await (await download).saveAs(backupPath);
+  return backupPath;
+};
 
 test('a backup', async ({ app, captureScene, page }) => {
   await app.launchApp('sample');
@@ -8,10 +19,7 @@ test('a backup', async ({ app, captureScene, page }) => {
   await app.pressButton(/^Export/);
   await captureScene('export', ['small', 'tablet']);
 
-  const download = page.waitForEvent('download');
-  await app.pressButton('Export backup');
-  const backupPath = test.info().outputPath('tonecase-backup.zip');
-  await (await download).saveAs(backupPath);
+  const backupPath = await exportBackup(app, page);
   await app.goBack();
   await app.pressButton('Delete all data');
   await app.pressButton('Delete everything');
@@ -25,6 +33,28 @@ test('a backup', async ({ app, captureScene, page }) => {
   await app.setFault('stall=transaction');
   await app.pressButton('Import backup');
   await captureScene('backup-importing');
+});
+
+test('a backup that needs choices', async ({ app, captureScene, page }) => {
+  await app.launchApp('sample');
+  await app.openTab('Settings');
+  await app.pressButton(/^Export/);
+  const backupPath = await exportBackup(app, page);
+  await app.goBack();
+  await app.openTab('Collection');
+  await app.openInstrument('Casino');
+  await app.pressButton('More actions');
+  await app.pressButton('Delete');
+  await app.getControl('button', 'Cancel').waitFor();
+  await app.pressButton(/^Delete/);
+  await app.openTab('Settings');
+  await app.pressButton(/^Currency/);
+  await app.selectOption('Euro, EUR');
+
+  await app.pressButton('Import');
+  await app.chooseFile(backupPath);
+  await page.getByText('Deleted since').first().waitFor();
+  await captureScene('backup-choices');
 });
 
 test('a malformed file', async ({ app, captureScene }) => {
