@@ -53,7 +53,7 @@ test('a backup that needs choices', async ({ app, captureScene, page }) => {
 
   await app.pressButton('Import');
   await app.chooseFile(backupPath);
-  await page.getByText('Deleted since').first().waitFor();
+  await app.getControl('switch', /^Bring back/).click();
   await captureScene('backup-choices');
 });
 
