@@ -15,6 +15,7 @@ import {
   rejectRequest,
   signIn,
 } from '../../support/features/syncDevices';
+import { insertMod } from '../../support/records/history';
 import {
   insertInstrument,
   listModels,
@@ -85,6 +86,21 @@ it('marks a photo failed at once when the server refuses it', async () => {
   expect(await listFailedItems(phone.recordStore, 10)).toMatchObject([
     { entity: 'photo', name: 'Stratocaster', errorCode: 'quota_exceeded' },
   ]);
+});
+
+it('does not list the failed upload of a deleted mod’s photo', async () => {
+  const phone = await createSignedInDevice();
+  phone.backend.interceptors.uploadMedia = rejectRequest(413);
+  const instrumentId = await insertInstrument(phone);
+  const modId = await insertMod(phone, { instrumentId });
+  await insertJpegPhoto(phone, instrumentId, 16, modId);
+  await advanceSync();
+
+  await phone.recordStore.write(transaction =>
+    deleteRecords(transaction, 'customization', [modId]),
+  );
+
+  expect(await listFailedItems(phone.recordStore, 10)).toEqual([]);
 });
 
 it('uses up no retry when the connection drops', async () => {

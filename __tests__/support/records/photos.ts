@@ -3,11 +3,12 @@ import { getPhotoPath, storePhotoFile } from '@/services/files/photoFiles';
 
 import type { TestServices } from '../app/createTestServices';
 
-/** Adds a JPEG of `byteCount` bytes to the instrument, and returns its media key. */
+/** Adds a JPEG of `byteCount` bytes to the instrument or its mod, and returns its media key. */
 export const insertJpegPhoto = async (
   { recordStore, fileStorage }: TestServices,
   instrumentId: string,
   byteCount = 16,
+  customizationId: string | null = null,
 ) => {
   const bytes = new Uint8Array(byteCount);
   bytes.set([0xff, 0xd8, 0xff]);
@@ -18,7 +19,7 @@ export const insertJpegPhoto = async (
     await storePhotoFile(fileStorage, path, mediaKey);
     await createRecord(transaction, 'photo', {
       instrumentId,
-      customizationId: null,
+      customizationId,
       mediaKey,
       createdAt: transaction.now,
     });

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { VISIBLE_PHOTO_TABLES } from '@/services/repositories/photos';
 import {
   hasUploadFailed,
   listFailedItems,
@@ -14,7 +15,7 @@ import { useAccount } from './useAccount';
 export const useFailedItems = (limit: number): UseQueryResult<FailedItem[]> =>
   useRecordQuery({
     queryKey: ['failedItems', limit],
-    tables: ['sync_queue', 'media_upload'],
+    tables: ['sync_queue', 'media_upload', ...VISIBLE_PHOTO_TABLES],
     read: reader => listFailedItems(reader, limit),
   });
 

@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRecordQuery } from '@/hooks/useRecordQuery';
+import { VISIBLE_PHOTO_TABLES } from '@/services/repositories/photos';
 import { getSyncSummary } from '@/services/sync/syncSummary';
 import { useServices } from '@/store/ServicesContext';
 import type { SyncEngineState, SyncSummary } from '@/types/sync';
@@ -44,6 +45,7 @@ export const useSyncStatus = (): SyncStatus => {
       'media_upload',
       'media_download',
       'replaced_edit',
+      ...VISIBLE_PHOTO_TABLES,
     ],
     read: getSyncSummary,
     enabled: account.isSignedIn,

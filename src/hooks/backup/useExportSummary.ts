@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { getExportSummary } from '@/services/backup/exportBackup';
+import { VISIBLE_PHOTO_TABLES } from '@/services/repositories/photos';
 import { useServices } from '@/store/ServicesContext';
 import type { ExportSummary } from '@/types/backup';
 
@@ -13,7 +14,7 @@ export const useExportSummary = (): UseQueryResult<ExportSummary> => {
   const mountId = useId();
   return useRecordQuery({
     queryKey: ['exportSummary', mountId],
-    tables: ['instrument', 'photo'],
+    tables: VISIBLE_PHOTO_TABLES,
     read: reader => getExportSummary(reader, fileStorage),
   });
 };

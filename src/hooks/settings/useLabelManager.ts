@@ -9,6 +9,7 @@ import { useUndoableWrite } from '@/hooks/useUndoableWrite';
 import { deleteRecords } from '@/services/database/recordWrites';
 import { listLabels, saveLabel } from '@/services/repositories/labels';
 import { addUsageCounts } from '@/services/repositories/usageCounts';
+import { WISHLIST_TABLES } from '@/services/repositories/wishlists';
 import type { Label, LabelEntity } from '@/types/instruments';
 import type { WithUsage } from '@/types/settings';
 
@@ -25,7 +26,7 @@ export const useLabelManager = (entity: LabelEntity): LabelManager => {
   return {
     labelsQuery: useRecordQuery({
       queryKey: ['labelUsage', entity],
-      tables: [entity, 'instrument', 'wishlist_item'],
+      tables: [entity, 'instrument', ...WISHLIST_TABLES],
       read: async reader =>
         addUsageCounts(reader, entity, await listLabels(reader, entity)),
     }),

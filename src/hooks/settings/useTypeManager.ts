@@ -11,6 +11,7 @@ import {
   replaceCustomType,
   type TypeReplacement,
 } from '@/services/repositories/instrumentTypes';
+import { WISHLIST_TABLES } from '@/services/repositories/wishlists';
 import type { InstrumentType } from '@/types/instruments';
 import type { WithUsage } from '@/types/settings';
 
@@ -23,7 +24,7 @@ type TypeManager = {
 export const useTypeManager = (): TypeManager => ({
   typesQuery: useRecordQuery({
     queryKey: ['customTypeUsage'],
-    tables: ['instrument_type', 'instrument', 'wishlist_item'],
+    tables: ['instrument_type', 'instrument', ...WISHLIST_TABLES],
     read: listCustomTypesWithUsage,
   }),
   deleteType: useRecordMutation(deleteCustomType),

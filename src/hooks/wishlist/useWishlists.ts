@@ -13,6 +13,7 @@ import {
   deleteWishlist,
   listWishlists,
   renameWishlist,
+  WISHLIST_TABLES,
 } from '@/services/repositories/wishlists';
 import type { WishlistSummary } from '@/types/wishlist';
 import { describeWishlistDeletion } from '@/utils/wishlist/wishlistText';
@@ -20,7 +21,7 @@ import { describeWishlistDeletion } from '@/utils/wishlist/wishlistText';
 export const useWishlists = (): UseQueryResult<WishlistSummary[]> =>
   useRecordQuery({
     queryKey: ['wishlists'],
-    tables: ['wishlist', 'wishlist_item'],
+    tables: WISHLIST_TABLES,
     read: listWishlists,
   });
 

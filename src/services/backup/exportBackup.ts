@@ -12,6 +12,7 @@ import { shareNewFile } from '../files/shareNewFile';
 import { loadStoredPhotoCheck } from '../files/storedPhotos';
 import { createTemporaryDirectory } from '../files/temporaryFiles';
 import { calculateTotals } from '../repositories/instrumentSearch';
+import { VISIBLE_PHOTOS } from '../repositories/photos';
 
 import { validateEntries } from './archiveEntries';
 import { DATA_FILE_NAME, PHOTO_DIRECTORY_NAME } from './backupFormat';
@@ -27,8 +28,7 @@ export const getExportSummary = async (
   });
   const mediaKeys = await queryIds(
     reader,
-    `SELECT media_key AS id FROM photo
-     JOIN instrument ON instrument.id = photo.instrument_id AND instrument.deleted = 0`,
+    `SELECT media_key AS id FROM ${VISIBLE_PHOTOS}`,
   );
   const isStored = await loadStoredPhotoCheck(fileStorage);
   const photoCount = mediaKeys.filter(isStored).length;

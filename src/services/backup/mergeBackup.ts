@@ -25,6 +25,7 @@ import {
 } from '../repositories/currency';
 
 import { compareRecords } from './compareRecords';
+import { loadHiddenRecordCheck } from './hiddenRecords';
 import { mergeKnownRecords, mergeUnknownRecords } from './mergeVersions';
 
 /** A new write outranks the tombstone, here and on every synced device. */
@@ -73,10 +74,14 @@ export const mergeBackup = async (
   progress: Progress,
 ): Promise<void> => {
   const writeBackup = async (transaction: Transaction) => {
+    const isHidden = await loadHiddenRecordCheck(transaction, backup.records);
     const mergeChunk = async (envelopes: KnownEnvelope[]) => {
       await mergeKnownRecords(transaction, envelopes);
       if (restoresDeleted) {
-        await restoreDeletedRecords(transaction, envelopes);
+        await restoreDeletedRecords(
+          transaction,
+          envelopes.filter(envelope => !isHidden(envelope)),
+        );
       }
     };
     await forEachChunk(

@@ -15,11 +15,17 @@ import { loadStoredPhotoCheck } from '../files/storedPhotos';
 
 import { compareCurrency } from './compareCurrency';
 import { compareRecords, type RecordComparison } from './compareRecords';
+import { loadHiddenRecordCheck } from './hiddenRecords';
 
 const MAX_NAME_COUNT = 5;
 
 /** The user did not create these, so they are merged without being counted. */
-const DERIVED_ENTITIES: Entity[] = ['currency', 'sort_order', 'value_snapshot'];
+const DERIVED_ENTITIES: Entity[] = [
+  'currency',
+  'sort_order',
+  'value_snapshot',
+  'wishlist_deletion',
+];
 
 const summarizeRecords = async (
   reader: SqlReader,
@@ -39,27 +45,6 @@ const summarizeRecords = async (
   };
 };
 
-/** Omits derived records, and the hidden children of instruments and shows that stay deleted. */
-const selectVisibleRecords = (
-  comparisons: RecordComparison[],
-): RecordComparison[] => {
-  const deletedParentIds = new Set<unknown>(
-    comparisons
-      .filter(({ incoming }) =>
-        ['instrument', 'show'].includes(incoming.entity),
-      )
-      .filter(({ outcome, stored }) =>
-        outcome === null ? stored?.deleted !== false : outcome === 'deleted',
-      )
-      .map(({ incoming }) => incoming.id),
-  );
-  return comparisons.filter(
-    ({ incoming: { entity, data } }) =>
-      !DERIVED_ENTITIES.includes(entity) &&
-      !deletedParentIds.has('showId' in data ? data.showId : data.instrumentId),
-  );
-};
-
 /** Describes what importing `backup` would change. It writes nothing. */
 export const previewBackup = async (
   { recordStore, fileStorage, locale }: AppServices,
@@ -72,7 +57,11 @@ export const previewBackup = async (
   };
   await forEachChunk(backup.records, compareChunk, progress);
 
-  const visibleRecords = selectVisibleRecords(comparisons);
+  const isHidden = await loadHiddenRecordCheck(recordStore, backup.records);
+  const visibleRecords = comparisons.filter(
+    ({ incoming }) =>
+      !DERIVED_ENTITIES.includes(incoming.entity) && !isHidden(incoming),
+  );
   const summarizeOutcome = (outcome: RecordOutcome) =>
     summarizeRecords(
       recordStore,

@@ -3,12 +3,13 @@ import type { FileStorage } from '@/types/files';
 import { getInstrumentChanges } from '@/utils/editor/instrumentDraft';
 
 import { getRecord } from '../database/recordQueries';
-import { saveRecord, updateRecords } from '../database/recordWrites';
+import { saveRecord } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
 
 import { applyBulkEdit } from './bulkEdits';
 import { createInstrument, updateInstrument } from './instruments';
 import { savePhotos } from './photos';
+import { markWishlistItemBought } from './wishlistItems';
 
 /** Applies only the user's additions and removals, so a tag change that synced in survives. */
 const saveTagChanges = async (
@@ -39,13 +40,7 @@ const writeInstrument = async (
   if (target.kind === 'new') {
     const id = await createInstrument(transaction, fields);
     if (target.wishlistItemId !== null) {
-      // Skips an item that was deleted while the editor was open.
-      await updateRecords(
-        transaction,
-        'wishlist_item',
-        [target.wishlistItemId],
-        () => ({ boughtInstrumentId: id }),
-      );
+      await markWishlistItemBought(transaction, target.wishlistItemId, id);
     }
     return id;
   }

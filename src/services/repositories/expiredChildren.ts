@@ -6,10 +6,20 @@ import { deleteRecords } from '../database/recordWrites';
 import { IN_JSON_ARRAY, queryIds } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
+import { HIDDEN_ITEM_IDS } from './wishlists';
+
 /** Until then, a later edit on another device can restore the parent with its children. */
 const RETENTION_MS = 30 * millisecondsInDay;
 
-type Parent = { entity: Entity; isDeleted: string; childEntities: Entity[] };
+/** `isDeleted` and `isChildHidden` are SQL conditions. */
+type Parent = {
+  entity: Entity;
+  isDeleted: string;
+  childEntities: Entity[];
+  isChildHidden?: string;
+  /** The entity of a record that has the parent's id. */
+  sameIdEntity?: Entity;
+};
 
 const PARENTS: Parent[] = [
   {
@@ -27,19 +37,40 @@ const PARENTS: Parent[] = [
       'loan',
       'missing_report',
     ],
+    sameIdEntity: 'sort_order',
+  },
+  {
+    entity: 'customization',
+    // Only a tombstone has no instrument, and `instrument_id` is indexed.
+    isDeleted: 'instrument_id IS NULL',
+    childEntities: ['photo'],
   },
   {
     entity: 'show',
     isDeleted: 'deleted = 1',
     childEntities: ['song_preset', 'packing_check'],
+    sameIdEntity: 'sort_order',
+  },
+  {
+    entity: 'wishlist',
+    isDeleted: 'deleted = 1',
+    childEntities: ['wishlist_item'],
+    isChildHidden: `id IN ${HIDDEN_ITEM_IDS}`,
+    sameIdEntity: 'wishlist_deletion',
   },
 ];
 
-/** Tombstones the children of instruments and shows deleted more than 30 days ago. */
+/** Tombstones the hidden children of parents deleted more than 30 days ago. */
 export const purgeExpiredChildren = async (
   transaction: Transaction,
 ): Promise<void> => {
-  for (const { entity, isDeleted, childEntities } of PARENTS) {
+  for (const {
+    entity,
+    isDeleted,
+    childEntities,
+    isChildHidden = 'TRUE',
+    sameIdEntity,
+  } of PARENTS) {
     const parentIds = await queryIds(
       transaction,
       `SELECT id FROM ${entity} WHERE ${isDeleted} AND updated_at < ?`,
@@ -52,11 +83,13 @@ export const purgeExpiredChildren = async (
     for (const childEntity of childEntities) {
       const childIds = await queryIds(
         transaction,
-        `SELECT id FROM ${childEntity} WHERE ${entity}_id ${IN_JSON_ARRAY}`,
+        `SELECT id FROM ${childEntity} WHERE ${entity}_id ${IN_JSON_ARRAY} AND ${isChildHidden}`,
         [JSON.stringify(parentIds)],
       );
       await deleteRecords(transaction, childEntity, childIds);
     }
-    await deleteRecords(transaction, 'sort_order', parentIds);
+    if (sameIdEntity !== undefined) {
+      await deleteRecords(transaction, sameIdEntity, parentIds);
+    }
   }
 };

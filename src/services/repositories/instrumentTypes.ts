@@ -20,6 +20,7 @@ import { queryIds } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
 import { addUsageCounts } from './usageCounts';
+import { HIDDEN_ITEM_IDS } from './wishlists';
 
 type CustomType = LiveRecord<'instrument_type'>;
 
@@ -114,7 +115,7 @@ export const deleteCustomType = async (
 
 export type TypeReplacement = { typeId: string; replacementTypeId: string };
 
-/** Reassigns the instruments and wishlist items of a custom type, then deletes it. */
+/** Reassigns the instruments and visible wishlist items of a custom type, then deletes it. */
 export const replaceCustomType = async (
   transaction: Transaction,
   { typeId, replacementTypeId }: TypeReplacement,
@@ -122,7 +123,7 @@ export const replaceCustomType = async (
   for (const entity of ['instrument', 'wishlist_item'] as const) {
     const ids = await queryIds(
       transaction,
-      `SELECT id FROM ${entity} WHERE type_id = ?`,
+      `SELECT id FROM ${entity} WHERE type_id = ? AND id NOT IN ${HIDDEN_ITEM_IDS}`,
       [typeId],
     );
     await updateRecords(transaction, entity, ids, () => ({

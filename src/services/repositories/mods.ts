@@ -5,7 +5,6 @@ import { groupByKey } from '@/utils/collections';
 
 import { listRecords } from '../database/recordQueries';
 import { deleteRecords } from '../database/recordWrites';
-import { queryIds } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
 import { saveEntry } from './historyEntries';
@@ -53,15 +52,8 @@ export const saveMod = async (
   });
 };
 
-export const deleteMod = async (
+/** Leaves the mod's photo in place, for `purgeExpiredChildren`. */
+export const deleteMod = (
   transaction: Transaction,
-  { id, instrumentId }: Mod,
-): Promise<void> => {
-  const photoIds = await queryIds(
-    transaction,
-    'SELECT id FROM photo WHERE instrument_id = ? AND customization_id = ?',
-    [instrumentId, id],
-  );
-  await deleteRecords(transaction, 'photo', photoIds);
-  await deleteRecords(transaction, 'customization', [id]);
-};
+  { id }: Mod,
+): Promise<void> => deleteRecords(transaction, 'customization', [id]);

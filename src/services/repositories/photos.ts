@@ -12,6 +12,7 @@ import {
   saveRecords,
 } from '../database/recordWrites';
 import { IN_JSON_ARRAY } from '../database/sql';
+import type { Table } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 import { storePhotoFile } from '../files/photoFiles';
 
@@ -20,6 +21,21 @@ type PhotoEdit = Pick<Photo, 'instrumentId' | 'customizationId'> & {
   initialIds: string[];
   drafts: PhotoDraft[];
 };
+
+/** The tables that `VISIBLE_PHOTOS` reads. */
+export const VISIBLE_PHOTO_TABLES: Table[] = [
+  'photo',
+  'instrument',
+  'customization',
+];
+
+/** A subquery of the photos whose instrument, and mod if any, are live. */
+export const VISIBLE_PHOTOS = `(
+  SELECT photo.id, photo.media_key FROM photo
+  JOIN instrument ON instrument.id = photo.instrument_id AND instrument.deleted = 0
+  LEFT JOIN customization ON customization.id = photo.customization_id
+  WHERE photo.customization_id IS NULL OR customization.deleted = 0
+)`;
 
 /** Returns each instrument's own photos in display order, keyed by instrument id. */
 export const listPhotosByInstrument = async (

@@ -3,14 +3,16 @@ import type { Usage, WithUsage } from '@/types/settings';
 import type { SqlReader } from '@/types/sql';
 import { indexById } from '@/utils/collections';
 
+import { RESOLVED_ITEMS } from './wishlists';
+
 type ReferencedEntity = LabelEntity | 'instrument_type';
 
 /** Each selects the referenced id, an instrument id and a wishlist item id. */
 const REFERENCE_QUERIES: Record<ReferencedEntity, string> = {
   brand: `SELECT brand_id, id, NULL FROM instrument
-          UNION ALL SELECT brand_id, NULL, id FROM wishlist_item`,
+          UNION ALL SELECT brand_id, NULL, id FROM ${RESOLVED_ITEMS}`,
   instrument_type: `SELECT type_id, id, NULL FROM instrument
-                    UNION ALL SELECT type_id, NULL, id FROM wishlist_item`,
+                    UNION ALL SELECT type_id, NULL, id FROM ${RESOLVED_ITEMS}`,
   location: 'SELECT location_id, id, NULL FROM instrument',
   tag: `SELECT tag_id.value, instrument.id, NULL
         FROM instrument, json_each(instrument.tag_ids) AS tag_id`,

@@ -21,12 +21,11 @@ import {
 } from './instrumentSummaries';
 import { listInstrumentTypes } from './instrumentTypes';
 import { ensureLabel } from './labels';
-import { RESOLVED_ITEMS } from './wishlists';
+import { RESOLVED_ITEMS, WISHLIST_TABLES } from './wishlists';
 
 /** The tables that a `WishlistItemSummary` reads. */
 export const WISHLIST_ITEM_TABLES: Table[] = [
-  'wishlist',
-  'wishlist_item',
+  ...WISHLIST_TABLES,
   ...INSTRUMENT_SUMMARY_TABLES,
 ];
 
@@ -113,4 +112,17 @@ export const saveWishlistItem = async (
     changes.brandId = await ensureLabel(transaction, 'brand', brandName);
   }
   await updateRecord(transaction, 'wishlist_item', initial.id, changes);
+};
+
+/** Skips an item that was deleted, alone or with its list, while the instrument editor was open. */
+export const markWishlistItemBought = async (
+  transaction: Transaction,
+  id: string,
+  boughtInstrumentId: string,
+): Promise<void> => {
+  if ((await getWishlistItem(transaction, id)) !== null) {
+    await updateRecord(transaction, 'wishlist_item', id, {
+      boughtInstrumentId,
+    });
+  }
 };

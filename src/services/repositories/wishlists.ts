@@ -8,25 +8,45 @@ import { listRecords } from '../database/recordQueries';
 import {
   createRecord,
   deleteRecords,
+  saveRecord,
   updateRecord,
   updateRecords,
 } from '../database/recordWrites';
-import { queryIds } from '../database/sql';
+import type { Table } from '../database/tables';
 import type { Transaction } from '../database/transaction';
 
 /**
- * Has no record. It holds every item without a live list: those added before the first list
- * existed, and those whose list was deleted on another device.
+ * Has no record. It holds the visible items without a live list: those added before the first
+ * list existed, and those added or edited while another device deleted their list.
  */
 const DEFAULT_WISHLIST = { id: 'default', name: 'My wishlist' };
 
-/** A subquery of the live items. `resolved_wishlist_id` is the list that displays each one. */
+/** The tables that `RESOLVED_ITEMS` reads. */
+export const WISHLIST_TABLES: Table[] = [
+  'wishlist',
+  'wishlist_item',
+  'wishlist_deletion',
+];
+
+/** A subquery of the ids of the items that were deleted with their list, and return with it. */
+export const HIDDEN_ITEM_IDS = `(
+  SELECT id FROM wishlist_item
+  WHERE (wishlist_id, change_id) IN (
+    SELECT wishlist.id, item_change_id.value
+    FROM wishlist
+    JOIN wishlist_deletion ON wishlist_deletion.id = wishlist.id
+    JOIN json_each(wishlist_deletion.data, '$.itemChangeIds') AS item_change_id
+    WHERE wishlist.deleted = 1
+  )
+)`;
+
+/** A subquery of the visible items. `resolved_wishlist_id` is the list that displays each one. */
 export const RESOLVED_ITEMS = `(
   SELECT wishlist_item.*,
          coalesce(wishlist.id, '${DEFAULT_WISHLIST.id}') AS resolved_wishlist_id
   FROM wishlist_item
   LEFT JOIN wishlist ON wishlist.id = wishlist_item.wishlist_id AND wishlist.deleted = 0
-  WHERE wishlist_item.deleted = 0
+  WHERE wishlist_item.deleted = 0 AND wishlist_item.id NOT IN ${HIDDEN_ITEM_IDS}
 )`;
 
 const TOTALS_QUERY = `
@@ -66,13 +86,9 @@ export const listWishlists = async (
   }));
 };
 
-const listItemIds = (
-  reader: SqlReader,
-  wishlistId: string,
-): Promise<string[]> =>
-  queryIds(
-    reader,
-    `SELECT id FROM ${RESOLVED_ITEMS} WHERE resolved_wishlist_id = ?`,
+const listItemVersions = (reader: SqlReader, wishlistId: string) =>
+  reader.query<{ id: string; changeId: string }>(
+    `SELECT id, change_id AS changeId FROM ${RESOLVED_ITEMS} WHERE resolved_wishlist_id = ?`,
     [wishlistId],
   );
 
@@ -116,7 +132,8 @@ export const renameWishlist = async (
       name,
       createdAt: 0,
     });
-    const itemIds = await listItemIds(transaction, id);
+    const items = await listItemVersions(transaction, id);
+    const itemIds = items.map(item => item.id);
     await updateRecords(transaction, 'wishlist_item', itemIds, () => ({
       wishlistId,
     }));
@@ -126,12 +143,18 @@ export const renameWishlist = async (
   return id;
 };
 
-/** Also deletes the list's items. */
+/** Hides the list's items, for `purgeExpiredChildren`. The default list is only its items. */
 export const deleteWishlist = async (
   transaction: Transaction,
   id: string,
 ): Promise<void> => {
-  const itemIds = await listItemIds(transaction, id);
+  const items = await listItemVersions(transaction, id);
+  if (id === DEFAULT_WISHLIST.id) {
+    const itemIds = items.map(item => item.id);
+    await deleteRecords(transaction, 'wishlist_item', itemIds);
+    return;
+  }
+  const itemChangeIds = items.map(item => item.changeId);
+  await saveRecord(transaction, 'wishlist_deletion', { id, itemChangeIds });
   await deleteRecords(transaction, 'wishlist', [id]);
-  await deleteRecords(transaction, 'wishlist_item', itemIds);
 };

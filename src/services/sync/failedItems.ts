@@ -7,6 +7,7 @@ import { formatRecordKey, type RecordKey } from '@/utils/recordKeys';
 import { getEnvelopesByKey } from '../database/envelopes';
 import { findRecordNames } from '../database/recordNames';
 import type { Transaction } from '../database/transaction';
+import { VISIBLE_PHOTOS } from '../repositories/photos';
 
 /** Skips a record that was edited during the request, because its new version was not sent. */
 export const markRecordsFailed = async (
@@ -58,12 +59,12 @@ export const hasUploadFailed = async (
   return rows.length > 0;
 };
 
-/** Selects the failed records, and the photos whose file failed to upload. */
+/** Selects the failed records, and the visible photos whose file failed to upload. */
 export const FAILED_ITEMS_QUERY = `
   SELECT entity, id, min(error_code) AS errorCode FROM (
     SELECT entity, id, error_code FROM sync_queue WHERE state = 'failed'
     UNION ALL
-    SELECT 'photo', id, error_code FROM media_upload CROSS JOIN photo USING (media_key)
+    SELECT 'photo', id, error_code FROM media_upload CROSS JOIN ${VISIBLE_PHOTOS} USING (media_key)
     WHERE upload_state = 'failed'
   ) GROUP BY entity, id`;
 

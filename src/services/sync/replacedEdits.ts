@@ -23,7 +23,11 @@ import type { Transaction } from '../database/transaction';
 import type { EntityRow } from '../database/unknownRecords';
 
 /** A losing version of these holds nothing that the user typed. */
-const EXEMPT_ENTITIES: Entity[] = ['value_snapshot', 'sort_order'];
+const EXEMPT_ENTITIES: Entity[] = [
+  'value_snapshot',
+  'sort_order',
+  'wishlist_deletion',
+];
 
 type LosingVersion = { envelope: RecordEnvelope; origin: EditOrigin };
 

@@ -24,6 +24,7 @@ import {
   packingCheckSchema,
   showSchema,
   songPresetSchema,
+  wishlistDeletionSchema,
   wishlistItemSchema,
   wishlistSchema,
 } from './planning';
@@ -49,6 +50,7 @@ export const DATA_SCHEMAS = {
   value_snapshot: valueSnapshotSchema,
   wishlist: wishlistSchema,
   wishlist_item: wishlistItemSchema,
+  wishlist_deletion: wishlistDeletionSchema,
   show: showSchema,
   song_preset: songPresetSchema,
   packing_check: packingCheckSchema,

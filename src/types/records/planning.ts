@@ -28,6 +28,14 @@ export const wishlistItemSchema = z.object({
   createdAt: timestampSchema,
 });
 
+/**
+ * The item versions that a wishlist held on the device that deleted it, which a tombstone
+ * cannot carry. Its id is the wishlist's id.
+ */
+export const wishlistDeletionSchema = z.object({
+  itemChangeIds: z.array(idSchema),
+});
+
 export const showSchema = z.object({
   title: nameSchema,
   date: calendarDateSchema,

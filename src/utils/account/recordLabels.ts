@@ -20,6 +20,7 @@ const ENTITY_LABELS: Record<Entity, string> = {
   value_snapshot: 'Monthly total',
   wishlist: 'Wishlist',
   wishlist_item: 'Wishlist item',
+  wishlist_deletion: 'Deleted wishlist',
   show: 'Show',
   song_preset: 'Song',
   packing_check: 'Packing list',

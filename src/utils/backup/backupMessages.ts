@@ -6,6 +6,7 @@ import type { Formatters } from '../formatters';
 const ENTITY_NOUNS: [Entity, string][] = [
   ['instrument', 'item'],
   ['photo', 'photo'],
+  ['wishlist', 'wishlist'],
   ['wishlist_item', 'wishlist item'],
   ['show', 'show'],
   ['song_preset', 'song'],

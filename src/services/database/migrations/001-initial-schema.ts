@@ -141,6 +141,7 @@ const PLANNING_TABLES = [
     ...CREATED_AT,
   }),
   'CREATE INDEX wishlist_item_by_wishlist ON wishlist_item (wishlist_id)',
+  ...defineRecordTable('wishlist_deletion'),
   ...defineRecordTable('show', { ...DATE, time: ['TEXT', 'time'] }),
   ...defineInstrumentChildTable('song_preset', {
     show_id: ['TEXT', 'showId'],
