@@ -124,6 +124,14 @@ test.describe('with a server', () => {
     await page.evaluate(
       `server.pushChange('photo', null, { mediaKeys: ['${mediaKey}'], data: { mediaKey: '${mediaKey}' } })`,
     );
+    await waitForHeading(app, /not uploaded yet/);
+    await captureScene('photos-not-uploaded', ['small']);
+
+    await page.evaluate(`server.rejectRequest('downloadMedia', 500, 'error')`);
+    await app.pressButton('Sync now');
+    await waitForHeading(app, /^Couldn’t download/);
+    await captureScene('download-failed', ['small']);
+
     await app.goBack();
     await app.openTab('Collection');
     await app.openInstrument('Stratocaster');

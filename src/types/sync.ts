@@ -43,6 +43,9 @@ export type SyncSummary = {
   pendingRecordCount: number;
   pendingUploadCount: number;
   pendingDownloadCount: number;
+  failedDownloadCount: number;
+  /** Photos whose file neither this device nor the server has. */
+  missingPhotoCount: number;
   failedItemCount: number;
   replacedEditCount: number;
   /** Epoch milliseconds on the device's clock. */

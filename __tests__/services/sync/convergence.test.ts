@@ -60,6 +60,9 @@ const expectConvergence = async ({ devices, writtenEnvelopes }) => {
     expect(await getSummary(device)).toMatchObject({
       pendingRecordCount: 0,
       pendingUploadCount: 0,
+      pendingDownloadCount: 0,
+      failedDownloadCount: 0,
+      missingPhotoCount: 0,
       failedItemCount: 0,
     });
     for (const mediaKey of serverEnvelopes.flatMap(

@@ -3,6 +3,7 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 
 import { listRecords } from '@/services/database/recordQueries';
 import { saveRecords } from '@/services/database/recordWrites';
+import { isTableEmpty } from '@/services/database/sql';
 
 import { startRealServer, type RealServer } from '../../../dev/realServer';
 import type { TestServices } from '../../support/app/createTestServices';
@@ -87,9 +88,7 @@ it('delivers a whole photo when the server is killed during its upload', async (
     async () => (await getSummary(phone)).pendingUploadCount === 0,
   );
   await tablet.syncEngine.syncNow();
-  await waitUntil(
-    async () => (await getSummary(tablet)).pendingDownloadCount === 0,
-  );
+  await waitUntil(() => isTableEmpty(tablet.recordStore, 'media_download'));
 
   expect(await hasPhotoFile(tablet, mediaKey)).toBe(true);
 });

@@ -16,6 +16,8 @@ const describeStatus = (summary, engine = {}) =>
         pendingRecordCount: 0,
         pendingUploadCount: 0,
         pendingDownloadCount: 0,
+        failedDownloadCount: 0,
+        missingPhotoCount: 0,
         failedItemCount: 0,
         replacedEditCount: 0,
         lastSyncAt: NOW,
@@ -28,7 +30,12 @@ const describeStatus = (summary, engine = {}) =>
 
 it.each([
   ['Up to date', {}],
-  ['2 photos on the way', { pendingDownloadCount: 2 }],
+  ['1 photo not uploaded yet', { missingPhotoCount: 1 }],
+  [
+    'Couldn’t download 2 photos',
+    { failedDownloadCount: 2, missingPhotoCount: 1 },
+  ],
+  ['2 photos on the way', { pendingDownloadCount: 2, failedDownloadCount: 1 }],
   ['Uploading 1 photo', { pendingUploadCount: 1, pendingDownloadCount: 2 }],
   [
     '1,200 changes waiting',

@@ -20,6 +20,8 @@ const EMPTY_SUMMARY: SyncSummary = {
   pendingRecordCount: 0,
   pendingUploadCount: 0,
   pendingDownloadCount: 0,
+  failedDownloadCount: 0,
+  missingPhotoCount: 0,
   failedItemCount: 0,
   replacedEditCount: 0,
   lastSyncAt: null,

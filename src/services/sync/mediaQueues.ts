@@ -2,17 +2,24 @@ import type { RecordStore } from '../database/recordStore';
 import { queryIds } from '../database/sql';
 import { LISTED_MEDIA_KEYS_QUERY } from '../files/unusedPhotoFiles';
 
-const PENDING_CONDITIONS = {
-  media_upload: `upload_state = 'pending'`,
-  media_download: 'TRUE',
+import { processConcurrently } from './scheduling';
+
+/** This many failures in a row mean that the server is down, not that one file is faulty. */
+const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
+
+/** `condition` and `orderBy` are SQL on `table`. */
+export type MediaQueue = {
+  table: 'media_upload' | 'media_download';
+  condition: string;
+  orderBy: string;
+  concurrency: number;
 };
 
 /** Returns the keys to transfer, after dequeuing those of photos that were deleted. */
-export const collectPendingMediaKeys = async (
+const collectPendingMediaKeys = async (
   recordStore: RecordStore,
-  table: keyof typeof PENDING_CONDITIONS,
+  { table, condition, orderBy }: MediaQueue,
 ): Promise<string[]> => {
-  const condition = PENDING_CONDITIONS[table];
   const pendingKeysQuery = `SELECT media_key AS id FROM ${table} WHERE ${condition}`;
   if (
     (await queryIds(recordStore, `${pendingKeysQuery} LIMIT 1`)).length === 0
@@ -35,6 +42,19 @@ export const collectPendingMediaKeys = async (
     if (dequeuedKeys.length > 0) {
       transaction.changedTables.add(table);
     }
-    return queryIds(transaction, pendingKeysQuery);
+    return queryIds(transaction, `${pendingKeysQuery} ORDER BY ${orderBy}`);
   });
 };
+
+/** Runs one pass over `queue`. A failed transfer rejects it only after the others have run. */
+export const processMediaQueue = async (
+  recordStore: RecordStore,
+  queue: MediaQueue,
+  transferPhoto: (mediaKey: string) => Promise<void>,
+): Promise<void> =>
+  processConcurrently(
+    await collectPendingMediaKeys(recordStore, queue),
+    queue.concurrency,
+    transferPhoto,
+    MAX_CONSECUTIVE_FAILURE_COUNT,
+  );

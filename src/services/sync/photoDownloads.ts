@@ -1,17 +1,43 @@
-import { ApiError } from '@/types/backend';
-import { isPermanentFailure } from '@/utils/apiErrors';
+import { hasStatus } from '@/utils/apiErrors';
 
 import type { Transaction } from '../database/transaction';
 import { getPhotoPath, storePhotoFile } from '../files/photoFiles';
 import { createTemporaryDirectory } from '../files/temporaryFiles';
 
-import { collectPendingMediaKeys } from './mediaQueues';
-import { processConcurrently, waitForDelay } from './scheduling';
+import { processMediaQueue, type MediaQueue } from './mediaQueues';
+import { waitForDelay } from './scheduling';
 import type { SyncContext } from './syncContext';
 
-const CONCURRENT_DOWNLOAD_COUNT = 2;
 const DELAY_PER_MISSING_PHOTO_MS = 100;
 const MAX_PASS_DELAY_MS = 30_000;
+
+/** Photos that the server lacked at the last attempt come last. */
+export const DOWNLOAD_QUEUE: MediaQueue = {
+  table: 'media_download',
+  condition: 'failure_count = 0',
+  orderBy: `download_state = 'missing', media_key`,
+  concurrency: 2,
+};
+
+/** A separate queue, so that a slow retry or its backoff delays no other photo. */
+export const DOWNLOAD_RETRY_QUEUE: MediaQueue = {
+  table: 'media_download',
+  condition: 'failure_count > 0',
+  orderBy: 'failure_count, media_key',
+  concurrency: 1,
+};
+
+const setDownloadState = async (
+  transaction: Transaction,
+  mediaKey: string,
+  state: 'missing' | 'failed',
+): Promise<void> => {
+  await transaction.execute(
+    'UPDATE media_download SET download_state = ?, failure_count = failure_count + ? WHERE media_key = ?',
+    [state, state === 'failed' ? 1 : 0, mediaKey],
+  );
+  transaction.changedTables.add('media_download');
+};
 
 const completeDownload = async (
   transaction: Transaction,
@@ -28,53 +54,58 @@ const completeDownload = async (
   transaction.changedTables.add('media_download').add('media_upload');
 };
 
-/** Returns false when the server lacks the file, or sends bytes with a different hash. */
 const downloadPhoto = async (
   { callApi, recordStore, fileStorage }: SyncContext,
   mediaKey: string,
-): Promise<boolean> => {
+): Promise<void> => {
   if (await fileStorage.exists(getPhotoPath(fileStorage, mediaKey))) {
     await recordStore.write(transaction =>
       completeDownload(transaction, mediaKey),
     );
-    return true;
+    return;
   }
 
   const directory = await createTemporaryDirectory(fileStorage);
   const path = `${directory}/download.jpg`;
   try {
     await callApi((api, options) => api.downloadMedia(mediaKey, path, options));
-    if ((await fileStorage.hashFile(path)) !== mediaKey) {
-      return false;
+    const hash = await fileStorage.hashFile(path);
+    if (hash !== mediaKey) {
+      throw new Error(`The download of mediaKey ${mediaKey} has hash ${hash}`);
     }
     await recordStore.write(async transaction => {
       await storePhotoFile(fileStorage, path, mediaKey);
       await completeDownload(transaction, mediaKey);
     });
-    return true;
-  } catch (error) {
-    if (error instanceof ApiError && isPermanentFailure(error)) {
-      return false;
-    }
-    throw error;
   } finally {
     await fileStorage.deletePath(directory);
   }
 };
 
-/** A photo that its device has not uploaded yet stays queued for the next pass. */
-export const downloadPendingPhotos = async (
+/** A photo that the server lacks stays queued for the next pass. Any other failure rejects. */
+export const downloadQueuedPhotos = async (
   context: SyncContext,
+  queue: MediaQueue,
 ): Promise<void> => {
-  const { recordStore, signal } = context;
-  const mediaKeys = await collectPendingMediaKeys(
-    recordStore,
-    'media_download',
-  );
+  const { recordStore, networkMonitor, signal } = context;
   let missingCount = 0;
-  await processConcurrently(mediaKeys, CONCURRENT_DOWNLOAD_COUNT, async key => {
-    if (!(await downloadPhoto(context, key))) {
-      missingCount += 1;
+  await processMediaQueue(recordStore, queue, async mediaKey => {
+    try {
+      await downloadPhoto(context, mediaKey);
+    } catch (error) {
+      if (hasStatus(error, 404)) {
+        missingCount += 1;
+        await recordStore.write(transaction =>
+          setDownloadState(transaction, mediaKey, 'missing'),
+        );
+        return;
+      }
+      if (await networkMonitor.isOnline()) {
+        await recordStore.write(transaction =>
+          setDownloadState(transaction, mediaKey, 'failed'),
+        );
+      }
+      throw error;
     }
   });
 

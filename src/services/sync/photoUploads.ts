@@ -5,12 +5,18 @@ import { enqueueDownloads } from '../database/syncQueue';
 import type { Transaction } from '../database/transaction';
 import { getPhotoPath } from '../files/photoFiles';
 
-import { collectPendingMediaKeys } from './mediaQueues';
-import { processConcurrently, waitForDelay } from './scheduling';
+import { processMediaQueue, type MediaQueue } from './mediaQueues';
+import { waitForDelay } from './scheduling';
 import type { SyncContext } from './syncContext';
 
 const RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
-const CONCURRENT_UPLOAD_COUNT = 2;
+
+const UPLOAD_QUEUE: MediaQueue = {
+  table: 'media_upload',
+  condition: `upload_state = 'pending'`,
+  orderBy: 'media_key',
+  concurrency: 2,
+};
 
 /**
  * Returns the error of a failed upload, or null once the server has the file.
@@ -91,14 +97,7 @@ const uploadPhoto = async (
   );
 };
 
-export const uploadPendingPhotos = async (
-  context: SyncContext,
-): Promise<void> => {
-  const mediaKeys = await collectPendingMediaKeys(
-    context.recordStore,
-    'media_upload',
-  );
-  await processConcurrently(mediaKeys, CONCURRENT_UPLOAD_COUNT, mediaKey =>
+export const uploadPendingPhotos = (context: SyncContext): Promise<void> =>
+  processMediaQueue(context.recordStore, UPLOAD_QUEUE, mediaKey =>
     uploadPhoto(context, mediaKey),
   );
-};

@@ -20,18 +20,31 @@ export const waitForDelay = (
     signal.addEventListener('abort', endDelay);
   });
 
-/** After a rejection it starts no more items, waits for those in progress, and rethrows. */
+/**
+ * Starts no more items after `maxConsecutiveErrorCount` rejections in a row.
+ * Rethrows the first rejection once no item is in progress.
+ */
 export const processConcurrently = async <Item>(
   items: Item[],
   concurrency: number,
   processItem: (item: Item) => Promise<void>,
+  maxConsecutiveErrorCount = 1,
 ): Promise<void> => {
   const sharedIterator = items.values();
   const errors: unknown[] = [];
+  let consecutiveErrorCount = 0;
+  let isStopped = false;
   const runWorker = async () => {
     for (const item of sharedIterator) {
-      await processItem(item).catch((error: unknown) => errors.push(error));
-      if (errors.length > 0) {
+      try {
+        await processItem(item);
+        consecutiveErrorCount = 0;
+      } catch (error) {
+        errors.push(error);
+        consecutiveErrorCount += 1;
+        isStopped ||= consecutiveErrorCount >= maxConsecutiveErrorCount;
+      }
+      if (isStopped) {
         return;
       }
     }

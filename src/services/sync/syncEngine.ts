@@ -7,7 +7,11 @@ import {
 } from '../observableState';
 
 import { CurrencyConflictError } from './currencyConflict';
-import { downloadPendingPhotos } from './photoDownloads';
+import {
+  DOWNLOAD_QUEUE,
+  DOWNLOAD_RETRY_QUEUE,
+  downloadQueuedPhotos,
+} from './photoDownloads';
 import { uploadPendingPhotos } from './photoUploads';
 import { createTaskRunner } from './scheduling';
 import type { Session } from './session';
@@ -50,8 +54,15 @@ const createCycleRunner = (
     () => uploadPendingPhotos(context),
     signal,
   );
+  const runDownloadRetries = createTaskRunner(
+    () => downloadQueuedPhotos(context, DOWNLOAD_RETRY_QUEUE),
+    signal,
+  );
   const runDownloads = createTaskRunner(
-    () => downloadPendingPhotos(context),
+    () =>
+      downloadQueuedPhotos(context, DOWNLOAD_QUEUE).finally(
+        () => void runDownloadRetries(),
+      ),
     signal,
   );
   const reportState = (changes: Partial<SyncEngineState>) => {

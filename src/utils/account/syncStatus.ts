@@ -92,6 +92,37 @@ const describeProgress = (
   return { ...syncing, detail };
 };
 
+/** Returns null when no photo is left to transfer. */
+const describePhotoTransfers = (
+  summary: SyncSummary,
+  detail: string,
+  { formatCount }: Formatters,
+): SyncStatusDescription | null => {
+  if (summary.pendingUploadCount > 0) {
+    const title = `Uploading ${formatCount(summary.pendingUploadCount, 'photo')}`;
+    return { kind: 'active', title, detail };
+  }
+  if (summary.pendingDownloadCount > 0) {
+    const title = `${formatCount(summary.pendingDownloadCount, 'photo')} on the way`;
+    return { kind: 'active', title, detail };
+  }
+  if (summary.failedDownloadCount > 0) {
+    return {
+      kind: 'attention',
+      title: `Couldn’t download ${formatCount(summary.failedDownloadCount, 'photo')}`,
+      detail: 'Tonecase will keep trying',
+    };
+  }
+  if (summary.missingPhotoCount > 0) {
+    return {
+      kind: 'attention',
+      title: `${formatCount(summary.missingPhotoCount, 'photo')} not uploaded yet`,
+      detail: `Open Tonecase on a device that has ${summary.missingPhotoCount === 1 ? 'it' : 'them'}`,
+    };
+  }
+  return null;
+};
+
 /** Describes the most urgent of the conditions that hold. */
 export const describeSyncStatus = (
   { account, engine, summary, now }: SyncStatusInput,
@@ -129,13 +160,11 @@ export const describeSyncStatus = (
   if (waitingText) {
     return { kind: 'active', title: waitingText, detail };
   }
-  if (summary.pendingUploadCount > 0) {
-    const title = `Uploading ${formatCount(summary.pendingUploadCount, 'photo')}`;
-    return { kind: 'active', title, detail };
-  }
-  if (summary.pendingDownloadCount > 0) {
-    const title = `${formatCount(summary.pendingDownloadCount, 'photo')} on the way`;
-    return { kind: 'active', title, detail };
-  }
-  return { kind: 'upToDate', title: 'Up to date', detail };
+  return (
+    describePhotoTransfers(summary, detail, formatters) ?? {
+      kind: 'upToDate',
+      title: 'Up to date',
+      detail,
+    }
+  );
 };

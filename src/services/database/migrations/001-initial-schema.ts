@@ -178,7 +178,11 @@ const DEVICE_ONLY_TABLES = [
     error_code TEXT
   ) WITHOUT ROWID`,
   'CREATE INDEX media_upload_by_state ON media_upload (upload_state)',
-  'CREATE TABLE media_download (media_key TEXT NOT NULL PRIMARY KEY) WITHOUT ROWID',
+  `CREATE TABLE media_download (
+    media_key TEXT NOT NULL PRIMARY KEY,
+    download_state TEXT NOT NULL DEFAULT 'pending',
+    failure_count INTEGER NOT NULL DEFAULT 0
+  ) WITHOUT ROWID`,
   `CREATE TABLE unknown_record (${ENVELOPE_COLUMNS}, PRIMARY KEY (id, entity))`,
   `CREATE TABLE replaced_edit (
     ${ENVELOPE_COLUMNS},
