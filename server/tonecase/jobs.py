@@ -10,6 +10,7 @@ from sqlalchemy import delete, select
 from tonecase.auth.models import Account, RateLimitEvent, RefreshTokenChain, SignInCode
 from tonecase.context import AppContext
 from tonecase.media import cleanup
+from tonecase.sync.cleanup import delete_superseded_pushes
 
 
 @asynccontextmanager
@@ -30,6 +31,8 @@ async def delete_expired_rows(context: AppContext) -> None:
     for model in (SignInCode, RefreshTokenChain, RateLimitEvent):
         async with context.session_factory.begin() as session:
             await session.execute(delete(model).where(model.expires_at <= context.clock()))
+    async with context.session_factory.begin() as session:
+        await delete_superseded_pushes(session, context.clock())
 
 
 async def delete_unreferenced_media(context: AppContext) -> None:

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, Text
@@ -42,3 +43,4 @@ class Push(Base):
     )
     last_sequence: Mapped[int] = mapped_column(primary_key=True)
     nonce: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,5 +1,6 @@
 import secrets
 from dataclasses import fields
+from datetime import datetime
 from functools import cache
 from uuid import UUID
 
@@ -36,6 +37,7 @@ async def apply_push(
     account_id: UUID,
     request: PushRequest,
     max_account_record_count: int,
+    now: datetime,
 ) -> list[RejectedRecord]:
     """Stores each valid record that is newer than its stored version; returns the invalid ones."""
     if len(request.records) > MAX_PUSH_RECORD_COUNT:
@@ -50,6 +52,7 @@ async def apply_push(
         _select_newest_versions(records),
         request.since,
         max_account_record_count,
+        now,
     )
     return [result for result in results if isinstance(result, RejectedRecord)]
 
@@ -71,6 +74,7 @@ async def _store_records(
     records: list[ParsedRecord],
     since: str | None,
     max_account_record_count: int,
+    now: datetime,
 ) -> None:
     # The row lock makes pushes commit in sequence order, so a pull never skips a record.
     account = await require_account(session, account_id, for_update=True)
@@ -95,7 +99,12 @@ async def _store_records(
     account.last_sequence = last_sequence
     account.record_count += inserted_count
     session.add(
-        Push(account_id=account_id, last_sequence=last_sequence, nonce=secrets.token_hex(8))
+        Push(
+            account_id=account_id,
+            last_sequence=last_sequence,
+            nonce=secrets.token_hex(8),
+            created_at=now,
+        )
     )
     media_keys = [key for record in records for key in record.media_keys]
     await mark_referenced(session, account_id, media_keys)

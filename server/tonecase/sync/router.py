@@ -38,7 +38,7 @@ async def push_records(
     that version before it can replace it.
     """
     rejected_records = await apply_push(
-        session, account_id, body, context.settings.max_account_record_count
+        session, account_id, body, context.settings.max_account_record_count, context.clock()
     )
     return PushResponse(rejected_records=rejected_records)
 

@@ -69,7 +69,7 @@ export const runSyncCycle = async (
     if (!hasStatus(error, 410)) {
       throw error;
     }
-    // The server does not know the cursor, so it was restored from a backup.
+    // The cursor has expired, or the server was restored from a backup.
     await context.recordStore.write(resetSyncState);
     await exchangeRecords(context, onProgress);
   }
