@@ -1,4 +1,5 @@
 from io import StringIO
+from uuid import uuid4
 
 from alembic import command
 
@@ -22,3 +23,15 @@ def test_downgrade_drops_every_table(database, database_url):
     command.upgrade(config, "head")
 
     assert rows.fetchall() == [("alembic_version",)]
+
+
+def test_upgrade_keeps_pushes_of_first_schema(database, database_url):
+    config = create_alembic_config(database_url)
+    account_id = uuid4()
+    command.downgrade(config, "0001")
+    database.execute("INSERT INTO accounts VALUES (%s, 'owner@example.com', now())", [account_id])
+    database.execute("INSERT INTO pushes VALUES (%s, 7, 'abc')", [account_id])
+
+    command.upgrade(config, "head")
+
+    assert database.execute("SELECT last_sequence, nonce FROM pushes").fetchall() == [(7, "abc")]

@@ -61,13 +61,11 @@ def upgrade() -> None:
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("last_sequence", sa.BigInteger(), nullable=False),
         sa.Column("nonce", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_pushes_account_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("account_id", "last_sequence", name=op.f("pk_pushes")),
     )
-    op.create_index(op.f("ix_pushes_created_at"), "pushes", ["created_at"], unique=False)
     op.create_table(
         "records",
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -116,7 +114,6 @@ def downgrade() -> None:
     op.drop_table("refresh_token_chains")
     op.drop_index(op.f("ix_records_account_id_sequence"), table_name="records")
     op.drop_table("records")
-    op.drop_index(op.f("ix_pushes_created_at"), table_name="pushes")
     op.drop_table("pushes")
     op.drop_table("media_files")
     op.drop_table("sign_in_codes")
