@@ -38,7 +38,7 @@ it('writes the version and currency of an empty device', async () => {
   const zip = await exportZip(await createTestServices());
 
   expect(readBackupJson(zip)).toMatchObject({
-    schemaVersion: 1,
+    schemaVersion: 2,
     currency: 'USD',
     records: [],
     unknownRecords: [],

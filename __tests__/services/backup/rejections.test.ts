@@ -59,7 +59,7 @@ it.each([
   ],
   [
     'a newer schemaVersion',
-    () => replaceEntry(zip, 'data.json', '{"schemaVersion":2}'),
+    () => replaceEntry(zip, 'data.json', '{"schemaVersion":3}'),
     /from a newer Tonecase/,
   ],
   [

@@ -4,13 +4,16 @@ import fc from 'fast-check';
 import { z } from 'zod';
 
 import { mergeRecords } from '@/services/database/recordMerge';
+import { listRecords } from '@/services/database/recordQueries';
 import { storeUnknownRecords } from '@/services/database/unknownRecords';
 import { getPhotoDirectory, getPhotoPath } from '@/services/files/photoFiles';
 import { DATA_SCHEMAS, ENTITIES, type Entity } from '@/types/records';
 
 import { createTestServices } from '../../support/app/createTestServices';
 import {
+  createDeviceWithPhotos,
   dumpDevice,
+  editBackupJson,
   exportZip,
   importZip,
 } from '../../support/features/backups';
@@ -144,4 +147,19 @@ it('restores every entity, tombstone, unknown record and photo exactly', async (
   );
 
   await fc.assert(property, { seed: 1959, numRuns: 20, endOnFailure: true });
+});
+
+it('imports a backup of schemaVersion 1', async () => {
+  const zip = await exportZip(await createDeviceWithPhotos());
+  const device = await createTestServices();
+
+  await importZip(
+    device,
+    editBackupJson(zip, json => (json.schemaVersion = 1)),
+  );
+
+  expect(await listRecords(device.recordStore, 'instrument')).toMatchObject([
+    { model: 'Jaguar' },
+    { model: 'Mustang' },
+  ]);
 });

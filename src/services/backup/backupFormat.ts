@@ -3,7 +3,7 @@
 const MEGABYTE = 1024 * 1024;
 
 /** Increase it when an older app cannot read the records, as with a new entity. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export const DATA_FILE_NAME = 'data.json';
 export const PHOTO_DIRECTORY_NAME = 'photos';
