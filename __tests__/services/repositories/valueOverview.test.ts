@@ -1,6 +1,7 @@
 import { getValueOverview } from '@/services/repositories/valueOverview';
 
 import { createTestServices } from '../../support/app/createTestServices';
+import { insertMissingReport } from '../../support/records/custody';
 import { insertInstrument } from '../../support/records/instruments';
 
 const getOverviewOfGains = async (gainsCents: number[]) => {
@@ -44,4 +45,25 @@ it.each([
   expect((await getValueOverview(services.recordStore)).biggestGains).toEqual(
     [],
   );
+});
+
+it('counts an instrument with two open reports as missing once', async () => {
+  const services = await createTestServices();
+  await insertInstrument(services, { id: 'guitar', estimatedValueCents: 900 });
+  await insertMissingReport(services, { instrumentId: 'guitar' });
+  await insertMissingReport(services, { instrumentId: 'guitar' });
+
+  const { missing } = await getValueOverview(services.recordStore);
+
+  expect(missing).toMatchObject({ itemCount: 1, totalValueCents: 900 });
+});
+
+it('does not count a sold instrument as missing', async () => {
+  const services = await createTestServices();
+  await insertInstrument(services, { id: 'guitar', status: 'sold' });
+  await insertMissingReport(services, { instrumentId: 'guitar' });
+
+  const { missing } = await getValueOverview(services.recordStore);
+
+  expect(missing.itemCount).toBe(0);
 });

@@ -1,5 +1,6 @@
 import { listRecords } from '@/services/database/recordQueries';
-import { calculateTotals } from '@/services/repositories/instrumentSearch';
+import { calculateMatchTotals } from '@/services/repositories/collectionOverview';
+import { calculateOwnedTotals } from '@/services/repositories/collectionTotals';
 import { importItems } from '@/services/spreadsheet/importItems';
 import { CancelledError } from '@/types/errors';
 import { DEFAULT_FILTER } from '@/utils/instruments';
@@ -18,16 +19,19 @@ const importCleanFile = async () => {
 };
 
 it('adds the items to the total value', async () => {
-  expect(
-    await calculateTotals(await importCleanFile(), DEFAULT_FILTER),
-  ).toMatchObject({ itemCount: 3, totalValueCents: 306_999 });
+  expect(await calculateOwnedTotals(await importCleanFile())).toMatchObject({
+    itemCount: 3,
+    totalValueCents: 306_999,
+  });
 });
 
 it('makes an accented brand searchable without its accent', async () => {
   const filter = { ...DEFAULT_FILTER, searchText: 'hofner' };
 
-  expect(await calculateTotals(await importCleanFile(), filter)).toMatchObject({
-    itemCount: 1,
+  expect(
+    await calculateMatchTotals(await importCleanFile(), filter),
+  ).toMatchObject({
+    owned: { itemCount: 1 },
   });
 });
 

@@ -2,16 +2,14 @@ import type { ExportSummary } from '@/types/backup';
 import type { FileStorage, ProgressOptions, ShareOutcome } from '@/types/files';
 import type { SqlReader } from '@/types/sql';
 import { toCalendarDate } from '@/utils/dates';
-import { DEFAULT_FILTER } from '@/utils/instruments';
 
 import type { AppServices } from '../appServices';
 import { forEachFile, reportProgress, scaleProgress } from '../chunkedWork';
-import { queryIds } from '../database/sql';
+import { queryIds, queryRow } from '../database/sql';
 import { getPhotoFileName, getPhotoPath } from '../files/photoFiles';
 import { shareNewFile } from '../files/shareNewFile';
 import { loadStoredPhotoCheck } from '../files/storedPhotos';
 import { createTemporaryDirectory } from '../files/temporaryFiles';
-import { calculateTotals } from '../repositories/instrumentSearch';
 import { VISIBLE_PHOTOS } from '../repositories/photos';
 
 import { validateEntries } from './archiveEntries';
@@ -22,10 +20,10 @@ export const getExportSummary = async (
   reader: SqlReader,
   fileStorage: FileStorage,
 ): Promise<ExportSummary> => {
-  const { itemCount } = await calculateTotals(reader, {
-    ...DEFAULT_FILTER,
-    status: 'all',
-  });
+  const { itemCount } = await queryRow<{ itemCount: number }>(
+    reader,
+    "SELECT count(*) AS itemCount FROM instrument WHERE status IN ('owned', 'sold')",
+  );
   const mediaKeys = await queryIds(
     reader,
     `SELECT media_key AS id FROM ${VISIBLE_PHOTOS}`,

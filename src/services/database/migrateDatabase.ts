@@ -1,10 +1,16 @@
 import type { SqlDatabase } from '@/types/sql';
 
 import { INITIAL_SCHEMA } from './migrations/001-initial-schema';
+import { HIDDEN_ITEMS_AND_DOWNLOAD_STATES } from './migrations/002-hidden-items-and-download-states';
+import { INSTRUMENT_INDEXES } from './migrations/003-instrument-indexes';
 import { queryRow } from './sql';
 
 /** Each migration is a list of statements. Append new ones; never edit a released one. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [
+  INITIAL_SCHEMA,
+  HIDDEN_ITEMS_AND_DOWNLOAD_STATES,
+  INSTRUMENT_INDEXES,
+];
 
 export const migrateDatabase = async (
   database: SqlDatabase,

@@ -92,8 +92,12 @@ const matchSearchWord = async (
   // `sort_name` is the brand and the search text. `instr` has no wildcards to escape.
   const alternatives = [
     createCondition('instr(instrument.sort_name, ?)', word),
-    matchTypes(types, type => normalizeSearchText(type.name).includes(word)),
   ];
+  const hasWord = (type: InstrumentType) =>
+    normalizeSearchText(type.name).includes(word);
+  if (types.some(hasWord)) {
+    alternatives.push(matchTypes(types, hasWord));
+  }
   for (const entity of ['location', 'tag'] as const) {
     const ids = await queryIds(
       reader,

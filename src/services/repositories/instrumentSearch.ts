@@ -1,11 +1,7 @@
-import type {
-  CollectionTotals,
-  InstrumentFilter,
-  InstrumentSort,
-} from '@/types/instruments';
+import type { InstrumentFilter, InstrumentSort } from '@/types/instruments';
 import type { SqlReader } from '@/types/sql';
 
-import { queryIds, queryRow } from '../database/sql';
+import { queryIds } from '../database/sql';
 
 import { buildFilterCondition } from './instrumentFilter';
 
@@ -39,23 +35,5 @@ export const searchInstrumentIds = async (
               ${SORT_EXPRESSIONS.name}, instrument.id
      LIMIT ? OFFSET ?`,
     [...condition.parameters, page.limit, page.offset],
-  );
-};
-
-export const calculateTotals = async (
-  reader: SqlReader,
-  filter: InstrumentFilter,
-): Promise<CollectionTotals> => {
-  const condition = await buildFilterCondition(reader, filter);
-  return queryRow<CollectionTotals>(
-    reader,
-    `SELECT count(*) AS itemCount,
-            total(value_cents) AS totalValueCents,
-            total(purchase_price_cents) AS totalCostCents,
-            count(value_cents) AS valuedItemCount,
-            count(value_cents) FILTER (WHERE purchase_price_cents IS NULL) AS unpricedItemCount,
-            total(value_cents - purchase_price_cents) AS pricedGainCents
-     FROM instrument WHERE ${condition.sql}`,
-    condition.parameters,
   );
 };

@@ -1,31 +1,35 @@
 import type { InstrumentSummary } from '@/types/instruments';
 import type { SqlReader } from '@/types/sql';
 import type { SalesTotals, ValueOverview } from '@/types/value';
-import { DEFAULT_FILTER } from '@/utils/instruments';
 
 import { queryIds, queryRow } from '../database/sql';
 
-import { calculateTotals } from './instrumentSearch';
+import {
+  calculateMissingTotals,
+  calculateOwnedTotals,
+} from './collectionTotals';
 import { listInstrumentSummaries } from './instrumentSummaries';
 import { listValueSnapshots } from './valueSnapshots';
 
 const RANKED_ITEM_COUNT = 3;
 
-const AMOUNT_EXPRESSIONS = {
-  gain: 'value_cents - purchase_price_cents',
-  loss: 'purchase_price_cents - value_cents',
+const GAIN = 'value_cents - purchase_price_cents';
+
+const RANKINGS = {
+  gain: { condition: `${GAIN} > 0`, order: `${GAIN} DESC` },
+  loss: { condition: `${GAIN} < 0`, order: `${GAIN} ASC` },
 };
 
 const rankInstruments = async (
   reader: SqlReader,
-  amount: keyof typeof AMOUNT_EXPRESSIONS,
+  ranking: keyof typeof RANKINGS,
 ): Promise<InstrumentSummary[]> => {
-  const expression = AMOUNT_EXPRESSIONS[amount];
+  const { condition, order } = RANKINGS[ranking];
   const ids = await queryIds(
     reader,
-    `SELECT id FROM instrument
-     WHERE status = 'owned' AND ${expression} > 0
-     ORDER BY ${expression} DESC, id
+    `SELECT id FROM instrument INDEXED BY owned_instrument_by_gain
+     WHERE status = 'owned' AND ${condition}
+     ORDER BY ${order}, id
      LIMIT ?`,
     [RANKED_ITEM_COUNT],
   );
@@ -48,8 +52,8 @@ export const getValueOverview = async (
 ): Promise<ValueOverview> => {
   const [totals, missing, sales, snapshots, biggestGains, biggestLosses] =
     await Promise.all([
-      calculateTotals(reader, DEFAULT_FILTER),
-      calculateTotals(reader, { ...DEFAULT_FILTER, missingOnly: true }),
+      calculateOwnedTotals(reader),
+      calculateMissingTotals(reader),
       calculateSalesTotals(reader),
       listValueSnapshots(reader),
       rankInstruments(reader, 'gain'),

@@ -2,14 +2,13 @@ import type { LiveRecord } from '@/types/records';
 import type { SqlReader } from '@/types/sql';
 import { isSameJson } from '@/utils/changes';
 import { toMonth } from '@/utils/dates';
-import { DEFAULT_FILTER } from '@/utils/instruments';
 
 import { getDeviceState, setDeviceState } from '../database/deviceState';
 import { listRecords } from '../database/recordQueries';
 import { saveRecord } from '../database/recordWrites';
 import type { Transaction } from '../database/transaction';
 
-import { calculateTotals } from './instrumentSearch';
+import { calculateOwnedTotals } from './collectionTotals';
 
 const ZERO_TOTALS = { totalValueCents: 0, totalCostCents: 0 };
 
@@ -26,10 +25,8 @@ export const listValueSnapshots = (
 export const refreshValueSnapshot = async (
   transaction: Transaction,
 ): Promise<void> => {
-  const { totalValueCents, totalCostCents } = await calculateTotals(
-    transaction,
-    DEFAULT_FILTER,
-  );
+  const { totalValueCents, totalCostCents } =
+    await calculateOwnedTotals(transaction);
   const totals = { totalValueCents, totalCostCents };
   const checkedTotals = await getDeviceState(transaction, 'checkedTotals');
   if (isSameJson(totals, checkedTotals ?? ZERO_TOTALS)) {

@@ -2,7 +2,7 @@
 type GeneratedColumns = Record<string, ['TEXT' | 'INTEGER', string]>;
 
 // A tombstone's `data` is empty, so all its generated columns are NULL.
-const defineRecordTable = (
+export const defineRecordTable = (
   table: string,
   columns: GeneratedColumns = {},
 ): string[] => [
@@ -141,7 +141,6 @@ const PLANNING_TABLES = [
     ...CREATED_AT,
   }),
   'CREATE INDEX wishlist_item_by_wishlist ON wishlist_item (wishlist_id)',
-  ...defineRecordTable('wishlist_deletion'),
   ...defineRecordTable('show', { ...DATE, time: ['TEXT', 'time'] }),
   ...defineInstrumentChildTable('song_preset', {
     show_id: ['TEXT', 'showId'],
@@ -178,11 +177,7 @@ const DEVICE_ONLY_TABLES = [
     error_code TEXT
   ) WITHOUT ROWID`,
   'CREATE INDEX media_upload_by_state ON media_upload (upload_state)',
-  `CREATE TABLE media_download (
-    media_key TEXT NOT NULL PRIMARY KEY,
-    download_state TEXT NOT NULL DEFAULT 'pending',
-    failure_count INTEGER NOT NULL DEFAULT 0
-  ) WITHOUT ROWID`,
+  'CREATE TABLE media_download (media_key TEXT NOT NULL PRIMARY KEY) WITHOUT ROWID',
   `CREATE TABLE unknown_record (${ENVELOPE_COLUMNS}, PRIMARY KEY (id, entity))`,
   `CREATE TABLE replaced_edit (
     ${ENVELOPE_COLUMNS},
