@@ -15,6 +15,7 @@ export type CollectionOverview = {
     status: Instrument['status'];
     itemCount: number;
   }[];
+  usedBrandIds: string[];
   hasItemsOnLoan: boolean;
   hasMissingItems: boolean;
 };

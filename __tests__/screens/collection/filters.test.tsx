@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { restartApp } from '../../support/app/renderApp';
+import { ensureLabel } from '@/services/repositories/labels';
+
+import { restartApp, writeConcurrently } from '../../support/app/renderApp';
 import { expectModels, renderCollection } from '../../support/flows/collection';
 import {
   fillSearchField,
@@ -204,4 +206,17 @@ it('applies a requested filter again after its removal', async () => {
   await pressButton(/^Amp\b/);
 
   await expectModels(MODELS, ['AC15']);
+});
+
+it('offers only the brands that an instrument has', async () => {
+  const services = await renderThreeInstruments();
+  await writeConcurrently(services, transaction =>
+    ensureLabel(transaction, 'brand', 'Gretsch'),
+  );
+
+  await pressButton('Filter and sort');
+  await pressButton(/^Brand/);
+
+  await screen.findByRole('checkbox', { name: 'Gibson' });
+  expect(screen.queryByText('Gretsch')).not.toBeOnTheScreen();
 });

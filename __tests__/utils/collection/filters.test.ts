@@ -17,6 +17,7 @@ const OVERVIEW: CollectionOverview = {
     { type: defineType('keys', 'Keys', 'keys'), status: 'sold', itemCount: 5 },
   ],
   hasItemsOnLoan: false,
+  usedBrandIds: [],
   hasMissingItems: false,
 };
 

@@ -13,6 +13,11 @@ export const useFacets = (overview: CollectionOverview): Facet[] => {
   const { data: brands = [] } = useLabels('brand');
   const { data: tags = [] } = useLabels('tag');
   const { data: locations = [] } = useLabels('location');
+  // A wishlist item can have a brand that no instrument has.
+  const usedBrandIds = new Set(overview.usedBrandIds);
+  const usedBrands = brands.filter(({ ids }) =>
+    ids.some(id => usedBrandIds.has(id)),
+  );
   const typesById = indexById(overview.usedTypes.map(({ type }) => type));
   const types = [...typesById.values()].map(({ id, name }) => ({
     id,
@@ -26,7 +31,7 @@ export const useFacets = (overview: CollectionOverview): Facet[] => {
       field: 'brandIds',
       title: 'Brand',
       icon: 'tag-text-outline',
-      options: appendNullOption(brands, 'No brand'),
+      options: appendNullOption(usedBrands, 'No brand'),
     },
     {
       field: 'tagIds',

@@ -8,7 +8,7 @@ import type { SqlReader } from '@/types/sql';
 import { OTHER_TYPE } from '@/utils/builtInTypes';
 import { indexById } from '@/utils/collections';
 
-import { queryRow } from '../database/sql';
+import { queryIds, queryRow } from '../database/sql';
 
 import { buildFilterCondition } from './instrumentFilter';
 import { listInstrumentTypes } from './instrumentTypes';
@@ -35,15 +35,20 @@ const hasOwnedInstrumentIn = async (
 export const getCollectionOverview = async (
   reader: SqlReader,
 ): Promise<CollectionOverview> => {
-  const [rows, types, hasItemsOnLoan, hasMissingItems] = await Promise.all([
-    reader.query<TypeCountRow>(
-      `SELECT type_id AS typeId, status, count(*) AS itemCount
+  const [rows, types, usedBrandIds, hasItemsOnLoan, hasMissingItems] =
+    await Promise.all([
+      reader.query<TypeCountRow>(
+        `SELECT type_id AS typeId, status, count(*) AS itemCount
        FROM instrument WHERE type_id IS NOT NULL GROUP BY type_id, status`,
-    ),
-    listInstrumentTypes(reader),
-    hasOwnedInstrumentIn(reader, 'active_loan'),
-    hasOwnedInstrumentIn(reader, 'active_missing_report'),
-  ]);
+      ),
+      listInstrumentTypes(reader),
+      queryIds(
+        reader,
+        'SELECT id FROM brand WHERE EXISTS (SELECT 1 FROM instrument WHERE brand_id = brand.id)',
+      ),
+      hasOwnedInstrumentIn(reader, 'active_loan'),
+      hasOwnedInstrumentIn(reader, 'active_missing_report'),
+    ]);
   const collator = new Intl.Collator();
   const typesById = indexById(types);
 
@@ -58,6 +63,7 @@ export const getCollectionOverview = async (
       .sort((first, second) =>
         collator.compare(first.type.name, second.type.name),
       ),
+    usedBrandIds,
     hasItemsOnLoan,
     hasMissingItems,
   };
