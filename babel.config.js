@@ -40,6 +40,8 @@ module.exports = api => {
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
+      // React Compiler must see the source before any other plugin changes it.
+      'babel-plugin-react-compiler',
       [
         'module-resolver',
         {

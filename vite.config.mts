@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig, type Plugin, type Rolldown } from 'vite';
 
 const resolvePath = (path: string) =>
   fileURLToPath(new URL(path, import.meta.url));
@@ -14,15 +14,16 @@ const extensions = [
   ...baseExtensions,
 ];
 
-/** Reanimated needs its Babel plugin on app and library code, and Vite runs no Babel. */
-const createWorkletsPlugin = (): Plugin => ({
-  name: 'worklets',
+/** Vite runs no Babel, so the plugins that Metro applies are added here. */
+const createBabelPlugin = (
+  name: string,
+  options: object,
+  filter: Rolldown.HookFilter,
+): Plugin => ({
+  name,
   enforce: 'pre',
   transform: {
-    filter: {
-      id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
-      code: /react-native-reanimated|['"]worklet['"]/,
-    },
+    filter,
     handler: async (code, filename) => {
       const result = await transformAsync(code, {
         filename,
@@ -34,17 +35,43 @@ const createWorkletsPlugin = (): Plugin => ({
             ? ['typescript']
             : ['typescript', 'jsx'],
         },
-        plugins: ['react-native-worklets/plugin'],
+        plugins: [[name, options]],
       });
       return { code: result?.code ?? code, map: result?.map };
     },
   },
 });
 
+const compilerPlugin = createBabelPlugin(
+  'babel-plugin-react-compiler',
+  {},
+  { id: resolvePath('src/**/*.{ts,tsx}'), code: /\/>|<\/|\buse[A-Z]/ },
+);
+
+const workletsPlugin = createBabelPlugin(
+  'react-native-worklets/plugin',
+  // A browser has no UI runtime, so it needs no second copy of each worklet.
+  { omitNativeOnlyData: true },
+  {
+    id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
+    code: /react-native-reanimated|['"]worklet['"]/,
+  },
+);
+
+/** A browser parses separate chunks in parallel. A phone loads bytecode and parses nothing. */
+const chunkGroups: Rolldown.CodeSplittingGroup[] = [
+  {
+    name: 'renderer',
+    test: /node_modules.react(-dom|-native-web|-native-reanimated)?[\\/]/,
+    tags: ['$initial'],
+  },
+  { name: 'libraries', test: /node_modules/, tags: ['$initial'] },
+];
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath('dev/preview'),
   clearScreen: false,
-  plugins: [createWorkletsPlugin(), react()],
+  plugins: [compilerPlugin, workletsPlugin, react()],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),
@@ -72,16 +99,19 @@ export default defineConfig(({ mode }) => ({
     ],
     rolldownOptions: {
       resolve: { extensions },
-      plugins: [createWorkletsPlugin()],
+      plugins: [workletsPlugin],
     },
   },
   server: { port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true },
   build: {
     outDir: resolvePath('build/preview'),
     emptyOutDir: true,
-    // The build only serves the end-to-end tests, so its size does not matter.
+    // The build only serves the end-to-end tests and the benchmarks, on loopback.
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
-    rolldownOptions: { checks: { bundlerTimings: false } },
+    rolldownOptions: {
+      checks: { bundlerTimings: false },
+      output: { codeSplitting: { groups: chunkGroups } },
+    },
   },
 }));

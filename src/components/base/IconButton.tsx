@@ -26,11 +26,12 @@ export const IconButton = ({
   label,
   onPress,
   variant = 'surface',
-  color = variant === 'primary' ? 'onAccent' : 'text',
+  color,
   badgeCount = 0,
   disabled,
 }: IconButtonProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
+  const defaultColor = variant === 'primary' ? 'onAccent' : 'text';
 
   return (
     <Touchable
@@ -40,7 +41,7 @@ export const IconButton = ({
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={22} color={color ?? defaultColor} />
       {badgeCount > 0 && (
         <View aria-hidden style={styles.badge}>
           <Typography variant="badge" color="onAccent" allowFontScaling={false}>

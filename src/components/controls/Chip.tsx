@@ -25,12 +25,13 @@ export const Chip = ({
   label,
   onPress,
   selected,
-  role = selected === undefined ? 'button' : 'checkbox',
+  role: explicitRole,
   icon,
   trailingIcon,
   'aria-label': ariaLabel = label,
 }: ChipProps): ReactNode => {
   const styles = useThemedStyles(createStyles);
+  const role = explicitRole ?? (selected === undefined ? 'button' : 'checkbox');
   const color = selected ? 'accent' : 'text';
 
   return (

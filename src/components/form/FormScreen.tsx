@@ -26,6 +26,13 @@ import { FieldRegistryContext, useFieldRegistry } from './fieldRegistry';
 const SAVE_FAILURE_MESSAGE =
   'Couldn’t save. Your changes are still here. Check your free storage, then try again.';
 
+type DeleteAction = {
+  label: string;
+  confirmation: ConfirmOptions;
+  onDelete: () => Promise<unknown>;
+  onDeleted?: () => void;
+};
+
 type FormScreenProps<Input extends FieldValues, Output, Result> = {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
@@ -36,12 +43,7 @@ type FormScreenProps<Input extends FieldValues, Output, Result> = {
   saveLabel?: string;
   /** A second button that validates and saves, then calls its own `onSaved`. */
   secondaryAction?: { label: string; onSaved: (result: Result) => void };
-  deleteAction?: {
-    label: string;
-    confirmation: ConfirmOptions;
-    onDelete: () => Promise<unknown>;
-    onDeleted?: () => void;
-  };
+  deleteAction?: DeleteAction;
   children: ReactNode;
 };
 
@@ -102,18 +104,21 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
     scrollRef.current?.scrollTo({ y: 0 });
   };
 
-  const deleteRecord = async () => {
+  const deleteRecord = async ({
+    onDelete,
+    onDeleted = goBack,
+  }: DeleteAction) => {
     try {
-      await deleteAction?.onDelete();
-      runUnguarded(deleteAction?.onDeleted ?? goBack);
+      await onDelete();
+      runUnguarded(onDeleted);
     } catch {
       setErrorMessage('Couldn’t delete. Try again.');
     }
   };
 
-  const confirmDeletion = async (confirmation: ConfirmOptions) => {
-    if (await confirm({ destructive: true, ...confirmation })) {
-      runTask(deleteRecord);
+  const confirmDeletion = async (action: DeleteAction) => {
+    if (await confirm({ destructive: true, ...action.confirmation })) {
+      runTask(() => deleteRecord(action));
     }
   };
 
@@ -129,7 +134,7 @@ export const FormScreen = <Input extends FieldValues, Output, Result>({
             label={deleteAction.label}
             color="negative"
             disabled={isRunning}
-            onPress={() => void confirmDeletion(deleteAction.confirmation)}
+            onPress={() => void confirmDeletion(deleteAction)}
           />
         )
       }
