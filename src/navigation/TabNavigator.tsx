@@ -25,11 +25,11 @@ export const TabNavigator = (): ReactElement => {
         tabBarPosition: isWideWindow ? 'left' : 'bottom',
       }}
     >
-      <Tab.Screen name="Collection" component={CollectionScreen} />
-      <Tab.Screen name="Value" component={ValueScreen} />
-      <Tab.Screen name="Wishlist" component={WishlistScreen} />
-      <Tab.Screen name="Shows" component={ShowsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Collection" getComponent={() => CollectionScreen} />
+      <Tab.Screen name="Value" getComponent={() => ValueScreen} />
+      <Tab.Screen name="Wishlist" getComponent={() => WishlistScreen} />
+      <Tab.Screen name="Shows" getComponent={() => ShowsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 };

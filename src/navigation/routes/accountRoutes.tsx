@@ -6,8 +6,11 @@ import { Stack } from '../Stack';
 
 export const accountRoutes = (
   <>
-    <Stack.Screen name="Account" component={AccountScreen} />
-    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
-    <Stack.Screen name="ReplacedEdits" component={ReplacedEditsScreen} />
+    <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+    <Stack.Screen name="SignInCode" getComponent={() => SignInCodeScreen} />
+    <Stack.Screen
+      name="ReplacedEdits"
+      getComponent={() => ReplacedEditsScreen}
+    />
   </>
 );

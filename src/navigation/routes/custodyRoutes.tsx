@@ -6,12 +6,12 @@ import { EDITOR_OPTIONS, Stack } from '../Stack';
 
 export const custodyRoutes = (
   <>
-    <Stack.Screen name="Attention" component={AttentionScreen} />
+    <Stack.Screen name="Attention" getComponent={() => AttentionScreen} />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
-      <Stack.Screen name="LoanEditor" component={LoanEditorScreen} />
+      <Stack.Screen name="LoanEditor" getComponent={() => LoanEditorScreen} />
       <Stack.Screen
         name="MissingReportEditor"
-        component={MissingReportEditorScreen}
+        getComponent={() => MissingReportEditorScreen}
       />
     </Stack.Group>
   </>

@@ -9,11 +9,20 @@ import { EDITOR_OPTIONS, Stack } from '../Stack';
 
 export const historyRoutes = (
   <Stack.Group screenOptions={EDITOR_OPTIONS}>
-    <Stack.Screen name="StringSetEditor" component={StringSetEditorScreen} />
-    <Stack.Screen name="TuningEditor" component={TuningEditorScreen} />
-    <Stack.Screen name="PickupEditor" component={PickupEditorScreen} />
-    <Stack.Screen name="BatteryEditor" component={BatteryEditorScreen} />
-    <Stack.Screen name="ModEditor" component={ModEditorScreen} />
-    <Stack.Screen name="ValuationEditor" component={ValuationEditorScreen} />
+    <Stack.Screen
+      name="StringSetEditor"
+      getComponent={() => StringSetEditorScreen}
+    />
+    <Stack.Screen name="TuningEditor" getComponent={() => TuningEditorScreen} />
+    <Stack.Screen name="PickupEditor" getComponent={() => PickupEditorScreen} />
+    <Stack.Screen
+      name="BatteryEditor"
+      getComponent={() => BatteryEditorScreen}
+    />
+    <Stack.Screen name="ModEditor" getComponent={() => ModEditorScreen} />
+    <Stack.Screen
+      name="ValuationEditor"
+      getComponent={() => ValuationEditorScreen}
+    />
   </Stack.Group>
 );

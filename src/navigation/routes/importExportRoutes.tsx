@@ -7,12 +7,12 @@ import { Stack } from '../Stack';
 
 export const importExportRoutes = (
   <>
-    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Import" getComponent={() => ImportScreen} />
     <Stack.Screen
       name="SpreadsheetImport"
-      component={SpreadsheetImportScreen}
+      getComponent={() => SpreadsheetImportScreen}
     />
-    <Stack.Screen name="Export" component={ExportScreen} />
-    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+    <Stack.Screen name="Report" getComponent={() => ReportScreen} />
   </>
 );

@@ -8,19 +8,22 @@ import { EDITOR_OPTIONS, Stack } from '../Stack';
 
 export const instrumentRoutes = (
   <>
-    <Stack.Screen name="InstrumentDetail" component={InstrumentDetailScreen} />
+    <Stack.Screen
+      name="InstrumentDetail"
+      getComponent={() => InstrumentDetailScreen}
+    />
     <Stack.Screen
       name="PhotoViewer"
-      component={PhotoViewerScreen}
+      getComponent={() => PhotoViewerScreen}
       options={{ animation: 'fade', gestureEnabled: false }}
     />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
       <Stack.Screen
         name="InstrumentEditor"
-        component={InstrumentEditorScreen}
+        getComponent={() => InstrumentEditorScreen}
       />
-      <Stack.Screen name="SaleEditor" component={SaleEditorScreen} />
-      <Stack.Screen name="NotesEditor" component={NotesEditorScreen} />
+      <Stack.Screen name="SaleEditor" getComponent={() => SaleEditorScreen} />
+      <Stack.Screen name="NotesEditor" getComponent={() => NotesEditorScreen} />
     </Stack.Group>
   </>
 );

@@ -9,11 +9,11 @@ import { Stack } from '../Stack';
 
 export const settingsRoutes = (
   <>
-    <Stack.Screen name="Currency" component={CurrencyScreen} />
-    <Stack.Screen name="LabelManager" component={LabelManagerScreen} />
-    <Stack.Screen name="TypeManager" component={TypeManagerScreen} />
-    <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
-    <Stack.Screen name="FontLicense" component={FontLicenseScreen} />
+    <Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
+    <Stack.Screen name="LabelManager" getComponent={() => LabelManagerScreen} />
+    <Stack.Screen name="TypeManager" getComponent={() => TypeManagerScreen} />
+    <Stack.Screen name="DeleteData" getComponent={() => DeleteDataScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
+    <Stack.Screen name="FontLicense" getComponent={() => FontLicenseScreen} />
   </>
 );

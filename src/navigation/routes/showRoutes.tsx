@@ -9,18 +9,18 @@ import { EDITOR_OPTIONS, Stack } from '../Stack';
 
 export const showRoutes = (
   <>
-    <Stack.Screen name="ShowDetail" component={ShowDetailScreen} />
-    <Stack.Screen name="SongLibrary" component={SongLibraryScreen} />
+    <Stack.Screen name="ShowDetail" getComponent={() => ShowDetailScreen} />
+    <Stack.Screen name="SongLibrary" getComponent={() => SongLibraryScreen} />
     <Stack.Screen
       name="StageMode"
-      component={StageModeScreen}
+      getComponent={() => StageModeScreen}
       // A swipe to the previous song must not close the screen.
       options={{ animation: 'fade', gestureEnabled: false }}
     />
     <Stack.Group screenOptions={EDITOR_OPTIONS}>
-      <Stack.Screen name="ShowEditor" component={ShowEditorScreen} />
-      <Stack.Screen name="SongEditor" component={SongEditorScreen} />
-      <Stack.Screen name="CopySongs" component={CopySongsScreen} />
+      <Stack.Screen name="ShowEditor" getComponent={() => ShowEditorScreen} />
+      <Stack.Screen name="SongEditor" getComponent={() => SongEditorScreen} />
+      <Stack.Screen name="CopySongs" getComponent={() => CopySongsScreen} />
     </Stack.Group>
   </>
 );

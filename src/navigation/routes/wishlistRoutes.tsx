@@ -7,9 +7,9 @@ export const wishlistRoutes = (
   <>
     <Stack.Screen
       name="WishlistItemEditor"
-      component={WishlistItemEditorScreen}
+      getComponent={() => WishlistItemEditorScreen}
       options={EDITOR_OPTIONS}
     />
-    <Stack.Screen name="FindSimilar" component={FindSimilarScreen} />
+    <Stack.Screen name="FindSimilar" getComponent={() => FindSimilarScreen} />
   </>
 );
