@@ -1,3 +1,6 @@
+import { useContext } from 'react';
+
+import { NavigationContext } from '@react-navigation/native';
 import {
   useQuery,
   type UseQueryOptions,
@@ -10,7 +13,7 @@ import type { SqlReader } from '@/types/sql';
 
 type RecordQueryOptions<Data> = Pick<
   UseQueryOptions<Data>,
-  'queryKey' | 'enabled' | 'placeholderData' | 'gcTime'
+  'queryKey' | 'enabled' | 'placeholderData' | 'gcTime' | 'structuralSharing'
 > & {
   /** Every table that `read` depends on. */
   tables: readonly Table[];
@@ -24,9 +27,10 @@ export const useRecordQuery = <Data>({
   ...options
 }: RecordQueryOptions<Data>): UseQueryResult<Data> => {
   const { recordStore } = useServices();
+  const navigation = useContext(NavigationContext);
   return useQuery({
     ...options,
     queryFn: () => read(recordStore),
-    meta: { tables },
+    meta: { tables, isFocused: navigation?.isFocused },
   });
 };

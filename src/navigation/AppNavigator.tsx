@@ -1,8 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useTheme } from '@/hooks/useTheme';
+import { refetchFocusedQueries } from '@/store/queryRefresh';
 
 import { accountRoutes } from './routes/accountRoutes';
 import { custodyRoutes } from './routes/custodyRoutes';
@@ -15,7 +17,9 @@ import { wishlistRoutes } from './routes/wishlistRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
+/** Routes use `getComponent`, so Metro's inline requires evaluate a screen on its first visit. */
 export const AppNavigator = (): ReactElement => {
+  const queryClient = useQueryClient();
   const { mode, colors } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -27,7 +31,10 @@ export const AppNavigator = (): ReactElement => {
   );
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onStateChange={() => void refetchFocusedQueries(queryClient)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {instrumentRoutes}

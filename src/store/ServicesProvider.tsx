@@ -9,7 +9,7 @@ import { createFormatters } from '@/utils/formatters';
 
 import { FormattersContext } from './FormattersContext';
 import { usePreferences } from './PreferencesContext';
-import { refreshQueries } from './queryClient';
+import { startQueryRefresh } from './queryRefresh';
 import { ServicesContext } from './ServicesContext';
 
 /** The currency record governs. Its copy in the preferences serves until the record is read. */
@@ -46,7 +46,7 @@ export const ServicesProvider = ({
   );
 
   useEffect(
-    () => recordStore.subscribe(tables => refreshQueries(queryClient, tables)),
+    () => startQueryRefresh(queryClient, recordStore),
     [recordStore, queryClient],
   );
   useEffect(() => systemAppearance.setTheme(theme), [systemAppearance, theme]);

@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import type { Table } from '@/services/database/tables';
 
@@ -7,9 +7,14 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** A commit that changes one of these tables refreshes the query. */
       tables: readonly Table[];
+      /** Tells whether the observer's screen has focus. Undefined outside a screen. */
+      isFocused?: () => boolean;
     };
   }
 }
+
+// The default, a timer, lets a frame of loading state through before each result.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Queries read the local database, so they run offline and go stale only through a write. */
 export const createQueryClient = (): QueryClient =>
@@ -19,17 +24,3 @@ export const createQueryClient = (): QueryClient =>
       mutations: { networkMode: 'always' },
     },
   });
-
-export const refreshQueries = async (
-  queryClient: QueryClient,
-  changedTables: ReadonlySet<Table>,
-): Promise<void> => {
-  const predicate = (query: Query) =>
-    query.meta?.tables.some(table => changedTables.has(table)) ?? false;
-
-  // A screen that opens later must not start from stale data: an editor would keep it.
-  queryClient.removeQueries({ predicate, type: 'inactive' });
-  // Invalidation alone does not restart a first fetch that began before the commit.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
-};

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../support/app/createTestServices';
 import { renderApp, restartApp } from '../../support/app/renderApp';
@@ -122,7 +122,7 @@ it('loads the collection on a retry after a failed read', async () => {
   const querySpy = jest
     .spyOn(services.recordStore, 'query')
     .mockRejectedValue(new Error('disk I/O error'));
-  await userEvent.paste(searchField, 'jag');
+  fireEvent.changeText(searchField, 'jag');
   await screen.findByText('Couldn’t load this');
   querySpy.mockRestore();
 

@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import * as instrumentImage from '@/components/records/InstrumentImage';
 import { updateInstrument } from '@/services/repositories/instruments';
@@ -95,6 +100,7 @@ it('shows an edit to a distant row after scrolling back to it', async () => {
 it('reads a released row again after scrolling back to it', async () => {
   await renderUnits(400);
   await scrollDownToIndex(360);
+  await act(() => jest.runOnlyPendingTimersAsync());
 
   jumpToIndex(60);
 

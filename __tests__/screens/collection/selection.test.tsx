@@ -164,8 +164,8 @@ it('restores deleted items on Undo', async () => {
 });
 
 it('ends selection mode on Android’s back button', async () => {
-  await renderCollection([{ model: 'Jaguar' }]);
   jest.replaceProperty(Platform, 'OS', 'android');
+  await renderCollection([{ model: 'Jaguar' }]);
   const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   await longPressButton('Jaguar');
   await screen.findByRole('button', { name: 'Deselect all' });

@@ -19,15 +19,17 @@ export const EditorContent = <Data,>({
   recordName,
   children,
 }: EditorContentProps<Data>): ReactNode => {
-  const [initialData, setInitialData] = useState(query.data);
-  if (!initialData && query.data) {
-    setInitialData(query.data);
+  // An unfocused screen can share the query, and keep it stale for a moment after a commit.
+  const currentData = query.isStale ? undefined : query.data;
+  const [initialData, setInitialData] = useState(currentData);
+  if (!initialData && currentData) {
+    setInitialData(currentData);
   }
 
   return (
     <QueryContent
       query={{
-        data: initialData ?? query.data,
+        data: initialData ?? currentData,
         isError: query.isError,
         refetch: query.refetch,
       }}

@@ -6,20 +6,20 @@ import {
   hashKey,
   keepPreviousData,
   replaceEqualDeep,
-  useQuery,
 } from '@tanstack/react-query';
 
+import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { searchInstrumentIds } from '@/services/repositories/instrumentSearch';
 import {
   INSTRUMENT_SUMMARY_TABLES,
   listInstrumentSummaries,
 } from '@/services/repositories/instrumentSummaries';
-import { useServices } from '@/store/ServicesContext';
 import type {
   InstrumentFilter,
   InstrumentSort,
   InstrumentSummary,
 } from '@/types/instruments';
+import type { SqlReader } from '@/types/sql';
 import { indexById } from '@/utils/collections';
 
 const PAGE_SIZE = 24;
@@ -60,7 +60,6 @@ export const useInstrumentSearch = (
   filter: InstrumentFilter,
   sort: InstrumentSort,
 ): InstrumentSearchResult => {
-  const { recordStore } = useServices();
   const summaryCacheRef = useRef(new Map<string, InstrumentSummary>());
   const [pageIndex, setPageIndex] = useState(0);
   const [furthestPageIndex, setFurthestPageIndex] = useState(0);
@@ -75,7 +74,7 @@ export const useInstrumentSearch = (
     setFurthestPageIndex(pageIndex);
   }
 
-  const readPages = async () => {
+  const readPages = async (reader: SqlReader) => {
     const isNearViewport = (index: number) =>
       index >= (pageIndex - PAGE_RADIUS) * PAGE_SIZE &&
       index < (pageIndex + PAGE_RADIUS) * PAGE_SIZE;
@@ -84,11 +83,11 @@ export const useInstrumentSearch = (
       Math.abs(index / PAGE_SIZE - pageIndex) <= RETAINED_PAGE_COUNT;
     const limit = (furthestPageIndex + PAGE_RADIUS) * PAGE_SIZE;
     const page = { offset: 0, limit };
-    const ids = await searchInstrumentIds(recordStore, { filter, sort, page });
+    const ids = await searchInstrumentIds(reader, { filter, sort, page });
 
     const cache = new Map(summaryCacheRef.current);
     const summaries = await listInstrumentSummaries(
-      recordStore,
+      reader,
       ids.filter(
         (id, index) =>
           isNearViewport(index) || (isRetained(index) && !cache.has(id)),
@@ -105,10 +104,10 @@ export const useInstrumentSearch = (
     return rows;
   };
 
-  const { data, isError, refetch } = useQuery({
+  const { data, isError, refetch } = useRecordQuery({
     queryKey: ['instrumentSearch', searchKey, pageIndex],
-    queryFn: readPages,
-    meta: { tables: INSTRUMENT_SUMMARY_TABLES },
+    tables: INSTRUMENT_SUMMARY_TABLES,
+    read: readPages,
     placeholderData: keepPreviousData,
     structuralSharing: false,
     gcTime: 0,

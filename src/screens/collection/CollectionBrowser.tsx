@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { hashKey } from '@tanstack/react-query';
 
@@ -31,9 +31,8 @@ export const CollectionBrowser = ({
   criteria,
   selection,
 }: CollectionBrowserProps): ReactNode => {
-  // Deferring lets a keystroke paint before its search starts.
-  const filter = useDeferredValue(criteria.filter);
-  const search = useInstrumentSearch(filter, criteria.sort);
+  const { filter, sort } = criteria;
+  const search = useInstrumentSearch(filter, sort);
   const totalsQuery = useMatchTotals(filter);
   const remindersQuery = useReminderCounts();
   const facets = useFacets(overview);
@@ -65,7 +64,7 @@ export const CollectionBrowser = ({
     <>
       <InstrumentList
         search={search}
-        scrollResetKey={hashKey([filter, criteria.sort])}
+        scrollResetKey={hashKey([filter, sort])}
         selection={selection}
         header={
           <>

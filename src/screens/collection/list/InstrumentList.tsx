@@ -29,6 +29,9 @@ import { InstrumentRow } from './InstrumentRow';
 import { CELL_MARGIN, LIST_PADDING, SKELETON_HEIGHTS } from './listMetrics';
 import { useScrollAnchor } from './useScrollAnchor';
 
+/** About one row of cards is rendered beyond each edge of the viewport. */
+const DRAW_DISTANCE = 250;
+
 type InstrumentListProps = {
   search: InstrumentSearchResult;
   /** The list scrolls to the top when this changes. */
@@ -99,6 +102,7 @@ export const InstrumentList = ({
       renderItem={renderItem}
       keyExtractor={(instrument, index) => instrument?.id ?? String(index)}
       numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE}
       {...pagingProps}
       onScroll={updateScrollAnchor}
       // By default, a new first item would be scrolled out of view.
