@@ -177,13 +177,14 @@ describe('chart', () => {
 
   it('shows the month nearest to a touch', async () => {
     await openHistory({ '2026-11': 70_000, '2026-12': 81_200 });
-    fireEvent(await screen.findByTestId('value-plot'), 'layout', {
-      nativeEvent: { layout: { width: 300 } },
-    });
 
-    fireEvent(screen.getByTestId('value-plot-touch-area'), 'responderGrant', {
-      nativeEvent: { pageX: 170, locationX: 140 },
-    });
+    fireEvent(
+      await screen.findByTestId('value-plot-touch-area'),
+      'responderGrant',
+      {
+        nativeEvent: { pageX: 170, locationX: 140 },
+      },
+    );
 
     expect(screen.getByText('Dec 2026')).toBeOnTheScreen();
     expect(screen.getByText('$812')).toBeOnTheScreen();

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -6,3 +8,8 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// React Native's mock of View lacks this method.
+Object.assign(View.prototype, {
+  getBoundingClientRect: () => ({ width: 300 }),
+});

@@ -8,12 +8,13 @@ import {
 
 import {
   AccessibilityInfo,
+  StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
 import DraggableFlatList, {
-  ScaleDecorator,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 
@@ -27,6 +28,9 @@ import { usePendingOrder, type ItemMove } from './usePendingOrder';
 // Exceeds the native touch slop, so that a scroll gesture wins when no item is dragged.
 const ACTIVATION_DISTANCE = 12;
 const LONG_PRESS_DELAY_MS = 250;
+/** Fills a phone's screen. */
+const INITIAL_ITEM_COUNT = 8;
+const DRAG_SCALE = 1.03;
 const DROP_ANIMATION = {
   damping: 40,
   mass: 0.5,
@@ -140,9 +144,15 @@ export const ReorderableList = <Item,>({
         ),
     };
     return (
-      <ScaleDecorator activeScale={1.03}>
+      <View
+        style={[
+          horizontal && styles.horizontalCell,
+          { transform: [{ scale: isActive ? DRAG_SCALE : 1 }] },
+        ]}
+        collapsable={false}
+      >
         {renderItem({ item, index, isDragging: isActive, dragProps })}
-      </ScaleDecorator>
+      </View>
     );
   };
 
@@ -159,7 +169,9 @@ export const ReorderableList = <Item,>({
       scrollEnabled={scrollEnabled}
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_ANIMATION}
-      initialNumToRender={scrollEnabled ? 12 : cells.length}
+      initialNumToRender={
+        scrollEnabled && !horizontal ? INITIAL_ITEM_COUNT : cells.length
+      }
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       ListFooterComponent={footer}
@@ -168,3 +180,7 @@ export const ReorderableList = <Item,>({
     />
   );
 };
+
+const styles = StyleSheet.create({
+  horizontalCell: { flex: 1, flexDirection: 'row' },
+});

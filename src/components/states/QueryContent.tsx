@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ScrollView } from 'react-native';
+
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { Deferred } from '@/components/layout/Deferred';
+import { screenStyles } from '@/components/screen/screenStyles';
 import { StackScreen } from '@/components/screen/StackScreen';
 
 import { ErrorState } from './ErrorState';
@@ -36,12 +40,21 @@ export const QueryContent = <Data,>({
     if (isError) {
       return <ErrorState onRetry={() => query.refetch()} />;
     }
-    return data === null ? <MissingState recordName={recordName} /> : skeleton;
+    if (data === null) {
+      return <MissingState recordName={recordName} />;
+    }
+    // Most reads end before a skeleton could be seen.
+    return <Deferred>{skeleton}</Deferred>;
   };
 
   return screenTitle === undefined ? (
     renderPlaceholder()
   ) : (
-    <StackScreen title={screenTitle}>{renderPlaceholder()}</StackScreen>
+    // These states have no input, and a keyboard-aware scroll view is slow to mount.
+    <StackScreen title={screenTitle} scrollable={false}>
+      <ScrollView contentContainerStyle={screenStyles.scrollContent}>
+        {renderPlaceholder()}
+      </ScrollView>
+    </StackScreen>
   );
 };

@@ -4,6 +4,8 @@ import { useRecordQuery } from '@/hooks/useRecordQuery';
 import { listValueBreakdown } from '@/services/repositories/valueBreakdown';
 import type { BreakdownDimension, BreakdownEntry } from '@/types/value';
 
+export const DEFAULT_DIMENSION: BreakdownDimension = 'type';
+
 export const useValueBreakdown = (
   dimension: BreakdownDimension,
 ): UseQueryResult<BreakdownEntry[]> =>

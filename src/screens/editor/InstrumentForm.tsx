@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FormScreen } from '@/components/form/FormScreen';
+import { Deferred } from '@/components/layout/Deferred';
 import { PhotosField } from '@/components/records/PhotosField';
 import { useInstrumentForm } from '@/hooks/editor/useInstrumentForm';
 import { useSaveEditorFields } from '@/hooks/editor/useSaveEditorFields';
@@ -56,8 +57,10 @@ export const InstrumentForm = ({
       />
       <IdentitySection form={form} />
       <MoneySection form={form} />
-      <GuitarSpecsSection form={form} />
-      <DetailsSection form={form} />
+      <Deferred>
+        <GuitarSpecsSection form={form} />
+        <DetailsSection form={form} />
+      </Deferred>
     </FormScreen>
   );
 };

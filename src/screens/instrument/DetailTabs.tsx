@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Deferred } from '@/components/layout/Deferred';
 import { CustodyHistory } from '@/screens/custody/CustodyHistory';
 import { ElectronicsTab } from '@/screens/history/electronics/ElectronicsTab';
 import { ModsTab } from '@/screens/history/mods/ModsTab';
@@ -67,11 +68,13 @@ export const DetailTabs = ({
         {activeTab === 'Specs' && (
           <>
             <SpecsTab instrument={instrument} />
-            <ValueHistory
-              instrument={instrument}
-              onUpdateValue={onUpdateValue}
-            />
-            <CustodyHistory instrument={instrument} />
+            <Deferred>
+              <ValueHistory
+                instrument={instrument}
+                onUpdateValue={onUpdateValue}
+              />
+              <CustodyHistory instrument={instrument} />
+            </Deferred>
           </>
         )}
         {activeTab === 'Strings' && <StringsTab instrument={instrument} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { Deferred } from '@/components/layout/Deferred';
 import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { spacing } from '@/theme/theme';
 import type { ValueOverview } from '@/types/value';
@@ -39,15 +40,17 @@ export const ValueDashboard = ({
       </View>
       {hasSideSections && (
         <View style={[styles.stack, isWideWindow && styles.sideColumn]}>
-          <RankingSection
-            title="Biggest gains"
-            instruments={overview.biggestGains}
-          />
-          <RankingSection
-            title="Biggest losses"
-            instruments={overview.biggestLosses}
-          />
-          <SalesSection sales={overview.sales} />
+          <Deferred>
+            <RankingSection
+              title="Biggest gains"
+              instruments={overview.biggestGains}
+            />
+            <RankingSection
+              title="Biggest losses"
+              instruments={overview.biggestLosses}
+            />
+            <SalesSection sales={overview.sales} />
+          </Deferred>
         </View>
       )}
     </View>

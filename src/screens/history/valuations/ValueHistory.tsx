@@ -68,11 +68,7 @@ export const ValueHistory = ({
             {visibleValuations => (
               <RowGroup>
                 {isOwned && (
-                  <AddRow
-                    title="Update value"
-
-                    onPress={onUpdateValue}
-                  />
+                  <AddRow title="Update value" onPress={onUpdateValue} />
                 )}
                 {visibleValuations.map((valuation, index) => (
                   <ValuationRow

@@ -11,8 +11,11 @@ import { BottomSheet } from '@/components/sheets/BottomSheet';
 import { QueryContent } from '@/components/states/QueryContent';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenCollection } from '@/hooks/useOpenCollection';
-import { useValueBreakdown } from '@/hooks/value/useValueBreakdown';
-import type { BreakdownDimension, BreakdownEntry } from '@/types/value';
+import {
+  DEFAULT_DIMENSION,
+  useValueBreakdown,
+} from '@/hooks/value/useValueBreakdown';
+import type { BreakdownEntry } from '@/types/value';
 
 import { BreakdownRow } from './BreakdownRow';
 
@@ -31,7 +34,7 @@ export const BreakdownSection = ({
 }: BreakdownSectionProps): ReactNode => {
   const { formatNumber } = useFormatters();
   const openCollection = useOpenCollection();
-  const [dimension, setDimension] = useState<BreakdownDimension>('type');
+  const [dimension, setDimension] = useState(DEFAULT_DIMENSION);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const breakdownQuery = useValueBreakdown(dimension);
   const title = `By ${dimension}`;

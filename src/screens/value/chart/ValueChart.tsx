@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -20,8 +20,14 @@ type ValueChartProps = { points: MonthlyValue[] };
 
 export const ValueChart = ({ points }: ValueChartProps): ReactNode => {
   const formatters = useFormatters();
+  const plotRef = useRef<View>(null);
   const [width, setWidth] = useState(0);
   const height = useIsWideWindow() ? PLOT_HEIGHTS.wide : PLOT_HEIGHTS.compact;
+
+  // The first `onLayout` comes too late: the line would wait for the screen's deferred sections.
+  useEffect(() => {
+    setWidth(plotRef.current?.getBoundingClientRect().width ?? 0);
+  }, []);
 
   const ticks = calculateAxisTicks(points.map(point => point.totalValueCents));
   const plot = { width, height, points: toPlotPoints(points, ticks) };
@@ -38,7 +44,7 @@ export const ValueChart = ({ points }: ValueChartProps): ReactNode => {
       style={styles.chart}
     >
       <View
-        testID="value-plot"
+        ref={plotRef}
         style={styles.plotColumn}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
