@@ -5,7 +5,6 @@ import { pickChangedFields } from '@/utils/changes';
 import { getNameKey } from '@/utils/searchText';
 
 import { updateRecords } from '../database/recordWrites';
-import { IN_JSON_ARRAY, queryIds, queryRow } from '../database/sql';
 import type { Transaction } from '../database/transaction';
 
 import { ensureLabel, ensureLabels, listLabels } from './labels';
@@ -75,38 +74,36 @@ export const applyBulkEdit = async (
   return changedCount;
 };
 
+type SelectionRow = {
+  deletedId: string | null;
+  favorite: number | null;
+  /** A JSON array, or null for a deleted instrument. */
+  tagIds: string | null;
+};
+
 export const summarizeSelection = async (
   reader: SqlReader,
   ids: string[],
 ): Promise<SelectionSummary> => {
-  const parameters = [JSON.stringify(ids)];
-  const [{ minimumFavorite }, usedTagIds, tags, deletedIds] = await Promise.all(
-    [
-      queryRow<{ minimumFavorite: number | null }>(
-        reader,
-        `SELECT min(favorite) AS minimumFavorite FROM instrument WHERE id ${IN_JSON_ARRAY}`,
-        parameters,
-      ),
-      queryIds(
-        reader,
-        `SELECT DISTINCT tag_id.value AS id
-       FROM instrument, json_each(instrument.tag_ids) AS tag_id
-       WHERE instrument.id ${IN_JSON_ARRAY}`,
-        parameters,
-      ),
-      listLabels(reader, 'tag'),
-      queryIds(
-        reader,
-        `SELECT id FROM instrument WHERE id ${IN_JSON_ARRAY} AND deleted = 1`,
-        parameters,
-      ),
-    ],
+  const [rows, tags] = await Promise.all([
+    reader.query<SelectionRow>(
+      `SELECT DISTINCT iif(deleted, instrument.id, NULL) AS deletedId, favorite, tag_ids AS tagIds
+       FROM json_each(?) AS selected CROSS JOIN instrument ON instrument.id = selected.value`,
+      [JSON.stringify(ids)],
+    ),
+    listLabels(reader, 'tag'),
+  ]);
+  const liveRows = rows.filter(row => row.deletedId === null);
+  const usedTagIds = new Set<string>(
+    rows.flatMap(row => JSON.parse(row.tagIds ?? '[]')),
   );
+
   return {
-    deletedIds,
-    areAllFavorites: minimumFavorite === 1,
+    deletedIds: rows.flatMap(row => row.deletedId ?? []),
+    areAllFavorites:
+      liveRows.length > 0 && liveRows.every(row => row.favorite === 1),
     tagNames: tags
-      .filter(tag => tag.ids.some(id => usedTagIds.includes(id)))
+      .filter(tag => tag.ids.some(id => usedTagIds.has(id)))
       .map(tag => tag.name),
   };
 };

@@ -27,12 +27,16 @@ export const searchInstrumentIds = async (
 ): Promise<string[]> => {
   const condition = await buildFilterCondition(reader, filter);
   const direction = sort.direction === 'ascending' ? 'ASC' : 'DESC';
+  // Repeating the name would make SQLite sort rows that its index already orders.
+  const tieBreakers =
+    sort.field === 'name'
+      ? 'instrument.id'
+      : `${SORT_EXPRESSIONS.name}, instrument.id`;
   return queryIds(
     reader,
     `SELECT instrument.id FROM instrument
      WHERE ${condition.sql}
-     ORDER BY ${SORT_EXPRESSIONS[sort.field]} ${direction} NULLS LAST,
-              ${SORT_EXPRESSIONS.name}, instrument.id
+     ORDER BY ${SORT_EXPRESSIONS[sort.field]} ${direction} NULLS LAST, ${tieBreakers}
      LIMIT ? OFFSET ?`,
     [...condition.parameters, page.limit, page.offset],
   );
