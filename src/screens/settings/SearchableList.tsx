@@ -70,6 +70,7 @@ export const SearchableList = <Item,>({
           />
         }
         initialNumToRender={16}
+        windowSize={7}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -89,6 +89,7 @@ const InstrumentOptions = ({
         renderItem={({ item }) =>
           item ? renderOption(item) : <Skeleton height={OPTION_HEIGHT} />
         }
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
+import { Deferred } from '@/components/layout/Deferred';
 import { useDeleteEntry } from '@/hooks/history/useDeleteEntry';
 import { useSongForm } from '@/hooks/shows/useSongForm';
 import { useSaveSong } from '@/hooks/shows/useSongs';
@@ -79,15 +80,17 @@ export const SongForm = ({
       />
       <InstrumentFields control={control} onSelect={selectInstrument} />
       <AmpFields control={control} />
-      <EffectFields control={control} />
-      {!isLibrarySong && (
-        <SwitchField
-          control={control}
-          name="saveToLibrary"
-          label="Save to library"
-          hint="Replaces a library song with the same title and instrument"
-        />
-      )}
+      <Deferred>
+        <EffectFields control={control} />
+        {!isLibrarySong && (
+          <SwitchField
+            control={control}
+            name="saveToLibrary"
+            label="Save to library"
+            hint="Replaces a library song with the same title and instrument"
+          />
+        )}
+      </Deferred>
     </FormScreen>
   );
 };
