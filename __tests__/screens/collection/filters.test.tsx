@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { saveRecord, updateRecord } from '@/services/database/recordWrites';
 import { ensureLabel } from '@/services/repositories/labels';
 
 import { restartApp, writeConcurrently } from '../../support/app/renderApp';
@@ -219,4 +220,21 @@ it('offers only the brands that an instrument has', async () => {
 
   await screen.findByRole('checkbox', { name: 'Gibson' });
   expect(screen.queryByText('Gretsch')).not.toBeOnTheScreen();
+});
+
+it('offers a brand that syncs in after its instrument', async () => {
+  const services = await renderThreeInstruments();
+  await writeConcurrently(services, transaction =>
+    updateRecord(transaction, 'instrument', 'jaguar', { brandId: 'squier' }),
+  );
+  await writeConcurrently(services, transaction =>
+    saveRecord(transaction, 'brand', { id: 'squier', name: 'Squier' }),
+  );
+
+  await pressButton('Filter and sort');
+  await pressButton(/^Brand/);
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Squier' }),
+  ).toBeOnTheScreen();
 });

@@ -7,6 +7,12 @@ import type { CollectionOverview } from '@/types/collection';
 export const useCollectionOverview = (): UseQueryResult<CollectionOverview> =>
   useRecordQuery({
     queryKey: ['collectionOverview'],
-    tables: ['instrument', 'instrument_type', 'loan', 'missing_report'],
+    tables: [
+      'instrument',
+      'instrument_type',
+      'brand',
+      'loan',
+      'missing_report',
+    ],
     read: getCollectionOverview,
   });
