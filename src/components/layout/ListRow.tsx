@@ -37,19 +37,23 @@ export const ListRow = ({
   trailing,
   strong = false,
   destructive = false,
-  iconColor = destructive ? 'negative' : 'textMuted',
+  iconColor,
   onPress,
   disabled,
   role = 'button',
   checked,
-  chevron = onPress !== undefined && role === 'button',
+  chevron,
 }: ListRowProps): ReactNode => {
   const isStacked = useIsLargeText();
+  const defaultIconColor = destructive ? 'negative' : 'textMuted';
+  const hasChevron = chevron ?? (onPress !== undefined && role === 'button');
 
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} size={22} color={iconColor} />}
+      {icon && (
+        <Icon name={icon} size={22} color={iconColor ?? defaultIconColor} />
+      )}
       <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
         <View style={!isStacked && styles.inlineTitles}>
           <Typography
@@ -74,7 +78,7 @@ export const ListRow = ({
         ) : null}
       </View>
       {trailing}
-      {chevron && <Icon name="chevron-right" size={20} color="textMuted" />}
+      {hasChevron && <Icon name="chevron-right" size={20} color="textMuted" />}
     </>
   );
 
