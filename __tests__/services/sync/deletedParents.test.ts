@@ -95,6 +95,19 @@ describe('a wishlist deleted on the phone', () => {
     expect(await getModelsByListName()).toEqual({ 'Next up': ['Jaguar'] });
   });
 
+  it('keeps an unsynced item hidden when the tablet deletes the list too', async () => {
+    await writeOffline(
+      () => insertWishlistItem(phone, { wishlistId, model: 'Mustang' }),
+      deleteList,
+      () =>
+        tablet.recordStore.write(transaction =>
+          deleteWishlist(transaction, wishlistId),
+        ),
+    );
+
+    expect(await getModelsByListName()).toEqual({ 'My wishlist': [] });
+  });
+
   it('returns with its items when it was the default list', async () => {
     await insertWishlistItem(phone, { model: 'Mustang' });
 

@@ -11,15 +11,7 @@ import { HIDDEN_ITEM_IDS } from './wishlists';
 /** Until then, a later edit on another device can restore the parent with its children. */
 const RETENTION_MS = 30 * millisecondsInDay;
 
-/** `isDeleted` and `isChildHidden` are SQL conditions. */
-type Parent = {
-  entity: Entity;
-  isDeleted: string;
-  childEntities: Entity[];
-  isChildHidden?: string;
-  /** The entity of a record that has the parent's id. */
-  sameIdEntity?: Entity;
-};
+type Parent = { entity: Entity; isDeleted: string; childEntities: Entity[] };
 
 const PARENTS: Parent[] = [
   {
@@ -37,7 +29,6 @@ const PARENTS: Parent[] = [
       'loan',
       'missing_report',
     ],
-    sameIdEntity: 'sort_order',
   },
   {
     entity: 'customization',
@@ -49,14 +40,11 @@ const PARENTS: Parent[] = [
     entity: 'show',
     isDeleted: 'deleted = 1',
     childEntities: ['song_preset', 'packing_check'],
-    sameIdEntity: 'sort_order',
   },
   {
     entity: 'wishlist',
     isDeleted: 'deleted = 1',
-    childEntities: ['wishlist_item'],
-    isChildHidden: `id IN ${HIDDEN_ITEM_IDS}`,
-    sameIdEntity: 'wishlist_deletion',
+    childEntities: ['wishlist_item', 'wishlist_deletion'],
   },
 ];
 
@@ -64,13 +52,7 @@ const PARENTS: Parent[] = [
 export const purgeExpiredChildren = async (
   transaction: Transaction,
 ): Promise<void> => {
-  for (const {
-    entity,
-    isDeleted,
-    childEntities,
-    isChildHidden = 'TRUE',
-    sameIdEntity,
-  } of PARENTS) {
+  for (const { entity, isDeleted, childEntities } of PARENTS) {
     const parentIds = await queryIds(
       transaction,
       `SELECT id FROM ${entity} WHERE ${isDeleted} AND updated_at < ?`,
@@ -81,15 +63,16 @@ export const purgeExpiredChildren = async (
     }
 
     for (const childEntity of childEntities) {
+      // The other items of a deleted wishlist are in the default list.
+      const isHidden =
+        childEntity === 'wishlist_item' ? `id IN ${HIDDEN_ITEM_IDS}` : 'TRUE';
       const childIds = await queryIds(
         transaction,
-        `SELECT id FROM ${childEntity} WHERE ${entity}_id ${IN_JSON_ARRAY} AND ${isChildHidden}`,
+        `SELECT id FROM ${childEntity} WHERE ${entity}_id ${IN_JSON_ARRAY} AND ${isHidden}`,
         [JSON.stringify(parentIds)],
       );
       await deleteRecords(transaction, childEntity, childIds);
     }
-    if (sameIdEntity !== undefined) {
-      await deleteRecords(transaction, sameIdEntity, parentIds);
-    }
+    await deleteRecords(transaction, 'sort_order', parentIds);
   }
 };

@@ -8,7 +8,6 @@ import { listRecords } from '../database/recordQueries';
 import {
   createRecord,
   deleteRecords,
-  saveRecord,
   updateRecord,
   updateRecords,
 } from '../database/recordWrites';
@@ -34,7 +33,7 @@ export const HIDDEN_ITEM_IDS = `(
   WHERE (wishlist_id, change_id) IN (
     SELECT wishlist.id, item_change_id.value
     FROM wishlist
-    JOIN wishlist_deletion ON wishlist_deletion.id = wishlist.id
+    JOIN wishlist_deletion ON wishlist_deletion.wishlist_id = wishlist.id
     JOIN json_each(wishlist_deletion.data, '$.itemChangeIds') AS item_change_id
     WHERE wishlist.deleted = 1
   )
@@ -155,6 +154,9 @@ export const deleteWishlist = async (
     return;
   }
   const itemChangeIds = items.map(item => item.changeId);
-  await saveRecord(transaction, 'wishlist_deletion', { id, itemChangeIds });
+  await createRecord(transaction, 'wishlist_deletion', {
+    wishlistId: id,
+    itemChangeIds,
+  });
   await deleteRecords(transaction, 'wishlist', [id]);
 };

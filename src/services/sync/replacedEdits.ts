@@ -23,11 +23,7 @@ import type { Transaction } from '../database/transaction';
 import type { EntityRow } from '../database/unknownRecords';
 
 /** A losing version of these holds nothing that the user typed. */
-const EXEMPT_ENTITIES: Entity[] = [
-  'value_snapshot',
-  'sort_order',
-  'wishlist_deletion',
-];
+const EXEMPT_ENTITIES: Entity[] = ['value_snapshot', 'sort_order'];
 
 type LosingVersion = { envelope: RecordEnvelope; origin: EditOrigin };
 

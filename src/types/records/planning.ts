@@ -30,9 +30,10 @@ export const wishlistItemSchema = z.object({
 
 /**
  * The item versions that a wishlist held on the device that deleted it, which a tombstone
- * cannot carry. Its id is the wishlist's id.
+ * cannot carry. Two devices can delete the same list, so each deletion has its own id.
  */
 export const wishlistDeletionSchema = z.object({
+  wishlistId: idSchema,
   itemChangeIds: z.array(idSchema),
 });
 
