@@ -40,6 +40,8 @@ export const ChartLine = ({ plot }: ChartLineProps): ReactNode => {
           disableScroll
           hideAxesAndRules
           hideDataPoints
+          // Even without `isAnimated`, the library runs its entrance animations for four seconds.
+          animationDuration={0}
           data={points.map(point => ({ value: point.yFraction }))}
           maxValue={1}
           width={width}
