@@ -6,10 +6,12 @@ import type {
 import type { Instrument, InstrumentFilter } from '@/types/instruments';
 import type { SqlReader } from '@/types/sql';
 import { OTHER_TYPE } from '@/utils/builtInTypes';
+import { hasConditions } from '@/utils/collection/filters';
 import { indexById } from '@/utils/collections';
 
 import { queryIds, queryRow } from '../database/sql';
 
+import { calculateOwnedTotals } from './collectionTotals';
 import { buildFilterCondition } from './instrumentFilter';
 import { listInstrumentTypes } from './instrumentTypes';
 
@@ -73,6 +75,15 @@ const calculateStatusTotals = async (
   reader: SqlReader,
   filter: InstrumentFilter,
 ): Promise<StatusTotals> => {
+  if (filter.status === 'owned' && !hasConditions(filter)) {
+    const { itemCount, totalValueCents, pricedGainCents } =
+      await calculateOwnedTotals(reader);
+    return {
+      itemCount,
+      valueCents: totalValueCents,
+      gainCents: pricedGainCents,
+    };
+  }
   const condition = await buildFilterCondition(reader, filter);
   return queryRow<StatusTotals>(
     reader,
