@@ -78,10 +78,11 @@ export const extractBackup = async (
 ): Promise<ExtractedBackup> => {
   const entries = await zipArchiver.listEntries(document.path);
   validateEntries(entries, document.sizeBytes);
+  await reportProgress(progress, 0.05);
   await zipArchiver.extractArchive(
     document.path,
     directory,
-    scaleProgress(progress, 0, 0.4),
+    scaleProgress(progress, 0.05, 0.4),
   );
 
   const filePaths = await listFilePaths(fileStorage, directory);
