@@ -65,24 +65,24 @@ export const DetailTabs = ({
         onChange={selectTab}
       />
       <View ref={panelRef} collapsable={false} style={styles.panel}>
-        {activeTab === 'Specs' && (
-          <>
-            <SpecsTab instrument={instrument} />
-            <Deferred>
+        <Deferred>
+          {activeTab === 'Specs' && (
+            <>
+              <SpecsTab instrument={instrument} />
               <ValueHistory
                 instrument={instrument}
                 onUpdateValue={onUpdateValue}
               />
               <CustodyHistory instrument={instrument} />
-            </Deferred>
-          </>
-        )}
-        {activeTab === 'Strings' && <StringsTab instrument={instrument} />}
-        {activeTab === 'Electronics' && (
-          <ElectronicsTab instrument={instrument} />
-        )}
-        {activeTab === 'Mods' && <ModsTab instrumentId={instrument.id} />}
-        {activeTab === 'Notes' && <NotesTab instrument={instrument} />}
+            </>
+          )}
+          {activeTab === 'Strings' && <StringsTab instrument={instrument} />}
+          {activeTab === 'Electronics' && (
+            <ElectronicsTab instrument={instrument} />
+          )}
+          {activeTab === 'Mods' && <ModsTab instrumentId={instrument.id} />}
+          {activeTab === 'Notes' && <NotesTab instrument={instrument} />}
+        </Deferred>
       </View>
     </>
   );

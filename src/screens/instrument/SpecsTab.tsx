@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
-import { Deferred } from '@/components/layout/Deferred';
 import { RowGroup } from '@/components/layout/RowGroup';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -51,10 +50,10 @@ export const SpecsTab = ({ instrument }: SpecsTabProps): ReactNode => {
         {listGeneralSpecs(instrument, formatters).map(renderSpec)}
       </RowGroup>
       {guitarSpecs.length > 0 && (
-        <Deferred>
+        <>
           <SectionHeader title="Guitar specs" variant="label" />
           <RowGroup>{guitarSpecs.map(renderSpec)}</RowGroup>
-        </Deferred>
+        </>
       )}
     </>
   );
