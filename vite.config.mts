@@ -95,6 +95,7 @@ export default defineConfig(({ mode }) => ({
       'react-hook-form',
       'react-native-draggable-flatlist',
       'react-native-gifted-charts/dist/LineChart',
+      'react/compiler-runtime',
       'zod',
     ],
     rolldownOptions: {
